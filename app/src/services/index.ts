@@ -1,0 +1,2 @@
+export type * from './platformServices';
+export { ServicesContext, useServices } from './ServicesContext';
