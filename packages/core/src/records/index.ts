@@ -1,1 +1,6 @@
-export {};
+export * from './deviceSync';
+export * from './lightState';
+export * from './limits';
+export * from './memoize';
+export * from './names';
+export * from './targets';
