@@ -1,0 +1,22 @@
+export type * from './generated/schema';
+export { type ApiClient, createApiClient } from './apiClient';
+export { ApiError, type ApiErrorCode } from './apiError';
+export {
+  applyChangePage,
+  createEmptyRecords,
+  type NetworkRecords,
+  type RecordTable,
+  type RecordTables,
+  TABLE_NAMES,
+  type TableName,
+  updateTable,
+} from './networkRecords';
+export { pullChanges } from './pullChanges';
+export { type ApiClientOptions, REQUEST_TIMEOUT_MS, type RequestOptions } from './sendRequest';
+export {
+  type ApiSocket,
+  type ClientEvents,
+  connectSocket,
+  type ServerEvents,
+  type SocketOptions,
+} from './socket';
