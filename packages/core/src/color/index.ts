@@ -1,1 +1,4 @@
-export {};
+export * from './hsv';
+export * from './meshHsl';
+export * from './rgb';
+export * from './white';

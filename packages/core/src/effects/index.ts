@@ -1,1 +1,5 @@
-export {};
+export * from './builtInEffects';
+export * from './frame';
+export * from './holidayEffects';
+export * from './lightStateColors';
+export * from './spread';
