@@ -1,0 +1,58 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from pydantic import MISSING, Field
+
+from eavelight.commands.schemas import Phrase
+from eavelight.schemas import Name, Schema
+
+
+class IntegrationKind(StrEnum):
+    VOICE = auto()
+    IFTTT = auto()
+
+
+class HookAction(StrEnum):
+    ON = auto()
+    OFF = auto()
+
+
+class Integration(Schema):
+    id: UUID
+    network_id: UUID
+    kind: IntegrationKind
+    token_ref: str = Field(description="The last 4 characters of the token.")
+    enabled: bool
+    created_at: datetime
+    last_used_at: datetime | None
+
+
+class IntegrationList(Schema):
+    integrations: list[Integration]
+
+
+class IntegrationCreate(Schema):
+    id: UUID
+    kind: IntegrationKind
+
+
+class IntegrationUpdate(Schema):
+    enabled: bool
+
+
+class IntegrationToken(Schema):
+    integration: Integration
+    token: str
+
+
+class IftttHookRequest(Schema):
+    """`group` and `scene` are names or IDs. Send either `scene` or `action`."""
+
+    group: Name
+    scene: Name | MISSING = MISSING
+    action: HookAction | MISSING = MISSING
+
+
+class VoiceHookRequest(Schema):
+    phrase: Phrase
