@@ -1,0 +1,87 @@
+import type {
+  ApiErrorCode,
+  DeviceConfiguration,
+  DeviceCreate,
+  DeviceHealth,
+  DeviceUpdate,
+  EffectWrite,
+  GroupCreate,
+  GroupUpdate,
+  NetworkUpdate,
+  SceneCreate,
+  SceneUpdate,
+  ScheduleSyncReport,
+  ScheduleUpdate,
+  ScheduleWrite,
+  UserUpdate,
+} from '@eavelight/api';
+
+/** An edit that needs no key or address, so that any caller can build it. */
+export type RecordEdit =
+  | { kind: 'updateNetwork'; changes: NetworkUpdate }
+  | { kind: 'updateDevices'; devices: DeviceUpdate[] }
+  | { kind: 'removeDevices'; deviceIds: string[]; isForced: boolean }
+  | { kind: 'confirmDeviceReset'; deviceIds: string[] }
+  | { kind: 'saveConfigurations'; configurations: DeviceConfiguration[] }
+  | { kind: 'reportHealth'; health: DeviceHealth[] }
+  | { kind: 'updateGroup'; groupId: string; changes: GroupUpdate }
+  | { kind: 'deleteGroup'; groupId: string }
+  | { kind: 'createScene'; groupId: string; scene: SceneCreate }
+  | { kind: 'updateScene'; sceneId: string; changes: SceneUpdate }
+  | { kind: 'reorderScenes'; groupId: string; sceneIds: string[] }
+  | { kind: 'deleteScene'; sceneId: string }
+  | { kind: 'saveEffect'; effect: EffectWrite }
+  | { kind: 'deleteEffect'; effectId: string }
+  | { kind: 'saveSchedules'; schedules: ScheduleWrite[] }
+  | { kind: 'updateSchedule'; scheduleId: string; changes: ScheduleUpdate }
+  | { kind: 'deleteSchedule'; scheduleId: string }
+  | { kind: 'reportScheduleSync'; report: ScheduleSyncReport };
+
+/** Edits are persisted in clear, so they hold no keys. The upload adds them. */
+export type Edit =
+  | RecordEdit
+  | { kind: 'updateUser'; changes: UserUpdate }
+  | { kind: 'createNetwork'; name: string; timezone: string; controllerId: string }
+  | { kind: 'createDevice'; device: Omit<DeviceCreate, 'deviceKey'> }
+  | { kind: 'createGroup'; group: Required<GroupCreate> & { meshGroupAddress: number } };
+
+export type EditOfKind<Kind extends Edit['kind']> = Extract<Edit, { kind: Kind }>;
+
+export interface QueuedEdit {
+  /** Also the `Idempotency-Key` of the upload. */
+  id: string;
+  /** The upload order. */
+  position: number;
+  /** Null for `updateUser`. */
+  networkId: string | null;
+  edit: Edit;
+  /** The name of the edited record when the edit was made. */
+  subjectName: string | null;
+  createdAt: string;
+  /** An acknowledged edit stays applied until a later pull has cached its result. */
+  isAcknowledged: boolean;
+}
+
+/** `key_unavailable`: the key that belongs to the edit is not in this phone's secure storage. */
+export type RejectionCode = ApiErrorCode | 'key_unavailable';
+
+/** An edit that the server rejected. It is kept until the user dismisses it. */
+export interface SyncNotice extends Pick<QueuedEdit, 'id' | 'networkId' | 'edit' | 'subjectName'> {
+  code: RejectionCode;
+  /** The server's explanation. */
+  message: string;
+  /** The later edits that needed a record which `edit` would have created. */
+  dependents: Edit[];
+  rejectedAt: string;
+}
+
+const REPORT_KINDS: readonly Edit['kind'][] = [
+  'saveConfigurations',
+  'reportHealth',
+  'reportScheduleSync',
+];
+
+/** A report comes from the controller, which repeats it if it is lost. Users never see one. */
+export function isReport(edit: Edit): boolean {
+  return REPORT_KINDS.includes(edit.kind);
+}
