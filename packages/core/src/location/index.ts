@@ -1,1 +1,6 @@
-export {};
+export * from './coordinates';
+export * from './epochDay';
+export * from './localTime';
+export * from './sun';
+export * from './timezone';
+export * from './zoneRules';

@@ -1,1 +1,12 @@
-export {};
+export * from './actions';
+export * from './builders';
+export * from './compiler';
+export * from './evaluator';
+export * from './fingerprints';
+export * from './form';
+export * from './nextRun';
+export * from './nights';
+export * from './overlaps';
+export * from './plan';
+export * from './storage';
+export * from './syncStatus';

@@ -1,0 +1,2 @@
+export * from './compile';
+export { type CompiledEntry, type CompilerSchedule, replayEntries } from './entries';

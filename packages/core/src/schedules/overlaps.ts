@@ -1,0 +1,97 @@
+import type { Group } from '@eavelight/api';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { EpochDay } from '../location';
+import { getGroupDeviceIds } from '../records';
+import {
+  getCombinedOccurrences,
+  hasPrecedence,
+  type Occurrence,
+  type ScheduleCalendar,
+  type ScheduleTiming,
+  SEARCH_DAY_COUNT,
+} from './evaluator';
+import { getSchedulePlan, type ResolvedSchedule, type ScheduleRecords } from './plan';
+
+export type PrecedenceReason = 'higherPriority' | 'createdLater' | 'startsLater';
+
+export interface ScheduleOverlap {
+  other: ResolvedSchedule;
+  /** The first of the schedule's groups that `other` also reaches. */
+  group: Group;
+  /** The date of the schedule's first overlapping occurrence. */
+  day: EpochDay;
+  startsAt: number;
+  /** Whether the schedule runs during the overlap, rather than `other`. */
+  isWinner: boolean;
+  /** Why the winner wins. */
+  reason: PrecedenceReason;
+}
+
+/** Searching in steps ends early for the usual overlap, which is in the first days. */
+const SEARCH_STEP_MS = 25 * millisecondsInDay;
+
+export function getPrecedenceReason(first: Occurrence, second: Occurrence): PrecedenceReason {
+  if (first.schedule.priority !== second.schedule.priority) return 'higherPriority';
+  return first.createdAt === second.createdAt ? 'startsLater' : 'createdLater';
+}
+
+function findFirstOverlap(
+  schedule: ScheduleTiming,
+  other: ScheduleTiming,
+  calendar: ScheduleCalendar,
+  now: number,
+): Omit<ScheduleOverlap, 'other' | 'group'> | null {
+  const searchEnd = now + SEARCH_DAY_COUNT * millisecondsInDay;
+  for (let stepStart = now; stepStart < searchEnd; stepStart += SEARCH_STEP_MS) {
+    const stepEnd = stepStart + SEARCH_STEP_MS;
+    let own: Occurrence | undefined;
+    let competing: Occurrence | undefined;
+    for (const occurrence of getCombinedOccurrences(
+      [schedule, other],
+      calendar,
+      stepStart,
+      stepEnd,
+    )) {
+      if (occurrence.schedule === schedule) own = occurrence;
+      else competing = occurrence;
+      const { startsAt } = occurrence;
+      if (!own || !competing || startsAt >= stepEnd) continue;
+      if (Math.min(own.endsAt, competing.endsAt) <= Math.max(startsAt, stepStart)) continue;
+      return {
+        day: own.day,
+        startsAt,
+        isWinner: hasPrecedence(own, competing),
+        reason: getPrecedenceReason(own, competing),
+      };
+    }
+  }
+  return null;
+}
+
+/** The schedules that are active on one of the same lights at the same time, earliest first. */
+export function findOverlaps(
+  records: ScheduleRecords,
+  scheduleId: string,
+  now: number,
+): ScheduleOverlap[] {
+  const schedule = records.schedules[scheduleId];
+  if (!schedule) return [];
+  const { calendar, getDeviceSet, getGroupSet } = getSchedulePlan(records);
+  const groupsByOther = new Map<ResolvedSchedule, Group>();
+  for (const group of schedule.groupIds.flatMap((id) => records.groups[id] ?? [])) {
+    const sets = new Set([
+      getGroupSet(group.id),
+      ...getGroupDeviceIds(records, group).map(getDeviceSet),
+    ]);
+    for (const other of [...sets].flatMap(({ schedules }) => schedules)) {
+      if (other.id !== scheduleId && !groupsByOther.has(other)) groupsByOther.set(other, group);
+    }
+  }
+  return [...groupsByOther]
+    .flatMap(([other, group]) => {
+      const overlap = findFirstOverlap(schedule, other, calendar, now);
+      return overlap ? { ...overlap, other, group } : [];
+    })
+    .sort((first, second) => first.startsAt - second.startsAt);
+}
