@@ -1,7 +1,8 @@
 import type { LightState, Scene, SceneCreate } from '@eavelight/api';
 import { convertKelvinToRgb, WHITE_KELVINS } from '../color';
+import { LIMITS } from '../records/limits';
 
-export const MAX_SCENES_PER_GROUP = 5;
+export const MAX_SCENES_PER_GROUP = LIMITS.scenesPerGroup;
 
 const WARM_WHITE_STATE: LightState = {
   on: true,

@@ -1,0 +1,2 @@
+export { createEffectPlayer } from './effectPlayer';
+export { isPixelLight, isStandardColorLight } from './lightSelection';

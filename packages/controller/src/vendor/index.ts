@@ -1,0 +1,6 @@
+export * from './effectMessages';
+export * from './fieldCodec';
+export * from './layoutTable';
+export * from './tableMessages';
+export * from './tableTransfer';
+export * from './vendorModel';
