@@ -1,1 +1,3 @@
-export {};
+export * from './parseVoiceCommand';
+export * from './planVoiceCommand';
+export type * from './voiceCommand';

@@ -1,0 +1,98 @@
+/** The words of each grammatical category. A word belongs to one category. */
+const WORDS_BY_CATEGORY = {
+  on: 'on activate enable illuminate',
+  off: 'off deactivate disable extinguish kill shutoff shutdown turnoff',
+  increase:
+    'up increase increased raise raised rise higher boost amplify intensify enhance stronger',
+  decrease:
+    'down decrease decreased lower lowered reduce reduced lessen less drop attenuate diminish soften softer weaker',
+  brighten: 'brighten brighter brightened bright lighten lighter',
+  dim: 'dim dimmer dimmed dimming darken darker dark darkness dull',
+  more: 'more add extra',
+  light:
+    'light lights lighting lightings lamp lamps bulb bulbs led leds brightness illumination luminosity color colors colour colours hue',
+  fan: 'fan fans',
+  random: 'random randomize randomise randomly surprise shuffle different',
+  scene: 'scene recall preset',
+  effect: 'effect play pattern animation',
+  verb: 'turn turned turning switch switched put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want need like prefer',
+  determiner: 'the my our your this that these those a an some',
+  preposition: 'in at of to for by with into from near around',
+  conjunction: 'and also plus',
+  /** Starts a reason, in which unknown words are not names. */
+  clause: 'because since so as im its',
+  /** Negations, exceptions and times, which an immediate command would contradict. */
+  unsupported:
+    'dont not never except but unless if when until till after before tomorrow pm oclock noon midnight morning second seconds minute minutes hour hours schedule timer minus',
+  filler: `please pls plz kindly thanks thank hey hi hello ok okay yes eavelight alexa siri google olly computer
+    can could would will may should must shall you i id we me us it them they is are be do ask mind help able possible
+    now just again immediately quickly currently completely totally fully only then there here
+    little bit tad slightly slight somewhat notch touch lot much few even very really way about
+    all every each both any whole entire everything everywhere house home outside outdoor exterior
+    level levels setting settings mode intensity strength output amount speed shade glow something group zone current`,
+} as const;
+
+export type WordCategory = keyof typeof WORDS_BY_CATEGORY;
+
+export const WORD_CATEGORIES = new Map(
+  Object.entries(WORDS_BY_CATEGORY).flatMap(([category, words]) =>
+    words.split(/\s+/).map((word) => [word, category as WordCategory] as const),
+  ),
+);
+
+/** Percentages of brightness or fan speed. */
+export const LEVEL_WORDS = new Map(
+  Object.entries({
+    100: 'maximum max maximize full highest brightest high fast fastest',
+    50: 'half halfway medium',
+    25: 'low slow quarter',
+    5: 'minimum min minimize lowest dimmest slowest',
+  }).flatMap(([level, words]) => words.split(' ').map((word) => [word, Number(level)] as const)),
+);
+
+const DEGREE = '(?: (?:a|bit|little|very|really|so|too|way|quite|getting))*';
+
+/** Expressions whose meaning differs from that of their words, in order of application. */
+const IDIOMS: readonly (readonly [RegExp, string])[] = [
+  [new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} bright\\b`, 'g'), 'dimmer'],
+  [
+    new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} (?:dark|dim)\\b`, 'g'),
+    'brighter',
+  ],
+  [
+    /\bnot (?:bright enough|enough light)\b|\b(?:cant|cannot|can not|hard to) see(?: anything)?\b/g,
+    'brighter',
+  ],
+  [/\btoo (?:much|high|strong|intense|harsh)\b/g, 'decrease'],
+  [/\btoo (?:little|low|weak)\b/g, 'increase'],
+  [/\b(?:all the way up|up all the way|as bright as possible)\b/g, 'increase maximum'],
+  [/\b(?:all the way down|down all the way)\b/g, 'decrease minimum'],
+  [/\b(?:up|down|out|over) here\b|\bthis (?:room|place)\b/g, 'here'],
+  [/\b(?:shut|power)\b(.*) down\b/g, 'off$1'],
+  [
+    /\b(?:shut|close|cut|stop|no more|no)\b(?= (?:(?:all|the|my) )*light)(?!.* down\b)|\b(?:shut|cut|out)\b(?!.* down\b)/g,
+    'off',
+  ],
+  [/\blight up(?= (?:the|my|our)\b)|\bopen(?= (?:the )?light)/g, 'turn on lights'],
+  [/\b(lights?|it|them|turn|go) back (?=(?:on|off|up|down|to)\b)/g, '$1 '],
+  [/\bright (?:now|away)\b/g, 'now'],
+  [/\bper cent\b|\bpercentage\b/g, 'percent'],
+  [/\bi am\b/g, 'im'],
+  [/\bit is\b/g, 'its'],
+];
+
+const QUESTION_PATTERN =
+  /^(?:(?:hey|ok|okay|please) )?(?:is|are|was|were|did|does|do(?! you mind)|will(?! you)|should|whats?|hows?|why|which|who|where)\b/;
+
+export function isQuestion(words: readonly string[]): boolean {
+  return QUESTION_PATTERN.test(words.join(' '));
+}
+
+export function rewriteIdioms(words: readonly string[]): string[] {
+  return IDIOMS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    words.join(' '),
+  )
+    .split(' ')
+    .filter((word) => word !== '');
+}
