@@ -31,6 +31,8 @@ export interface VendorMessage {
   destination: number;
 }
 
+export type StandardSetKind = 'onOff' | 'lightness' | 'color' | 'white';
+
 export interface VendorModel {
   /** Handles a message that passed the binding and subscription checks. Returns the response. */
   handleMessage(message: VendorMessage): Uint8Array | null;
@@ -39,7 +41,7 @@ export interface VendorModel {
   /** JSON that survives power loss. Power-up creates a new instance from it. */
   getPersistentState(): unknown;
   /** Called after a standard Set message was applied. */
-  onStandardSet?(kind: 'onOff' | 'lightness' | 'color' | 'white'): void;
+  onStandardSet?(kind: StandardSetKind): void;
   /** Called after Time Set. `previousTime` is null for the first one after power-up. */
   onTimeSet?(previousTime: number | null): void;
   /**

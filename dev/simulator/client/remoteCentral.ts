@@ -1,0 +1,112 @@
+import type {
+  Advertisement,
+  BleCentral,
+  BluetoothState,
+  ConnectOptions,
+  GattConnection,
+} from '@eavelight/mesh';
+import type { Socket } from 'socket.io-client';
+
+import type { ClientEvents, RadioRequests, ServerEvents } from './protocol';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The callbacks of one scan or connection. */
+interface HandleCallbacks {
+  onAdvertisement?: (advertisement: Advertisement) => void;
+  onNotification?: (value: Uint8Array) => void;
+  onEnded: (error: Error) => void;
+}
+
+/** A central of the simulator process. Bluetooth is off while that process is unreachable. */
+export class RemoteCentral implements BleCentral {
+  private readonly stateListeners = new Set<(state: BluetoothState) => void>();
+  private readonly handles = new Map<number, HandleCallbacks>();
+  private nextHandle = 1;
+
+  constructor(private readonly socket: Socket<ServerEvents, ClientEvents>) {
+    socket.on('state', (state) => this.emitState(state));
+    socket.on('advertisement', (handle, advertisement) => {
+      const serviceData = new Uint8Array(advertisement.serviceData);
+      this.handles.get(handle)?.onAdvertisement?.({ ...advertisement, serviceData });
+    });
+    socket.on('notification', (handle, value) => {
+      this.handles.get(handle)?.onNotification?.(new Uint8Array(value));
+    });
+    socket.on('ended', (handle, reason) => this.endHandle(handle, reason));
+    socket.on('disconnect', (reason) => {
+      this.emitState('poweredOff');
+      for (const handle of [...this.handles.keys()]) this.endHandle(handle, reason);
+    });
+  }
+
+  getState(): Promise<BluetoothState> {
+    return this.sendRequest('getState').catch(() => 'poweredOff');
+  }
+
+  subscribeToState(listener: (state: BluetoothState) => void): () => void {
+    this.stateListeners.add(listener);
+    return () => this.stateListeners.delete(listener);
+  }
+
+  requestPermission(): Promise<BluetoothState> {
+    return this.sendRequest('requestPermission').catch(() => 'poweredOff');
+  }
+
+  startScan(
+    onAdvertisement: (advertisement: Advertisement) => void,
+    onError: (error: Error) => void,
+  ): () => void {
+    const handle = this.createHandle({ onAdvertisement, onEnded: onError });
+    this.sendRequest('startScan', handle).catch((error) => this.endHandle(handle, String(error)));
+    return () => void this.releaseHandle(handle);
+  }
+
+  async connect(peripheralId: string, options: ConnectOptions): Promise<GattConnection> {
+    const { service, refreshGatt, onNotification, onDisconnect } = options;
+    const handle = this.createHandle({ onNotification, onEnded: onDisconnect });
+    try {
+      return {
+        mtu: await this.sendRequest('connect', handle, peripheralId, service, refreshGatt),
+        write: (value) => this.sendRequest('write', handle, Array.from(value)),
+        disconnect: () => this.releaseHandle(handle),
+      };
+    } catch (error) {
+      void this.releaseHandle(handle);
+      throw error;
+    }
+  }
+
+  private async sendRequest<Method extends keyof RadioRequests>(
+    method: Method,
+    ...parameters: Parameters<RadioRequests[Method]>
+  ): Promise<Awaited<ReturnType<RadioRequests[Method]>>> {
+    const result = await this.socket
+      .timeout(REQUEST_TIMEOUT_MS)
+      .emitWithAck('request', method, parameters);
+    if ('error' in result) throw new Error(result.error);
+    return result.value as Awaited<ReturnType<RadioRequests[Method]>>;
+  }
+
+  private emitState(state: BluetoothState): void {
+    for (const listener of [...this.stateListeners]) listener(state);
+  }
+
+  private createHandle(callbacks: HandleCallbacks): number {
+    const handle = this.nextHandle++;
+    this.handles.set(handle, callbacks);
+    return handle;
+  }
+
+  private async releaseHandle(handle: number): Promise<void> {
+    if (!this.handles.delete(handle)) return;
+    // The server releases every handle of a socket that disconnects.
+    await this.sendRequest('release', handle).catch(() => undefined);
+  }
+
+  private endHandle(handle: number, reason: string): void {
+    const callbacks = this.handles.get(handle);
+    this.handles.delete(handle);
+    callbacks?.onEnded(new Error(reason));
+  }
+}

@@ -1,0 +1,84 @@
+import type { BleCentral, GattConnection } from '@eavelight/mesh';
+import type { Socket } from 'socket.io';
+
+import type { ClientEvents, RadioRequests, RadioResult, ServerEvents } from '../client/protocol';
+import type { Simulator } from '../simulator';
+import { getErrorMessage } from './getErrorMessage';
+
+type RadioSocket = Socket<ClientEvents, ServerEvents>;
+
+function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioRequests {
+  const scanStoppers = new Map<number, () => void>();
+  const connections = new Map<number, GattConnection>();
+
+  async function release(handle: number): Promise<void> {
+    scanStoppers.get(handle)?.();
+    scanStoppers.delete(handle);
+    await connections.get(handle)?.disconnect();
+    connections.delete(handle);
+  }
+
+  function endHandle(handle: number, reason: string): void {
+    socket.emit('ended', handle, reason);
+    void release(handle);
+  }
+
+  socket.on('disconnect', () => {
+    for (const handle of [...scanStoppers.keys(), ...connections.keys()]) void release(handle);
+  });
+
+  return {
+    getState: () => central.getState(),
+    requestPermission: () => central.requestPermission(),
+    startScan(handle) {
+      const stopScan = central.startScan(
+        (advertisement) => {
+          const serviceData = Array.from(advertisement.serviceData);
+          socket.emit('advertisement', handle, { ...advertisement, serviceData });
+        },
+        (error) => endHandle(handle, error.message),
+      );
+      scanStoppers.set(handle, stopScan);
+    },
+    async connect(handle, peripheralId, service, refreshGatt) {
+      const connection = await central.connect(peripheralId, {
+        service,
+        refreshGatt,
+        onNotification: (value) => socket.emit('notification', handle, Array.from(value)),
+        onDisconnect: () => endHandle(handle, `Peripheral ${peripheralId} disconnected`),
+      });
+      connections.set(handle, connection);
+      if (socket.disconnected) await release(handle);
+      return connection.mtu;
+    },
+    async write(handle, value) {
+      const connection = connections.get(handle);
+      if (!connection) throw new Error(`Connection ${handle} is closed`);
+      await connection.write(new Uint8Array(value));
+    },
+    release,
+  };
+}
+
+async function handleRequest(handlers: RadioRequests, method: keyof RadioRequests, parameters: unknown[]): Promise<RadioResult<unknown>> {
+  try {
+    return { value: await Reflect.apply(handlers[method], handlers, parameters) };
+  } catch (error) {
+    return { error: getErrorMessage(error) };
+  }
+}
+
+/** Serves the shared clock, and the central that the client named, on `socket`. */
+export function serveRadio(socket: RadioSocket, simulator: Simulator): void {
+  const central = simulator.createCentral(String(socket.handshake.auth.centralName));
+  const handlers = createRequestHandlers(socket, central);
+  socket.on('request', (method, parameters, acknowledge) => {
+    void handleRequest(handlers, method, parameters).then(acknowledge);
+  });
+
+  const sendTime = (): void => void socket.emit('time', simulator.getTime());
+  socket.on('disconnect', simulator.clock.subscribeToAdjustments(sendTime));
+  socket.on('disconnect', central.subscribeToState((state) => socket.emit('state', state)));
+  sendTime();
+  void central.getState().then((state) => socket.emit('state', state));
+}
