@@ -1,0 +1,1 @@
+export { createPhoneBleCentral } from './phoneBleCentral';
