@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { type ColorToken, useTheme } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative: the control that contains it carries the accessibility label. */
+export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

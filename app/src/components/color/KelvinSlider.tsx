@@ -1,0 +1,99 @@
+import {
+  clampKelvin,
+  convertKelvinToRgb,
+  formatHexColor,
+  getWhiteName,
+  KELVIN_STEP,
+  MAX_KELVIN,
+  MIN_KELVIN,
+  WHITE_KELVINS,
+} from '@eavelight/core';
+import Slider from '@react-native-community/slider';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type SliderChangeHandler, useSliderDrag } from '../controls/useSliderDrag';
+import { Text } from '../Text';
+import { ColorSwatch } from './ColorSwatch';
+import { ColorThumb, THUMB_SIZE } from './ColorThumb';
+
+const KELVIN_RANGE = MAX_KELVIN - MIN_KELVIN;
+
+function getTrackColor(fraction: number): string {
+  return formatHexColor(convertKelvinToRgb(MIN_KELVIN + fraction * KELVIN_RANGE));
+}
+
+const TRACK_COLORS = [
+  getTrackColor(0),
+  getTrackColor(0.2),
+  ...[0.4, 0.6, 0.8, 1].map(getTrackColor),
+] as const;
+
+interface KelvinSliderProps {
+  kelvin: number;
+  onChange: SliderChangeHandler;
+}
+
+export function KelvinSlider({ kelvin, onChange }: KelvinSliderProps): ReactElement {
+  const { t } = useTranslation();
+  const { displayedValue, sliderProps } = useSliderDrag(clampKelvin(kelvin), onChange);
+  return (
+    <View className="gap-3">
+      <View className="items-center">
+        <Text variant="display">{t('white.kelvin', { kelvin: displayedValue })}</Text>
+        <Text variant="secondary" color="muted">
+          {t(`white.names.${getWhiteName(displayedValue)}`)}
+        </Text>
+      </View>
+      <View className="overflow-hidden rounded-full border-2 border-outline px-1.5">
+        <LinearGradient
+          colors={TRACK_COLORS}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+        <View className="absolute inset-x-6 inset-y-0">
+          <ColorThumb
+            color={convertKelvinToRgb(displayedValue)}
+            x={`${(100 * (displayedValue - MIN_KELVIN)) / KELVIN_RANGE}%`}
+            y="50%"
+          />
+        </View>
+        <Slider
+          {...sliderProps}
+          accessibilityLabel={t('white.label')}
+          minimumValue={MIN_KELVIN}
+          maximumValue={MAX_KELVIN}
+          step={KELVIN_STEP}
+          tapToSeek
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          thumbSize={THUMB_SIZE}
+          style={{ height: 48 }}
+        />
+      </View>
+      <View className="-mt-1.5 flex-row justify-between px-1">
+        <Text variant="secondary" color="muted">
+          {t('white.warmEnd')}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {t('white.coolEnd')}
+        </Text>
+      </View>
+      <View className="flex-row justify-between">
+        {Object.values(WHITE_KELVINS).map((presetKelvin) => (
+          <ColorSwatch
+            key={presetKelvin}
+            hexColor={formatHexColor(convertKelvinToRgb(presetKelvin))}
+            label={t(`white.names.${getWhiteName(presetKelvin)}`)}
+            isSelected={presetKelvin === displayedValue}
+            onPress={() => onChange(presetKelvin, true)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+export * from './color/ColorPicker';
+export * from './color/ColorSwatch';
+export * from './color/KelvinSlider';
+export * from './controls/Button';
+export * from './controls/Chip';
+export * from './controls/IconButton';
+export * from './controls/PowerButton';
+export * from './controls/SegmentedControl';
+export * from './controls/SliderRow';
+export * from './controls/Switch';
+export * from './feedback/Badge';
+export * from './feedback/Banner';
+export * from './feedback/ProgressBar';
+export * from './feedback/ScreenStates';
+export type { Tone } from './feedback/tones';
+export { ButtonField } from './fields/ButtonField';
+export { FieldError } from './fields/FieldFrame';
+export * from './fields/filterByName';
+export * from './fields/getNameError';
+export * from './fields/PickerField';
+export * from './fields/SearchField';
+export * from './fields/TargetPicker';
+export * from './fields/TextField';
+export * from './Icon';
+export { Card, Divider } from './layout/Card';
+export * from './layout/Headers';
+export * from './layout/ListRow';
+export * from './layout/Screen';
+export * from './layout/SectionCard';
+export * from './layout/Tiles';
+export * from './overlays/ListSheet';
+export {
+  confirmAction,
+  type MenuOption,
+  promptForName,
+  showOptionsMenu,
+  showToast,
+} from './overlays/overlayStore';
+export * from './overlays/OverlayHost';
+export * from './overlays/runWithErrorToast';
+export * from './overlays/Sheet';
+export * from './overlays/useDiscardGuard';
+export * from './overlays/useSheet';
+export * from './previews/House';
+export * from './previews/LedRow';
+export * from './Text';
+export * from './useCurrentTime';

@@ -1,0 +1,132 @@
+import { selectionAsync } from 'expo-haptics';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+interface GradientSwatchProps {
+  colors: readonly string[];
+  /** The side length. Without it the swatch fills its parent's width. */
+  size?: number;
+}
+
+export function GradientSwatch({ colors, size }: GradientSwatchProps): ReactElement {
+  const [firstColor = 'black', secondColor = firstColor, ...otherColors] = colors;
+  return (
+    <LinearGradient
+      colors={[firstColor, secondColor, ...otherColors]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={{ width: size ?? '100%', aspectRatio: 1, borderRadius: 8 }}
+    >
+      <View className="flex-1 rounded-tile border border-black/10" />
+    </LinearGradient>
+  );
+}
+
+function TileLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text variant="caption" numberOfLines={2} className="text-center">
+      {label}
+    </Text>
+  );
+}
+
+interface GradientTileProps {
+  label: string;
+  colors: readonly string[];
+  isActive?: boolean;
+  /** A marker in the lower corner, such as a heart. */
+  icon?: IconName;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function GradientTile({
+  label,
+  colors,
+  isActive = false,
+  icon,
+  onPress,
+  onLongPress,
+}: GradientTileProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={isActive}
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: t('moreOptions') }]}
+      onAccessibilityAction={onLongPress}
+      onPress={() => {
+        void selectionAsync();
+        onPress();
+      }}
+      onLongPress={onLongPress}
+      className="gap-0.5 active:opacity-70"
+    >
+      <View
+        className={`rounded-card border-2 p-0.5 ${isActive ? 'border-accent' : 'border-transparent'}`}
+      >
+        <GradientSwatch colors={colors} />
+        {isActive && (
+          <Animated.View
+            entering={ZoomIn.springify()}
+            style={{ position: 'absolute', top: 6, right: 6 }}
+          >
+            <View className="h-5 w-5 items-center justify-center rounded-full bg-primary">
+              <Icon name="checkmark" size={14} color="on-solid" />
+            </View>
+          </Animated.View>
+        )}
+        {icon && (
+          <View className="absolute bottom-1.5 left-1.5 h-5 w-5 items-center justify-center rounded-full bg-black/50">
+            <Icon name={icon} size={12} color="on-solid" />
+          </View>
+        )}
+      </View>
+      <TileLabel label={label} />
+    </Pressable>
+  );
+}
+
+export function AddTile({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="gap-0.5 active:opacity-60"
+    >
+      <View className="p-1">
+        <View className="aspect-square w-full items-center justify-center rounded-tile border-2 border-dashed border-muted">
+          <Icon name="add" size={22} color="muted" />
+        </View>
+      </View>
+      <TileLabel label={label} />
+    </Pressable>
+  );
+}
+
+interface TileGridProps {
+  columnCount?: number;
+  children: ReactNode;
+}
+
+export function TileGrid({ columnCount = 4, children }: TileGridProps): ReactElement {
+  return (
+    <View className="-mx-1 -mt-1 flex-row flex-wrap gap-y-2">
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((tile) => (
+          <View key={tile.key} style={{ width: `${100 / columnCount}%` }}>
+            {tile}
+          </View>
+        ))}
+    </View>
+  );
+}

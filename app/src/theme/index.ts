@@ -1,0 +1,4 @@
+export * from './fonts';
+export * from './themePreference';
+export * from './ThemeProvider';
+export * from './ThemeScope';
