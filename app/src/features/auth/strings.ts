@@ -1,0 +1,18 @@
+export const authStrings = {
+  tagline: 'Your outdoor lights, every night of the year',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  invalidEmail: 'Enter an e-mail address such as you@example.com.',
+  sendCode: 'Send me a code',
+  explanation: 'We’ll e-mail you an 8-digit code.\nNew here? The same code creates your account.',
+  sessionExpired: 'You were signed out. Sign in again, and any changes on this phone will upload.',
+  codeTitle: 'Check your e-mail',
+  codeSentTo: 'We sent an 8-digit code to',
+  code: 'Code',
+  codeHint: 'It works for 10 minutes. If it doesn’t arrive, look in your spam folder.',
+  incompleteCode: 'Enter the 8 digits from the e-mail.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  resent: 'A new code is on its way.',
+} as const;

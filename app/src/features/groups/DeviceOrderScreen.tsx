@@ -1,0 +1,125 @@
+import type { Device } from '@eavelight/api';
+import { FlashList } from '@shopify/flash-list';
+import { selectionAsync } from 'expo-haptics';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BarHeader,
+  Button,
+  Card,
+  CardGap,
+  IconButton,
+  runWithErrorToast,
+  Screen,
+  Text,
+  useDiscardGuard,
+} from '../../components';
+import { useLightCommands } from '../../control';
+import type { ScreenProps } from '../../navigation/paramLists';
+import { useNetworkSync } from '../../sync';
+import { useGroupContents } from './useGroupContents';
+
+interface DeviceOrderRowProps {
+  device: Device;
+  index: number;
+  isLast: boolean;
+  onMove: (targetIndex: number) => void;
+}
+
+function DeviceOrderRow({
+  device: { id, name },
+  index,
+  isLast,
+  onMove,
+}: DeviceOrderRowProps): ReactElement {
+  const { t } = useTranslation('groups', { keyPrefix: 'order' });
+  const commands = useLightCommands();
+  return (
+    <Card isPadded={false} className="flex-row items-center py-1.5 pl-3">
+      <Text weight="bold" color="link" className="min-w-6 pr-1">
+        {index + 1}
+      </Text>
+      <Text weight="semibold" numberOfLines={2} className="flex-1">
+        {name}
+      </Text>
+      <IconButton
+        icon="flash"
+        color="link"
+        label={t('blink', { name })}
+        onPress={() => void commands.blink(id)}
+      />
+      <IconButton
+        icon="arrow-up"
+        label={t('moveUp', { name })}
+        isDisabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('moveDown', { name })}
+        isDisabled={isLast}
+        onPress={() => onMove(index + 1)}
+      />
+    </Card>
+  );
+}
+
+export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrder'>): ReactElement {
+  const { groupId } = route.params;
+  const { t } = useTranslation('groups', { keyPrefix: 'order' });
+  const networkSync = useNetworkSync();
+  const [initialDevices] = useState(useGroupContents(groupId).devices);
+  const [devices, setDevices] = useState(initialDevices);
+  const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
+  const disableGuard = useDiscardGuard(hasChanges);
+
+  function moveDevice(device: Device, targetIndex: number): void {
+    void selectionAsync();
+    const reorderedDevices = devices.filter((otherDevice) => otherDevice !== device);
+    reorderedDevices.splice(targetIndex, 0, device);
+    setDevices(reorderedDevices);
+  }
+
+  async function saveOrder(): Promise<void> {
+    const deviceOrder = devices.map(({ id }) => id);
+    await networkSync.submitEdit({ kind: 'updateGroup', groupId, changes: { deviceOrder } });
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<BarHeader title={t('title')} />}
+      footer={
+        <Button
+          label={t('save')}
+          isDisabled={!hasChanges}
+          onPress={() => runWithErrorToast(saveOrder)}
+        />
+      }
+    >
+      <FlashList
+        data={devices}
+        keyExtractor={(device) => device.id}
+        renderItem={({ item, index }) => (
+          <DeviceOrderRow
+            device={item}
+            index={index}
+            isLast={index === devices.length - 1}
+            onMove={(targetIndex) => moveDevice(item, targetIndex)}
+          />
+        )}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={
+          <Text color="muted" className="pb-3">
+            {t('explanation')}
+          </Text>
+        }
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Group } from '@eavelight/api';
+import { LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { openURL } from 'expo-linking';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Banner,
+  CardGap,
+  filterByName,
+  LIST_CONTENT_STYLE,
+  NoMatches,
+  runWithErrorToast,
+  SEARCH_THRESHOLD,
+  SearchField,
+} from '../../components';
+import { useServices } from '../../services';
+import { useRecords } from '../../sync';
+import { GroupCard } from '../groups/GroupCard';
+import { ConnectionBanner } from './ConnectionBanner';
+import { NoGroups, NoLights } from './EmptyStates';
+import { LiveHouseCard } from './LiveHouseCard';
+
+/** Past this scroll offset the house is out of view, even below two banners. */
+const HOUSE_HIDDEN_OFFSET = 340;
+
+/** Zones, then groups, each sorted by name. */
+function useSortedGroups(): readonly Group[] {
+  const groupTable = useRecords((records) => records.groups);
+  return useMemo(() => {
+    const groups = sortByName(Object.values(groupTable));
+    return [
+      ...groups.filter(({ kind }) => kind === 'zone'),
+      ...groups.filter(({ kind }) => kind === 'group'),
+    ];
+  }, [groupTable]);
+}
+
+function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactElement {
+  const { t } = useTranslation('home');
+  const { consoleUrl } = useServices();
+  const deviceCount = useRecords((records) => records.network.deviceCount);
+  if (deviceCount === 0) return <NoLights />;
+  return (
+    <View className="gap-3 pb-3">
+      <ConnectionBanner />
+      {deviceCount > LARGE_NETWORK_DEVICE_COUNT && (
+        <Banner
+          tone="info"
+          icon="desktop-outline"
+          message={t('largeNetwork', { count: LARGE_NETWORK_DEVICE_COUNT })}
+          action={{
+            label: t('openConsole'),
+            onPress: () => runWithErrorToast(() => openURL(consoleUrl)),
+          }}
+        />
+      )}
+      <LiveHouseCard isVisible={isHouseVisible} />
+    </View>
+  );
+}
+
+export function GroupList(): ReactElement {
+  const { t } = useTranslation('home');
+  const groups = useSortedGroups();
+  const [query, setQuery] = useState('');
+  const [isHouseVisible, setIsHouseVisible] = useState(true);
+  const [visibleGroupIds, setVisibleGroupIds] = useState<readonly string[]>([]);
+  const matchingGroups = useMemo(() => filterByName(groups, query), [groups, query]);
+  const isSearching = query !== '';
+
+  const updateVisibleGroups = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Group>[] }) => {
+      setVisibleGroupIds(viewableItems.map(({ key }) => key));
+    },
+    [],
+  );
+
+  return (
+    <>
+      {(groups.length > SEARCH_THRESHOLD || isSearching) && (
+        <View className="px-4 pb-3">
+          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlashList
+        data={matchingGroups}
+        keyExtractor={(group) => group.id}
+        renderItem={({ item }) => (
+          <GroupCard group={item} isVisible={visibleGroupIds.includes(item.id)} />
+        )}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={isSearching ? null : <ListHeader isHouseVisible={isHouseVisible} />}
+        ListEmptyComponent={isSearching ? <NoMatches query={query} /> : <NoGroups />}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onViewableItemsChanged={updateVisibleGroups}
+        onScroll={({ nativeEvent }) =>
+          setIsHouseVisible(nativeEvent.contentOffset.y < HOUSE_HIDDEN_OFFSET)
+        }
+      />
+    </>
+  );
+}

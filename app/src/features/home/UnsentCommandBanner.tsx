@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '../../components';
+import { useUnsentCommand } from '../../control';
+
+/** Says why the last command was not sent. Only "Try again" sends it. */
+export function UnsentCommandBanner(): ReactElement | null {
+  const { t } = useTranslation(['home', 'common']);
+  const unsentCommand = useUnsentCommand();
+  const isFocused = useIsFocused();
+  if (!unsentCommand || !isFocused) return null;
+  return (
+    <View className="px-4 pb-3">
+      <Banner
+        icon="cloud-offline"
+        message={t(`unsent.${unsentCommand.reason}`)}
+        action={{ label: t('common:tryAgain'), onPress: () => void unsentCommand.retry() }}
+        onDismiss={() => unsentCommand.dismiss()}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,133 @@
+import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
+import { FlashList } from '@shopify/flash-list';
+import { getCalendars } from 'expo-localization';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  Card,
+  CardGap,
+  EmptyState,
+  ErrorState,
+  filterByName,
+  House,
+  IconButton,
+  LoadingState,
+  NoMatches,
+  promptForName,
+  runWithErrorToast,
+  Screen,
+  SEARCH_THRESHOLD,
+  SearchField,
+  TitleHeader,
+} from '../../components';
+import type { ScreenProps } from '../../navigation/paramLists';
+import { useSyncEngine, useSyncState } from '../../sync';
+import { NetworkCard } from './NetworkCard';
+import { SyncIndicator } from './SyncIndicator';
+
+function NoNetworks(): ReactElement {
+  const { t } = useTranslation('networks');
+  const engine = useSyncEngine();
+  const status = useSyncState((state) => state.networkListStatus);
+  if (status === 'loading') return <LoadingState />;
+  if (status === 'failed')
+    return (
+      <ErrorState
+        title={t('sync.offline')}
+        message={t('listFailed')}
+        onRetry={() => void engine.synchronize()}
+      />
+    );
+  return (
+    <EmptyState
+      title={t('empty.title')}
+      message={t('empty.message')}
+      illustration={
+        <Card isPadded={false}>
+          <House state={DEFAULT_LIGHT_STATE} />
+        </Card>
+      }
+    />
+  );
+}
+
+function NetworkList(): ReactElement {
+  const { t } = useTranslation('networks');
+  const engine = useSyncEngine();
+  const networks = useSyncState((state) => state.networks);
+  const [query, setQuery] = useState('');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isLong = networks.length > SEARCH_THRESHOLD;
+
+  async function refreshNetworks(): Promise<void> {
+    setIsRefreshing(true);
+    await engine.synchronize();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <>
+      {isLong && (
+        <View className="px-4 pb-3">
+          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlashList
+        data={isLong ? filterByName(networks, query) : networks}
+        keyExtractor={(network) => network.id}
+        renderItem={({ item }) => <NetworkCard network={item} hasPicture={!isLong} />}
+        ItemSeparatorComponent={CardGap}
+        ListEmptyComponent={<NoMatches query={query} />}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={() => void refreshNetworks()}
+      />
+    </>
+  );
+}
+
+export function NetworkListScreen({ navigation }: ScreenProps<'Networks'>): ReactElement {
+  const { t } = useTranslation('networks');
+  const engine = useSyncEngine();
+  const hasNetworks = useSyncState((state) => state.networks.length > 0);
+
+  async function createNetwork(): Promise<void> {
+    const name = await promptForName({
+      title: t('createTitle'),
+      label: t('nameLabel'),
+      placeholder: t('namePlaceholder'),
+      hint: t('nameHint'),
+      submitLabel: t('createSubmit'),
+    });
+    if (name === null) return;
+    const timezone = getCalendars()[0].timeZone ?? 'UTC';
+    navigation.navigate('Network', { networkId: await engine.createNetwork({ name, timezone }) });
+  }
+
+  return (
+    <Screen
+      isScrollable={!hasNetworks}
+      header={
+        <TitleHeader title={t('title')}>
+          <SyncIndicator />
+          <IconButton
+            isOutlined
+            icon="person"
+            label={t('account')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </TitleHeader>
+      }
+      footer={
+        <Button icon="add" label={t('create')} onPress={() => runWithErrorToast(createNetwork)} />
+      }
+    >
+      {hasNetworks ? <NetworkList /> : <NoNetworks />}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Card, ListRow, runWithErrorToast, Sheet, showToast, Text } from '../../components';
+import { getErrorMessage } from '../../i18n';
+import { type SyncNotice, useSyncEngine, useSyncState } from '../../sync';
+
+function RejectedEditCard({ notice }: { notice: SyncNotice }): ReactElement {
+  const { t } = useTranslation(['networks', 'common']);
+  const engine = useSyncEngine();
+  const action = t(`sync.edits.${notice.edit.kind}`);
+  return (
+    <Card hasError>
+      <View className="gap-0.5">
+        <Text weight="semibold">
+          {notice.subjectName
+            ? t('sync.noticeTitle', { action, name: notice.subjectName })
+            : action}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {getErrorMessage(notice.code)}
+        </Text>
+        {notice.dependents.length > 0 && (
+          <Text variant="secondary" color="muted">
+            {t('sync.dependents', { count: notice.dependents.length })}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          isCompact
+          variant="secondary"
+          className="flex-1"
+          label={t('common:dismiss')}
+          onPress={() => runWithErrorToast(() => engine.dismissNotice(notice.id))}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          className="flex-1"
+          label={t('common:tryAgain')}
+          onPress={() => runWithErrorToast(() => engine.retryNotice(notice.id))}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function SyncSheet({
+  isOpen,
+  onClose,
+}: {
+  isOpen: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('networks', { keyPrefix: 'sync' });
+  const engine = useSyncEngine();
+  const isOnline = useSyncState((state) => state.isOnline);
+  const pendingEditCount = useSyncState((state) => state.pendingEditCount);
+  const notices = useSyncState((state) => state.notices);
+  const [isSyncing, setIsSyncing] = useState(false);
+  const isSettled = isOnline && pendingEditCount === 0;
+
+  async function synchronizeEdits(): Promise<void> {
+    setIsSyncing(true);
+    const isSynchronized = await engine.synchronize();
+    setIsSyncing(false);
+    if (!isSynchronized) showToast({ tone: 'info', message: t('stillOffline') });
+  }
+
+  return (
+    <Sheet
+      title={t('title')}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={
+        !isSettled && (
+          <Button
+            icon="sync"
+            label={t('syncNow')}
+            isLoading={isSyncing}
+            onPress={() => void synchronizeEdits()}
+          />
+        )
+      }
+    >
+      {!isOnline && (
+        <ListRow icon="cloud-offline" title={t('offline')} subtitle={t('offlineDetail')} />
+      )}
+      {pendingEditCount > 0 && (
+        <ListRow
+          icon="cloud-upload"
+          title={t('waiting', { count: pendingEditCount })}
+          subtitle={t('waitingDetail')}
+        />
+      )}
+      {isSettled && notices.length === 0 && (
+        <ListRow icon="cloud-done" title={t('upToDate')} subtitle={t('upToDateDetail')} />
+      )}
+      {notices.map((notice) => (
+        <RejectedEditCard key={notice.id} notice={notice} />
+      ))}
+    </Sheet>
+  );
+}

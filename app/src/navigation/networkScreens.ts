@@ -1,0 +1,8 @@
+import { groupsScreens } from '../features/groups/routes';
+import { NetworkTabs } from './NetworkTabs';
+
+/** The screens that need an open network. The first one is the initial route. */
+export const networkScreens = {
+  Tabs: NetworkTabs,
+  ...groupsScreens,
+};
