@@ -1,1 +1,2 @@
 export * from './scenes';
+export * from './usage';

@@ -3,11 +3,11 @@ const WORDS_BY_CATEGORY = {
   on: 'on activate enable illuminate',
   off: 'off deactivate disable extinguish kill shutoff shutdown turnoff',
   increase:
-    'up increase increased raise raised rise higher boost amplify intensify enhance stronger',
+    'up increase increased raise raised rise higher boost amplify intensify enhance stronger heighten improve elevate maximize maximise',
   decrease:
-    'down decrease decreased lower lowered reduce reduced lessen less drop attenuate diminish soften softer weaker',
-  brighten: 'brighten brighter brightened bright lighten lighter',
-  dim: 'dim dimmer dimmed dimming darken darker dark darkness dull',
+    'down decrease decreased lower lowered reduce reduced lessen less drop attenuate diminish soften softer weaker lesser fade minimize minimise',
+  brighten: 'brighten brighter brightened brightener brightening bright lighten lighter',
+  dim: 'dim dimmer dimmed dimming darken darker dark darkness dull duller',
   more: 'more add extra',
   light:
     'light lights lighting lightings lamp lamps bulb bulbs led leds brightness illumination luminosity color colors colour colours hue',
@@ -15,7 +15,8 @@ const WORDS_BY_CATEGORY = {
   random: 'random randomize randomise randomly surprise shuffle different',
   scene: 'scene recall preset',
   effect: 'effect play pattern animation',
-  verb: 'turn turned turning switch switched put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want need like prefer',
+  verb: `turn turned turning switch switched put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want wanna need needs like prefer wish
+    setting making changed become look try hit flick click press push pull send provide`,
   determiner: 'the my our your this that these those a an some',
   preposition: 'in at of to for by with into from near around',
   conjunction: 'and also plus',
@@ -25,11 +26,14 @@ const WORDS_BY_CATEGORY = {
   unsupported:
     'dont not never except but unless if when until till after before tomorrow pm oclock noon midnight morning second seconds minute minutes hour hours schedule timer minus',
   filler: `please pls plz kindly thanks thank hey hi hello ok okay yes eavelight alexa siri google olly computer
+    assistant system app robot bot pda cortana buddy dude
     can could would will may should must shall you i id we me us it them they is are be do ask mind help able possible
     now just again immediately quickly currently completely totally fully only then there here
     little bit tad slightly slight somewhat notch touch lot much few even very really way about
     all every each both any whole entire everything everywhere house home outside outdoor exterior
-    level levels setting settings mode intensity strength output amount speed shade glow something group zone current`,
+    level levels settings mode intensity strength output amount speed shade glow something group zone current
+    ahead appreciate sure well too rather quite kind sort great good nice dear
+    asap automatically instantly gently slowly gradually further anymore step than percent`,
 } as const;
 
 export type WordCategory = keyof typeof WORDS_BY_CATEGORY;
@@ -43,10 +47,10 @@ export const WORD_CATEGORIES = new Map(
 /** Percentages of brightness or fan speed. */
 export const LEVEL_WORDS = new Map(
   Object.entries({
-    100: 'maximum max maximize full highest brightest high fast fastest',
+    100: 'maximum max full highest brightest high fast fastest',
     50: 'half halfway medium',
     25: 'low slow quarter',
-    5: 'minimum min minimize lowest dimmest slowest',
+    5: 'minimum min lowest dimmest slowest',
   }).flatMap(([level, words]) => words.split(' ').map((word) => [word, Number(level)] as const)),
 );
 
@@ -54,6 +58,7 @@ const DEGREE = '(?: (?:a|bit|little|very|really|so|too|way|quite|getting))*';
 
 /** Expressions whose meaning differs from that of their words, in order of application. */
 const IDIOMS: readonly (readonly [RegExp, string])[] = [
+  [/^(?:it is|its)(?: getting)? dark(?: (?:in|out))?(?: here| outside)?$/, 'lights on'],
   [new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} bright\\b`, 'g'), 'dimmer'],
   [
     new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} (?:dark|dim)\\b`, 'g'),

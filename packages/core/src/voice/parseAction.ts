@@ -3,9 +3,12 @@ import { WORD_CATEGORIES } from './lexicon';
 import { filterTokens, hasToken, isTokenType, type Token } from './tokenize';
 import type { VoiceAction } from './voiceCommand';
 
+const DIM_BRIGHTNESS = 30;
 const DEFAULT_BRIGHTNESS_STEP = 25;
 const SMALL_BRIGHTNESS_STEP = 10;
 const SMALL_STEP_WORDS = ['little', 'bit', 'tad', 'slightly', 'notch', 'touch'];
+/** After a direction, these mean its end: "dim to the max" is the lowest brightness. */
+const EXTREME_LEVEL_PATTERN = /^(?:max|min|full)|est$/;
 /** In "up to eight", a number this small can be a percentage or a level out of ten. */
 const MAX_AMBIGUOUS_LEVEL = 10;
 
@@ -27,7 +30,9 @@ function hasOnParticle(tokens: readonly Token[]): boolean {
 /** The brightness that accompanies a color, white, effect or scene, as in "red at 40 percent". */
 export function getSpokenBrightness(tokens: readonly Token[]): { brightness?: number } {
   const [level] = filterTokens(tokens, 'level');
-  return level && !level.isRelative ? { brightness: Math.max(1, level.value) } : {};
+  if (level && !level.isRelative) return { brightness: Math.max(1, level.value) };
+  if (hasToken(tokens, 'dim')) return { brightness: DIM_BRIGHTNESS };
+  return hasToken(tokens, 'brighten') ? { brightness: 100 } : {};
 }
 
 /** Whether the phrase asks for two things that one command cannot do, or for a level above 100. */
@@ -85,6 +90,7 @@ function parseBrightnessAction(tokens: readonly Token[]): VoiceAction | null {
   const kind = getBrightnessDirection(tokens);
   if (level?.isRelative) return kind && { kind, amount: level.value };
   if (level?.value === 0) return { kind: 'turnOff' };
+  if (kind && EXTREME_LEVEL_PATTERN.test(level?.words[0] ?? '')) return { kind, amount: 100 };
   if (level && (!kind || level.hasUnit || level.value > MAX_AMBIGUOUS_LEVEL)) {
     return { kind: 'setBrightness', brightness: level.value };
   }
