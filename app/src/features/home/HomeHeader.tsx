@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { formatInTimezone, getTodaySunTimes, hasCoordinates } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,9 +14,17 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
   const network = useNetwork();
-  const now = new TZDate(useCurrentTime(), network.timezone);
+  const now = useCurrentTime();
+  const hour = Number(formatInTimezone(now, network.timezone, 'H'));
+  const sunset = hasCoordinates(network) ? getTodaySunTimes(network, now).sunset : null;
+  const subtitle =
+    sunset === null
+      ? undefined
+      : t(sunset > now ? 'sunsetAhead' : 'sunsetPassed', {
+          time: formatInTimezone(sunset, network.timezone, 'h:mm a'),
+        });
   return (
-    <TitleHeader title={t(`greetings.${getDayPeriod(now.getHours())}`)}>
+    <TitleHeader title={t(`greetings.${getDayPeriod(hour)}`)} subtitle={subtitle}>
       <SyncIndicator />
     </TitleHeader>
   );
