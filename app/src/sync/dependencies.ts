@@ -22,4 +22,8 @@ export interface SyncDependencies {
   secureStorage: SecureStorage;
   connectivity: Connectivity;
   getRandomBytes: (byteCount: number) => Uint8Array;
+  /** Returns a random UUID. */
+  createId: () => string;
+  /** Receives the errors of background work, other than failed requests. */
+  onError: (error: unknown) => void;
 }

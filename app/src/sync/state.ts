@@ -55,3 +55,13 @@ export interface NetworkState {
   /** The server has no controller address left for this phone. */
   isRemoteOnly: boolean;
 }
+
+export const CLOSED_NETWORK_STATE: NetworkState = {
+  status: 'loading',
+  progress: null,
+  records: null,
+  isComplete: false,
+  keys: null,
+  lease: null,
+  isRemoteOnly: false,
+};

@@ -11,6 +11,8 @@ export interface ApiClientOptions {
   getToken: () => string | null;
   /** Called after a 401 response, with the token that the server refused. */
   onUnauthenticated?: (token: string) => void;
+  /** Aborts every request that has no signal of its own. */
+  signal?: AbortSignal;
 }
 
 export interface RequestOptions {
@@ -59,6 +61,7 @@ function isSuccess({ status, data }: AxiosResponse<unknown>): boolean {
 export function createRequestSender(options: ApiClientOptions): SendRequest {
   const http = axios.create({
     baseURL: options.baseUrl,
+    signal: options.signal,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,

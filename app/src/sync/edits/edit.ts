@@ -2,7 +2,6 @@ import type {
   ApiErrorCode,
   DeviceConfiguration,
   DeviceCreate,
-  DeviceHealth,
   DeviceUpdate,
   EffectWrite,
   GroupCreate,
@@ -23,7 +22,6 @@ export type RecordEdit =
   | { kind: 'removeDevices'; deviceIds: string[]; isForced: boolean }
   | { kind: 'confirmDeviceReset'; deviceIds: string[] }
   | { kind: 'saveConfigurations'; configurations: DeviceConfiguration[] }
-  | { kind: 'reportHealth'; health: DeviceHealth[] }
   | { kind: 'updateGroup'; groupId: string; changes: GroupUpdate }
   | { kind: 'deleteGroup'; groupId: string }
   | { kind: 'createScene'; groupId: string; scene: SceneCreate }
@@ -75,11 +73,7 @@ export interface SyncNotice extends Pick<QueuedEdit, 'id' | 'networkId' | 'edit'
   rejectedAt: string;
 }
 
-const REPORT_KINDS: readonly Edit['kind'][] = [
-  'saveConfigurations',
-  'reportHealth',
-  'reportScheduleSync',
-];
+const REPORT_KINDS: readonly Edit['kind'][] = ['saveConfigurations', 'reportScheduleSync'];
 
 /** A report comes from the controller, which repeats it if it is lost. Users never see one. */
 export function isReport(edit: Edit): boolean {

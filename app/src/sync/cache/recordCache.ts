@@ -1,0 +1,152 @@
+import {
+  applyChangePage,
+  type ChangePage,
+  createEmptyRecords,
+  type Network,
+  type NetworkRecords,
+  TABLE_NAMES,
+  type TableName,
+  updateTable,
+} from '@eavelight/api';
+import { difference } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { KeyValueStorage } from '../dependencies';
+import { parseValue, serializeValue } from '../storage/storedValue';
+import { decodeChunk, type StoredRecord } from './chunkCodec';
+import { type ChunkEntry, planChunkWrites } from './chunkLayout';
+import { networkSchema } from './recordSchemas';
+
+const MANIFEST_KEY = 'manifest';
+const SCREEN_TABLE_NAMES = TABLE_NAMES.filter((tableName) => tableName !== 'configurations');
+
+const manifestSchema = z.object({
+  network: networkSchema,
+  cursor: z.string().nullable(),
+  /** `downloading` until the first load ends; `repairing` while damaged chunks are refetched. */
+  phase: z.enum(['downloading', 'repairing', 'complete']),
+  chunkKeys: z.array(z.string()),
+  nextChunkNumber: z.number(),
+});
+
+type Manifest = z.infer<typeof manifestSchema>;
+
+/**
+ * The server's records of one network, in chunks. A changed chunk is written under a new key, and
+ * the manifest, which lists the keys and holds the cursor, commits it. So an interrupted write
+ * leaves the previous records and cursor. Calls must not overlap.
+ */
+export class RecordCache {
+  /** Null while nothing is cached. */
+  records: NetworkRecords | null = null;
+  private manifest: Manifest | null = null;
+  private chunksByTable = new Map<TableName, readonly ChunkEntry[]>();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  get cursor(): string | null {
+    return this.manifest?.cursor ?? null;
+  }
+
+  get phase(): Manifest['phase'] {
+    return this.manifest?.phase ?? 'downloading';
+  }
+
+  hasRecord(id: string): boolean {
+    return TABLE_NAMES.some((tableName) => this.records?.[tableName][id] !== undefined);
+  }
+
+  /** Loads every table except the configurations. */
+  async loadScreenTables(): Promise<void> {
+    this.manifest = parseValue(await this.storage.getItem(MANIFEST_KEY), manifestSchema);
+    this.records = this.manifest && createEmptyRecords(this.manifest.network);
+    await Promise.all(SCREEN_TABLE_NAMES.map((tableName) => this.loadTable(tableName)));
+  }
+
+  /** Completes `loadScreenTables`, and must precede `savePage`. */
+  async loadConfigurations(): Promise<void> {
+    await this.loadTable('configurations');
+    await this.removeUnlistedChunks(await this.storage.getAllKeys());
+  }
+
+  unload(): void {
+    this.records = null;
+    this.manifest = null;
+    this.chunksByTable.clear();
+  }
+
+  /** Changes the network in memory, for live fields that have no revision. */
+  patchNetwork(changes: Partial<Network>): void {
+    this.records &&= { ...this.records, network: { ...this.records.network, ...changes } };
+  }
+
+  async savePage(page: ChangePage): Promise<void> {
+    const records = applyChangePage(this.records ?? createEmptyRecords(page.network), page);
+    const isUnchanged = records.network === this.records?.network && page.cursor === this.cursor;
+    if (isUnchanged && this.phase === 'complete') return;
+
+    const previousKeys = this.manifest?.chunkKeys ?? [];
+    const { chunksByTable, entries, nextChunkNumber } = this.encodeChanges(records, page);
+    const manifest: Manifest = {
+      network: page.network,
+      cursor: page.cursor,
+      phase: page.hasMore ? this.phase : 'complete',
+      chunkKeys: [...chunksByTable.values()].flat().map(({ key }) => key),
+      nextChunkNumber,
+    };
+    await this.storage.multiSet(entries);
+    await this.storage.setItem(MANIFEST_KEY, serializeValue(manifest));
+    this.records = records;
+    this.manifest = manifest;
+    this.chunksByTable = chunksByTable;
+    await this.removeUnlistedChunks(previousKeys);
+  }
+
+  private encodeChanges(records: NetworkRecords, page: ChangePage) {
+    const chunksByTable = new Map<TableName, readonly ChunkEntry[]>();
+    const entries: [string, string][] = [];
+    let nextChunkNumber = this.manifest?.nextChunkNumber ?? 0;
+    for (const tableName of TABLE_NAMES) {
+      const { keptChunks, newChunks } = planChunkWrites({
+        tableName,
+        chunks: this.chunksByTable.get(tableName) ?? [],
+        table: records[tableName],
+        changedIds: new Set([...page[tableName], ...page.tombstones].map(({ id }) => id)),
+      });
+      const chunks = [...keptChunks];
+      for (const { text, recordIds } of newChunks) {
+        const key = `${tableName}/${nextChunkNumber++}`;
+        entries.push([key, text]);
+        chunks.push({ key, recordIds });
+      }
+      chunksByTable.set(tableName, chunks);
+    }
+    return { chunksByTable, entries, nextChunkNumber };
+  }
+
+  private async loadTable(tableName: TableName): Promise<void> {
+    const keys = this.manifest?.chunkKeys.filter((key) => key.startsWith(`${tableName}/`)) ?? [];
+    const chunks: ChunkEntry[] = [];
+    const tableRecords: StoredRecord[] = [];
+    for (const [key, text] of await this.storage.multiGet(keys)) {
+      const chunkRecords = decodeChunk(tableName, text);
+      if (!chunkRecords) continue;
+      chunks.push({ key, recordIds: chunkRecords.map(({ id }) => id) });
+      tableRecords.push(...chunkRecords);
+    }
+    if (chunks.length < keys.length) this.restartChangeFeed();
+    this.chunksByTable.set(tableName, chunks);
+    this.records &&= { ...this.records, [tableName]: updateTable({}, tableRecords) };
+  }
+
+  /** The intact records stay in use, and the feed's permanent tombstones keep them correct. */
+  private restartChangeFeed(): void {
+    const phase = this.phase === 'complete' ? 'repairing' : this.phase;
+    this.manifest &&= { ...this.manifest, cursor: null, phase };
+  }
+
+  private removeUnlistedChunks(keys: readonly string[]): Promise<void> {
+    const listedKeys = [MANIFEST_KEY, ...(this.manifest?.chunkKeys ?? [])];
+    return this.storage.multiRemove(difference(keys, listedKeys));
+  }
+}

@@ -1,0 +1,51 @@
+import type { Network, NetworkRecords, TableName } from '@eavelight/api';
+import { isEqual, isUndefined, omitBy } from 'es-toolkit';
+
+export type TableRecord<Name extends TableName> = NetworkRecords[Name][string];
+
+/** Ignores undefined fields, as the JSON body of the upload does. */
+export function mergeChanges<T extends object>(record: T, changes: Partial<T>): T {
+  return { ...record, ...omitBy(changes, isUndefined) };
+}
+
+/** Builds the next snapshot. A table is copied once, on its first change. */
+export class RecordsDraft {
+  private readonly copiedTableNames = new Set<TableName>();
+
+  constructor(public records: NetworkRecords) {}
+
+  get networkId(): string {
+    return this.records.network.id;
+  }
+
+  setNetwork(network: Network): void {
+    if (!isEqual(network, this.records.network)) this.records = { ...this.records, network };
+  }
+
+  saveRecord<Name extends TableName>(tableName: Name, record: TableRecord<Name>): void {
+    if (isEqual(this.records[tableName][record.id], record)) return;
+    this.getWritableTable(tableName)[record.id] = record;
+  }
+
+  /** Does nothing if the record is missing, because deletes win. */
+  updateRecord<Name extends TableName>(
+    tableName: Name,
+    id: string,
+    changes: Partial<TableRecord<Name>>,
+  ): void {
+    const record = this.records[tableName][id] as TableRecord<Name> | undefined;
+    if (record) this.saveRecord(tableName, mergeChanges(record, changes));
+  }
+
+  deleteRecord(tableName: TableName, id: string): void {
+    if (id in this.records[tableName]) delete this.getWritableTable(tableName)[id];
+  }
+
+  private getWritableTable(tableName: TableName): Record<string, unknown> {
+    if (!this.copiedTableNames.has(tableName)) {
+      this.records = { ...this.records, [tableName]: { ...this.records[tableName] } };
+      this.copiedTableNames.add(tableName);
+    }
+    return this.records[tableName];
+  }
+}

@@ -1,0 +1,50 @@
+import type { ScheduleSyncReport, ScheduleUpdate, ScheduleWrite } from '@eavelight/api';
+import { without } from 'es-toolkit';
+
+import type { RecordsDraft } from './recordsDraft';
+
+/** A schedule's fingerprint starts with this many characters of its ID. */
+const FINGERPRINT_PREFIX_LENGTH = 8;
+
+export function saveSchedule(draft: RecordsDraft, schedule: ScheduleWrite): void {
+  if (draft.records.schedules[schedule.id]?.isRemovalPending) return;
+  draft.saveRecord('schedules', {
+    ...schedule,
+    networkId: draft.networkId,
+    syncState: 'pending',
+    isRemovalPending: false,
+  });
+}
+
+export function updateSchedule(draft: RecordsDraft, id: string, changes: ScheduleUpdate): void {
+  draft.updateRecord('schedules', id, { ...changes, syncState: 'pending' });
+}
+
+/** A schedule that some device holds remains until the controller reports its removal. */
+export function deleteSchedule(draft: RecordsDraft, id: string): void {
+  const prefix = id.slice(0, FINGERPRINT_PREFIX_LENGTH);
+  const isOnDevice = Object.values(draft.records.configurations).some((configuration) =>
+    configuration.scheduleFingerprints.some((fingerprint) => fingerprint.startsWith(prefix)),
+  );
+  if (!isOnDevice) draft.deleteRecord('schedules', id);
+  else draft.updateRecord('schedules', id, { isRemovalPending: true, syncState: 'pending' });
+}
+
+export function removeGroupFromSchedules(draft: RecordsDraft, groupId: string): void {
+  for (const schedule of Object.values(draft.records.schedules)) {
+    if (!schedule.groupIds.includes(groupId)) continue;
+    const groupIds = without(schedule.groupIds, groupId);
+    draft.updateRecord('schedules', schedule.id, {
+      groupIds,
+      isRemovalPending: schedule.isRemovalPending || groupIds.length === 0,
+      syncState: 'pending',
+    });
+  }
+}
+
+export function reportScheduleSync(draft: RecordsDraft, report: ScheduleSyncReport): void {
+  for (const { id, syncState } of report.states) draft.updateRecord('schedules', id, { syncState });
+  for (const id of report.removedIds) {
+    if (draft.records.schedules[id]?.isRemovalPending) draft.deleteRecord('schedules', id);
+  }
+}

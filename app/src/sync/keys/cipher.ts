@@ -1,0 +1,54 @@
+import { SerialQueue } from '@eavelight/mesh';
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { bytesToHex, concatBytes, hexToBytes } from '@noble/ciphers/utils.js';
+import { z } from 'zod';
+
+import type { SecureItem } from '../storage/secureItem';
+import { parseValue, serializeValue } from '../storage/storedValue';
+
+const KEY_LENGTH = 32;
+const NONCE_LENGTH = 24;
+
+/** Encrypts stored values with XChaCha20-Poly1305 under a key in secure storage. */
+export class Cipher {
+  private readonly keyAccess = new SerialQueue();
+  private key: Uint8Array | null = null;
+
+  constructor(
+    private readonly keyItem: SecureItem,
+    private readonly getRandomBytes: (byteCount: number) => Uint8Array,
+  ) {}
+
+  async encryptValue(value: unknown): Promise<string> {
+    const nonce = this.getRandomBytes(NONCE_LENGTH);
+    const plaintext = new TextEncoder().encode(serializeValue(value));
+    const ciphertext = xchacha20poly1305(await this.getKey(), nonce).encrypt(plaintext);
+    return bytesToHex(concatBytes(nonce, ciphertext));
+  }
+
+  /** Returns null if `text` is missing, damaged or encrypted under another key. */
+  async decryptValue<Value>(text: string | null, schema: z.ZodType<Value>): Promise<Value | null> {
+    if (text === null) return null;
+    const key = await this.getKey();
+    try {
+      const bytes = hexToBytes(text);
+      const cipher = xchacha20poly1305(key, bytes.subarray(0, NONCE_LENGTH));
+      const plaintext = cipher.decrypt(bytes.subarray(NONCE_LENGTH));
+      return parseValue(new TextDecoder().decode(plaintext), schema);
+    } catch {
+      return null;
+    }
+  }
+
+  private getKey(): Promise<Uint8Array> {
+    return this.keyAccess.run(async () => (this.key ??= await this.readOrCreateKey()));
+  }
+
+  private async readOrCreateKey(): Promise<Uint8Array> {
+    const storedKey = await this.keyItem.read(z.hex().length(KEY_LENGTH * 2));
+    if (storedKey) return hexToBytes(storedKey);
+    const key = this.getRandomBytes(KEY_LENGTH);
+    await this.keyItem.write(bytesToHex(key));
+    return key;
+  }
+}
