@@ -1,0 +1,108 @@
+import type { CommandTarget, Device, NetworkRecords } from '@eavelight/api';
+import {
+  ALL_LIGHTS_ADDRESS,
+  getDeviceGroups,
+  getGroupDevices,
+  getTargetDevices,
+  memoizeByIdentity,
+} from '@eavelight/core';
+
+/** Beyond this, devices that await a subscription get only their group's message. */
+const MAX_UNICAST_FALLBACK_COUNT = 50;
+
+type DevicePredicate = (device: Device) => boolean;
+
+interface MulticastCandidate {
+  address: number;
+  members: readonly Device[];
+}
+
+export const isFan: DevicePredicate = (device) => device.kind === 'fan';
+export const isLight: DevicePredicate = (device) => !isFan(device);
+
+export const getDevicesByAddress = memoizeByIdentity(
+  (devices: NetworkRecords['devices']) =>
+    new Map(Object.values(devices).map((device) => [device.meshAddress, device])),
+);
+
+const getTargetsByGroupAddress = memoizeByIdentity(
+  (groups: NetworkRecords['groups']) =>
+    new Map<number, CommandTarget>(
+      Object.values(groups).map(({ id, meshGroupAddress }) => [
+        meshGroupAddress,
+        { kind: 'group', id },
+      ]),
+    ),
+);
+
+const selectLights = memoizeByIdentity((devices: readonly Device[]) => devices.filter(isLight));
+
+/** The devices that a message to `address` is meant for. */
+export function getAddressedDevices(records: NetworkRecords, address: number): readonly Device[] {
+  if (address === ALL_LIGHTS_ADDRESS) {
+    return selectLights(getTargetDevices(records, { kind: 'network' }));
+  }
+  const target = getTargetsByGroupAddress(records.groups).get(address);
+  if (target) return getTargetDevices(records, target);
+  const device = getDevicesByAddress(records.devices).get(address);
+  return device ? [device] : [];
+}
+
+/** Addresses whose affected members are all in `devices`: largest first, groups before zones. */
+function getCandidates(
+  records: NetworkRecords,
+  devices: readonly Device[],
+  isAffected: DevicePredicate,
+): MulticastCandidate[] {
+  const deviceIds = new Set(devices.map(({ id }) => id));
+  const groups = [...new Set(devices.flatMap(({ id }) => getDeviceGroups(records, id)))];
+  groups.sort((first, second) => Number(first.kind === 'zone') - Number(second.kind === 'zone'));
+  return [
+    ...groups.map(({ id, meshGroupAddress }) => ({
+      address: meshGroupAddress,
+      members: getGroupDevices(records, id),
+    })),
+    { address: ALL_LIGHTS_ADDRESS, members: getAddressedDevices(records, ALL_LIGHTS_ADDRESS) },
+  ]
+    .filter(({ members }) => members.every((each) => deviceIds.has(each.id) || !isAffected(each)))
+    .map(({ address, members }, index) => ({ address, members: members.filter(isAffected), index }))
+    .sort(
+      (first, second) => second.members.length - first.members.length || first.index - second.index,
+    );
+}
+
+/**
+ * The fewest addresses that reach `devices` and no other device for which `isAffected` holds. A
+ * device that lacks a subscription is reached through a smaller group, or else by unicast.
+ */
+export function getAddresses(
+  records: NetworkRecords,
+  devices: readonly Device[],
+  isAffected: DevicePredicate,
+): number[] {
+  const candidates = getCandidates(records, devices, isAffected);
+  const remainingDevices = new Map(devices.map((device) => [device.id, device]));
+  const addresses = new Set<number>();
+
+  function selectCandidates(isReached: (deviceId: string, address: number) => boolean): void {
+    for (const { address, members } of candidates) {
+      for (const { id } of members) {
+        if (!remainingDevices.has(id) || !isReached(id, address)) continue;
+        remainingDevices.delete(id);
+        addresses.add(address);
+      }
+    }
+  }
+
+  const { configurations } = records;
+  selectCandidates((id, address) => configurations[id]?.groupAddresses.includes(address) ?? false);
+  if (remainingDevices.size > MAX_UNICAST_FALLBACK_COUNT) {
+    selectCandidates(
+      (id, address) => !configurations[id]?.rejectedGroupAddresses.includes(address),
+    );
+  }
+  for (const { id, meshAddress } of remainingDevices.values()) {
+    if (configurations[id]?.isSetUp !== false) addresses.add(meshAddress);
+  }
+  return [...addresses];
+}

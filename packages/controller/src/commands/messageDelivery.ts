@@ -1,0 +1,152 @@
+import type { Device } from '@eavelight/api';
+import { countPdus, delay } from '@eavelight/mesh';
+
+import { waitUntil } from '../async';
+import type { CommandMessage, DeliveryOptions } from '../context';
+import type { ControllerHost } from '../host';
+import type { MeshLink, MessageOptions } from '../link/meshLink';
+import { getAddresses } from './addressing';
+
+/** More replies than this to one multicast would collide. */
+const MAX_ACKNOWLEDGED_DEVICE_COUNT = 50;
+const UNACKNOWLEDGED_TRANSMISSION_COUNT = 3;
+const TRANSMISSION_INTERVAL_MS = 60;
+/** A node delays its reply to a group message by up to 500 ms. */
+const ACKNOWLEDGMENT_TIMEOUT_MS = 1_000;
+const MAX_RETRY_COUNT = 4;
+
+export interface Delivery {
+  /** Resolves when every device has acknowledged or has no retries left. Never rejects. */
+  retries: Promise<unknown>;
+}
+
+export interface MessageDeliveryOptions {
+  host: ControllerHost;
+  link: MeshLink;
+  /** Called for a device that sent no reply of any kind. */
+  onNoResponse: (device: Device) => void;
+  reportError: (error: unknown) => void;
+}
+
+function isRequired(message: CommandMessage, device: Device): boolean {
+  return message.appliesTo(device) && (message.isRequiredBy?.(device) ?? true);
+}
+
+/** Multicasts a command's messages, then repeats them or retries the devices that missed them. */
+export class MessageDelivery {
+  sentPduCount = 0;
+  private readonly retriesByDeviceId = new Map<string, AbortController>();
+
+  constructor(private readonly options: MessageDeliveryOptions) {}
+
+  /** A late retry would undo a newer value, since a node remembers only its previous TID. */
+  cancelRetries(devices: readonly Device[]): void {
+    if (this.retriesByDeviceId.size === 0) return;
+    for (const { id } of devices) this.retriesByDeviceId.get(id)?.abort();
+  }
+
+  cancelAllRetries(): void {
+    for (const abortController of this.retriesByDeviceId.values()) abortController.abort();
+  }
+
+  /** Resolves once the multicasts are written. */
+  async deliverMessages(
+    devices: readonly Device[],
+    allMessages: readonly CommandMessage[],
+    { isFinal, signal }: DeliveryOptions,
+  ): Promise<Delivery> {
+    this.cancelRetries(devices);
+    const messages = allMessages.filter((message) =>
+      devices.some((device) => isRequired(message, device)),
+    );
+    const isAcknowledged = isFinal && devices.length <= MAX_ACKNOWLEDGED_DEVICE_COUNT;
+    const multicast = this.multicastMessages(devices, messages, {
+      variant: isAcknowledged ? 'acknowledged' : 'unacknowledged',
+      transmissionCount: isFinal && !isAcknowledged ? UNACKNOWLEDGED_TRANSMISSION_COUNT : 1,
+      messageOptions: { priority: isFinal ? 'interactive' : 'drag', signal },
+    });
+    const { configurations } = this.options.host.getRecords();
+    const retries = (isAcknowledged ? devices : [])
+      .filter(({ id }) => configurations[id]?.isSetUp !== false)
+      .map((device) => this.confirmDelivery(device, messages, multicast));
+    await multicast;
+    return { retries: Promise.all(retries) };
+  }
+
+  private async multicastMessages(
+    devices: readonly Device[],
+    messages: readonly CommandMessage[],
+    plan: {
+      variant: 'acknowledged' | 'unacknowledged';
+      transmissionCount: number;
+      messageOptions: MessageOptions;
+    },
+  ): Promise<void> {
+    const records = this.options.host.getRecords();
+    for (const message of messages) {
+      const addresses = getAddresses(records, devices.filter(message.appliesTo), message.appliesTo);
+      const payloads = [...(message.preamble ?? []), message[plan.variant]];
+      for (let index = 0; index < plan.transmissionCount; index++) {
+        if (index > 0) await delay(TRANSMISSION_INTERVAL_MS, plan.messageOptions.signal);
+        for (const address of addresses) {
+          await this.sendPayloads(address, payloads, plan.messageOptions);
+        }
+      }
+    }
+  }
+
+  private async sendPayloads(
+    address: number,
+    payloads: readonly Uint8Array[],
+    options: MessageOptions,
+  ): Promise<void> {
+    for (const payload of payloads) {
+      this.sentPduCount += countPdus(payload.length);
+      await this.options.link.send(address, payload, options);
+    }
+  }
+
+  private async confirmDelivery(
+    device: Device,
+    messages: readonly CommandMessage[],
+    multicast: Promise<void>,
+  ): Promise<void> {
+    const { link, onNoResponse, reportError } = this.options;
+    let pendingMessages = messages.filter((message) => isRequired(message, device));
+    let hasResponded = false;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    this.retriesByDeviceId.set(device.id, abortController);
+    const unsubscribe = link.subscribeToMessages(({ src, payload }) => {
+      if (src !== device.meshAddress) return;
+      hasResponded = true;
+      pendingMessages = pendingMessages.filter((message) => !message.isAcknowledgment(payload));
+    });
+    try {
+      await multicast;
+      for (let retryCount = 0; ; retryCount++) {
+        const isConfirmed = await waitUntil(
+          (listener) => link.subscribeToMessages(listener),
+          () => pendingMessages.length === 0,
+          { timeoutMs: ACKNOWLEDGMENT_TIMEOUT_MS, signal },
+        );
+        if (isConfirmed || signal.aborted) return;
+        if (retryCount === MAX_RETRY_COUNT) break;
+        const payloads = pendingMessages.flatMap((each) => [
+          ...(each.preamble ?? []),
+          each.acknowledged,
+        ]);
+        // This priority leaves the limiter's reserve for the user's next command.
+        await this.sendPayloads(device.meshAddress, payloads, { priority: 'drag', signal });
+      }
+      if (!hasResponded) onNoResponse(device);
+    } catch (error) {
+      reportError(error);
+    } finally {
+      unsubscribe();
+      if (this.retriesByDeviceId.get(device.id) === abortController) {
+        this.retriesByDeviceId.delete(device.id);
+      }
+    }
+  }
+}

@@ -1,0 +1,140 @@
+import type {
+  CommandTarget,
+  Device,
+  LightState,
+  LightStateChange,
+  NetworkRecords,
+  SetStateCommand,
+} from '@eavelight/api';
+import {
+  applyLightStateChange,
+  DEFAULT_LIGHT_STATE,
+  deriveGroupState,
+  type DisplayedState,
+  getChangedFields,
+  getDeviceGroups,
+  getGroupDevices,
+  getMemberGroups,
+  getTargetDevices,
+  memoizeByIdentity,
+} from '@eavelight/core';
+
+import { groupBy } from '../collections';
+import { isFan, isLight } from './addressing';
+
+export type GetDisplayedState = (deviceId: string) => DisplayedState | undefined;
+
+/** `power` leaves each device's other fields as they are; `state` replaces them. */
+export type StateOperation =
+  | { kind: 'power'; devices: readonly Device[]; change: { on: boolean } }
+  | { kind: 'state'; devices: readonly Device[]; change: LightState };
+
+const getStateKey = memoizeByIdentity((state: LightState) =>
+  JSON.stringify(applyLightStateChange(state, {})),
+);
+
+export function partitionByState(
+  devices: readonly Device[],
+  getDisplayedState: GetDisplayedState,
+): { state: LightState; devices: Device[] }[] {
+  const partitions = groupBy(devices, ({ id }) =>
+    getStateKey(getDisplayedState(id)?.state ?? DEFAULT_LIGHT_STATE),
+  );
+  return [...partitions.values()].map((members) => ({
+    devices: members,
+    state: deriveGroupState(members.slice(0, 1), getDisplayedState),
+  }));
+}
+
+/** The parts of `target` with a state of their own, largest first so that subgroups prevail. */
+export function getSubtargets(records: NetworkRecords, target: CommandTarget): CommandTarget[] {
+  if (target.kind === 'device') return [target];
+  const group = target.kind === 'group' ? records.groups[target.id] : undefined;
+  const groups = group
+    ? getMemberGroups(records, group)
+    : Object.values(records.groups).filter(({ kind }) => kind === 'group');
+  const getSize = ({ id }: { id: string }): number => getGroupDevices(records, id).length;
+  return [
+    ...groups
+      .sort((first, second) => getSize(second) - getSize(first))
+      .map(({ id }): CommandTarget => ({ kind: 'group', id })),
+    ...getTargetDevices(records, target)
+      .filter(({ id }) => getDeviceGroups(records, id).length === 0)
+      .map(({ id }): CommandTarget => ({ kind: 'device', id })),
+  ];
+}
+
+/** Generic OnOff restores each device's own last output, but does not restart an effect. */
+function planPowerOn(
+  devices: readonly Device[],
+  getDisplayedState: GetDisplayedState,
+): StateOperation[] {
+  const partitionsByKind = [devices.filter(isLight), devices.filter(isFan)].map((members) =>
+    partitionByState(members, getDisplayedState),
+  );
+  const operations = partitionsByKind.flat().map((partition) => ({
+    kind: 'state' as const,
+    devices: partition.devices,
+    change: { ...partition.state, on: true },
+  }));
+  if (partitionsByKind.every((partitions) => partitions.length <= 1)) return operations;
+  return [
+    { kind: 'power', devices, change: { on: true } },
+    ...operations.filter(({ change }) => change.mode === 'effect'),
+  ];
+}
+
+/** Applies `change` to the own state of each device list that is on, or of all if none is. */
+function planDeviceLists(
+  deviceLists: (readonly Device[])[],
+  change: LightStateChange,
+  getDisplayedState: GetDisplayedState,
+): StateOperation[] {
+  const units = deviceLists
+    .filter((devices) => devices.length > 0)
+    .map((devices) => ({ devices, state: deriveGroupState(devices, getDisplayedState) }));
+  const changesAll = change.on === true || units.every(({ state }) => !state.on);
+  const changedUnits = units
+    .filter(({ state }) => changesAll || state.on)
+    .map(({ devices, state }) => ({
+      devices,
+      state: applyLightStateChange(state, { ...change, on: true }),
+    }));
+  return [...groupBy(changedUnits, ({ state }) => getStateKey(state)).values()].flatMap(
+    (equalUnits) =>
+      equalUnits.slice(0, 1).map(({ state }) => ({
+        kind: 'state' as const,
+        devices: [...new Set(equalUnits.flatMap(({ devices }) => devices))],
+        change: state,
+      })),
+  );
+}
+
+/** Decides which devices of the target get which state. Colors leave fans alone, and the reverse. */
+export function planStateChange(
+  records: NetworkRecords,
+  { target, change }: Pick<SetStateCommand, 'target' | 'change'>,
+  getDisplayedState: GetDisplayedState,
+): StateOperation[] {
+  const devices = getTargetDevices(records, target);
+  if (devices.length === 0) return [];
+  const fields = getChangedFields(change).filter((field) => field !== 'on');
+  if (change.on === false) return [{ kind: 'power', devices, change: { ...change, on: false } }];
+  if (fields.length === 0) return change.on ? planPowerOn(devices, getDisplayedState) : [];
+
+  const isLevelChange = fields.every((field) => field === 'brightness' || field === 'fanSpeed');
+  const deviceLists = isLevelChange
+    ? getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget))
+    : [devices];
+  const predicates = [
+    ...(fields.some((field) => field !== 'fanSpeed') ? [isLight] : []),
+    ...(fields.includes('fanSpeed') ? [isFan] : []),
+  ];
+  return predicates.flatMap((predicate) =>
+    planDeviceLists(
+      deviceLists.map((list) => list.filter(predicate)),
+      change,
+      getDisplayedState,
+    ),
+  );
+}

@@ -1,0 +1,81 @@
+import type { Device, EffectDefinition, LightState } from '@eavelight/api';
+
+import { getIds } from '../collections';
+import type { CommandMessage, DeliveryOptions, EffectPlayer } from '../context';
+import type { MeshLink } from '../link/meshLink';
+import { isFan } from './addressing';
+import type { Delivery, MessageDelivery } from './messageDelivery';
+import type { StateOperation } from './planStateChange';
+import {
+  createFanSpeedMessage,
+  createLightMessages,
+  createPowerMessage,
+  isDimmable,
+  type Transaction,
+} from './stateMessages';
+
+export interface OperationOptions extends DeliveryOptions {
+  /** `COMMAND_DELAY` or `UNDISPLAYED_DELAY`. */
+  delay: number;
+  previewEffect?: EffectDefinition | null;
+}
+
+export interface StateSenderOptions {
+  link: MeshLink;
+  delivery: MessageDelivery;
+  getEffectPlayer: () => EffectPlayer;
+  onSend: () => void;
+}
+
+/** Turns a state operation into messages for each type of device. */
+export class StateSender {
+  constructor(private readonly options: StateSenderOptions) {}
+
+  async sendOperation(operation: StateOperation, options: OperationOptions): Promise<Delivery> {
+    const { delivery, link, onSend } = this.options;
+    const transaction = { tid: link.createTid(), transitionTime: 0, delay: options.delay };
+    onSend();
+    delivery.cancelRetries(operation.devices);
+    if (operation.kind === 'power' || !operation.change.on) {
+      const message = createPowerMessage(operation.change.on, transaction);
+      return this.sendMessages(operation.devices, [message], options);
+    }
+    const { devices, change: state } = operation;
+    const deliveries = [
+      await this.sendToLights(devices.filter(isDimmable), state, transaction, options),
+      // Fans, and devices with only a power switch.
+      await this.sendMessages(
+        devices.filter((device) => !isDimmable(device) && (options.isFinal || isFan(device))),
+        [createPowerMessage(true, transaction), createFanSpeedMessage(state.fanSpeed, transaction)],
+        options,
+      ),
+    ];
+    return { retries: Promise.all(deliveries.map(({ retries }) => retries)) };
+  }
+
+  private async sendToLights(
+    devices: readonly Device[],
+    state: LightState,
+    transaction: Transaction,
+    options: OperationOptions,
+  ): Promise<Delivery> {
+    if (state.mode !== 'effect') {
+      return this.sendMessages(devices, createLightMessages(state, transaction), options);
+    }
+    if (devices.length > 0) {
+      const { isFinal, signal, previewEffect = null } = options;
+      const request = { devices, state, previewEffect, isFinal, signal };
+      await this.options.getEffectPlayer().playEffect(request);
+    }
+    return { retries: Promise.resolve() };
+  }
+
+  private sendMessages(
+    devices: readonly Device[],
+    messages: readonly CommandMessage[],
+    options: DeliveryOptions,
+  ): Promise<Delivery> {
+    this.options.getEffectPlayer().stopStreaming(getIds(devices));
+    return this.options.delivery.deliverMessages(devices, messages, options);
+  }
+}

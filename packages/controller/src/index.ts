@@ -1,0 +1,27 @@
+export { waitAtMost, waitUntil } from './async';
+export { getIds } from './collections';
+export { CommandError } from './commands/commandError';
+export { CommandQueue, isIntermediateCommand, mergeCommands } from './commands/commandQueue';
+export { planStateChange } from './commands/planStateChange';
+export { getRestoreCommands } from './commands/restoreCommands';
+export type { Commissioner } from './commissioning/commissioner';
+export { parseSetupCode } from './commissioning/setupCode';
+export type {
+  CommissioningFailure,
+  CommissioningJob,
+  CommissioningRequest,
+  CommissioningStage,
+  CommissioningState,
+  DiscoveredDevice,
+} from './commissioning/types';
+export type { ControllerOptions } from './components';
+export { type Controller, type ControllerState, createController } from './controller';
+export { isPixelLight, isStandardColorLight } from './effects';
+export type { CommissioningHost, ControllerHost } from './host';
+export { advertisesGeneration } from './link/keyGenerations';
+export { Scanner, type ScanResult } from './link/scanner';
+export { getDeviceProfile } from './reconciler/deviceProfile';
+export type { ReconcilerProgress } from './reconciler/progressTracker';
+export { type ObservedHealth, type StatusChange, StatusStore } from './status/statusStore';
+export { startStatusUpload, type StatusUpload } from './status/statusUpload';
+export * from './vendor';

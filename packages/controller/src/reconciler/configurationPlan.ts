@@ -1,0 +1,111 @@
+import type { Device, DeviceConfiguration, Network, NetworkRecords } from '@eavelight/api';
+import { getDeviceGroups, getExpectedGroupAddresses, hasCurrentKeys } from '@eavelight/core';
+import { ModelId, type ModelIdentifier, NodeFeature } from '@eavelight/mesh';
+
+import { getBoundModels, getComposition, hasPrimaryModel } from './deviceProfile';
+
+export type SetupStep =
+  | { kind: 'addAppKey' | 'setTtl' | 'enableRelay' | 'setOnPowerUp' }
+  | { kind: 'bindModel'; model: ModelIdentifier };
+
+export type KeyStep = { kind: 'distributeKeys' | 'useNewKeys' | 'revokeOldKeys' };
+
+export interface SubscriptionStep {
+  /** `rejectAddress` records, without a message, that a list is known to be full. */
+  kind: 'subscribe' | 'unsubscribe' | 'rejectAddress';
+  address: number;
+}
+
+export type ConfigurationStep =
+  { kind: 'readComposition' | 'completeSetup' } | SetupStep | KeyStep | SubscriptionStep;
+
+/** Starts the `completedSteps` entries that are dropped once a device is set up. */
+export const SETUP_KEY_PREFIX = 'setup:';
+const PARTIAL_SUBSCRIPTION_PREFIX = 'partial:';
+
+export function getStepKey(step: ConfigurationStep): string {
+  if ('address' in step) return `${step.kind}:${step.address}`;
+  if ('model' in step) return `${step.kind}:${step.model.companyId ?? ''}:${step.model.modelId}`;
+  return step.kind;
+}
+
+/** The `completedSteps` entry for an address that only some of a device's models may hold. */
+export function getPartialSubscriptionKey(address: number): string {
+  return `${PARTIAL_SUBSCRIPTION_PREFIX}${address}`;
+}
+
+function getSetupSteps(device: Device, configuration: DeviceConfiguration): ConfigurationStep[] {
+  if (configuration.isSetUp) return [];
+  const steps: SetupStep[] = [{ kind: 'addAppKey' }, { kind: 'setTtl' }];
+  const composition = getComposition(device);
+  if (composition) {
+    if (composition.features & NodeFeature.relay) steps.push({ kind: 'enableRelay' });
+    for (const model of getBoundModels(composition)) steps.push({ kind: 'bindModel', model });
+    if (hasPrimaryModel(composition, { modelId: ModelId.genericPowerOnOffSetupServer })) {
+      steps.push({ kind: 'setOnPowerUp' });
+    }
+  }
+  const isMissing = (step: SetupStep): boolean =>
+    !configuration.completedSteps.includes(SETUP_KEY_PREFIX + getStepKey(step));
+  return [...steps.filter(isMissing), { kind: 'completeSetup' }];
+}
+
+/** A late device advances one generation at a time, so its record always names the keys it has. */
+function getKeySteps(network: Network, configuration: DeviceConfiguration): KeyStep[] {
+  if (hasCurrentKeys(network, configuration)) return [];
+  if (configuration.keyPhase === 0) return [{ kind: 'distributeKeys' }];
+  const isInPhase2 =
+    configuration.keyGeneration === network.keyGeneration && network.keyRefresh?.phase === 2;
+  return [{ kind: isInPhase2 ? 'useNewKeys' : 'revokeOldKeys' }];
+}
+
+function getSubscriptionSteps(
+  records: NetworkRecords,
+  { id, groupAddresses, rejectedGroupAddresses, completedSteps }: DeviceConfiguration,
+): SubscriptionStep[] {
+  const expectedAddresses = getExpectedGroupAddresses(records, id);
+  const partialAddresses = completedSteps
+    .filter((key) => key.startsWith(PARTIAL_SUBSCRIPTION_PREFIX))
+    .map((key) => Number(key.slice(PARTIAL_SUBSCRIPTION_PREFIX.length)));
+  const obsoleteAddresses = [...groupAddresses, ...partialAddresses].filter(
+    (address) => !expectedAddresses.includes(address),
+  );
+
+  // A zone or the all-lights address gives up its entry to a more important rejected address.
+  const rejectedIndex = expectedAddresses.findIndex((each) =>
+    rejectedGroupAddresses.includes(each),
+  );
+  if (rejectedIndex >= 0 && obsoleteAddresses.length === 0) {
+    const groupCount = getDeviceGroups(records, id).filter(({ kind }) => kind === 'group').length;
+    const evictableAddresses = expectedAddresses
+      .slice(Math.max(groupCount, rejectedIndex))
+      .filter((address) => groupAddresses.includes(address));
+    obsoleteAddresses.push(...evictableAddresses.slice(-1));
+  }
+
+  const missingAddresses = expectedAddresses.filter(
+    (address) => !groupAddresses.includes(address) && !rejectedGroupAddresses.includes(address),
+  );
+  return [
+    ...obsoleteAddresses.map((address) => ({ kind: 'unsubscribe' as const, address })),
+    ...missingAddresses.map((address) => ({
+      kind: rejectedIndex >= 0 ? ('rejectAddress' as const) : ('subscribe' as const),
+      address,
+    })),
+  ];
+}
+
+/** Compares the records with a device's acknowledged configuration and returns the missing steps. */
+export function getConfigurationSteps(
+  device: Device,
+  configuration: DeviceConfiguration,
+  records: NetworkRecords,
+): ConfigurationStep[] {
+  const steps = [
+    ...getSetupSteps(device, configuration),
+    ...getKeySteps(records.network, configuration),
+    ...getSubscriptionSteps(records, configuration),
+  ];
+  if (steps.length === 0 || getComposition(device)) return steps;
+  return [{ kind: 'readComposition' }, ...steps];
+}

@@ -1,0 +1,62 @@
+import type { Device, DeviceConfiguration } from '@eavelight/api';
+
+import type { ControllerHost } from '../host';
+import type { ConfigurationClient } from './configurationClient';
+import {
+  type ConfigurationStep,
+  getConfigurationSteps,
+  getStepKey,
+  SETUP_KEY_PREFIX,
+} from './configurationPlan';
+import { executeKeyStep } from './keySteps';
+import { executeSetupStep, readComposition } from './setupSteps';
+import type { ConfigurationChange, StepContext, StepPlanner } from './step';
+import { executeSubscriptionStep, getPartialSubscriptionChange } from './subscriptionSteps';
+
+async function executeStep(
+  step: ConfigurationStep,
+  host: ControllerHost,
+  client: ConfigurationClient,
+  configuration: DeviceConfiguration,
+): Promise<ConfigurationChange> {
+  const { completedSteps, keyGeneration } = configuration;
+  switch (step.kind) {
+    case 'readComposition':
+      await host.updateDevices([await readComposition(client)]);
+      return {};
+    case 'completeSetup':
+      return {
+        isSetUp: true,
+        completedSteps: completedSteps.filter((key) => !key.startsWith(SETUP_KEY_PREFIX)),
+      };
+    case 'distributeKeys':
+    case 'useNewKeys':
+    case 'revokeOldKeys':
+      return executeKeyStep(step, client, configuration);
+    case 'subscribe':
+    case 'unsubscribe':
+    case 'rejectAddress':
+      return executeSubscriptionStep(step, client, configuration);
+    default:
+      await executeSetupStep(step, client, keyGeneration);
+      return { completedSteps: [...completedSteps, SETUP_KEY_PREFIX + getStepKey(step)] };
+  }
+}
+
+/** Plans setup, keys and subscriptions. Without the device key, as for a Member, it plans nothing. */
+export function createConfigurationPlanner(
+  host: ControllerHost,
+  createClient: (device: Device, context: StepContext) => ConfigurationClient,
+): StepPlanner {
+  return {
+    getSteps(device, configuration, records) {
+      if (!host.getKeys()?.deviceKeys[device.id]) return [];
+      return getConfigurationSteps(device, configuration, records).map((step) => ({
+        key: getStepKey(step),
+        interruptionChange:
+          'address' in step ? getPartialSubscriptionChange(step, configuration) : undefined,
+        execute: (context) => executeStep(step, host, createClient(device, context), configuration),
+      }));
+    },
+  };
+}
