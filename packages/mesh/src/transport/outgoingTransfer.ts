@@ -14,10 +14,14 @@ import type { AccessMessage, EncryptedAccessMessage, Transmit } from './types';
 const MAX_ROUNDS_WITHOUT_PROGRESS = 4;
 const MULTICAST_ROUND_COUNT = 3;
 const MULTICAST_INTERVAL_MS = 250;
+const GATT_ROUND_TRIP_MS = 200;
 
-/** Mesh Profile 1.0.1, section 3.5.3.3. */
+/**
+ * The minimum of Mesh Profile 1.0.1, section 3.5.3.3, is only 50 ms above the receiver's
+ * acknowledgment delay. The GATT round trip is added so that a partial acknowledgment arrives first.
+ */
 function getRetransmissionTimeoutMs(ttl: number): number {
-  return 200 + 50 * ttl;
+  return 200 + 50 * ttl + GATT_ROUND_TRIP_MS;
 }
 
 /** The transmission and retransmission of one segmented access message. */
