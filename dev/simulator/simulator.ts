@@ -48,7 +48,7 @@ export class Simulator {
   /** Returns the device UUID, which is its ID. A device with the same UUID is replaced. */
   addDevice(spec: DeviceSpec): string {
     const deviceId = this.createNode(deviceSpecSchema.parse(spec));
-    this.environment.notifyScanners();
+    this.environment.advertisingChanges.emit();
     return deviceId;
   }
 
@@ -57,7 +57,7 @@ export class Simulator {
       .array()
       .parse(specs)
       .map((spec) => this.createNode(spec));
-    this.environment.notifyScanners();
+    this.environment.advertisingChanges.emit();
     return deviceIds;
   }
 

@@ -1,9 +1,10 @@
-import type {
-  Advertisement,
-  BleCentral,
-  BluetoothState,
-  ConnectOptions,
-  GattConnection,
+import {
+  type Advertisement,
+  type BleCentral,
+  type BluetoothState,
+  type ConnectOptions,
+  Emitter,
+  type GattConnection,
 } from '@eavelight/mesh';
 import type { Socket } from 'socket.io-client';
 
@@ -20,12 +21,12 @@ interface HandleCallbacks {
 
 /** A central of the simulator process. Bluetooth is off while that process is unreachable. */
 export class RemoteCentral implements BleCentral {
-  private readonly stateListeners = new Set<(state: BluetoothState) => void>();
+  private readonly stateChanges = new Emitter<BluetoothState>();
   private readonly handles = new Map<number, HandleCallbacks>();
   private nextHandle = 1;
 
   constructor(private readonly socket: Socket<ServerEvents, ClientEvents>) {
-    socket.on('state', (state) => this.emitState(state));
+    socket.on('state', (state) => this.stateChanges.emit(state));
     socket.on('advertisement', (handle, advertisement) => {
       const serviceData = new Uint8Array(advertisement.serviceData);
       this.handles.get(handle)?.onAdvertisement?.({ ...advertisement, serviceData });
@@ -35,7 +36,7 @@ export class RemoteCentral implements BleCentral {
     });
     socket.on('ended', (handle, reason) => this.endHandle(handle, reason));
     socket.on('disconnect', (reason) => {
-      this.emitState('poweredOff');
+      this.stateChanges.emit('poweredOff');
       for (const handle of [...this.handles.keys()]) this.endHandle(handle, reason);
     });
   }
@@ -45,8 +46,7 @@ export class RemoteCentral implements BleCentral {
   }
 
   subscribeToState(listener: (state: BluetoothState) => void): () => void {
-    this.stateListeners.add(listener);
-    return () => this.stateListeners.delete(listener);
+    return this.stateChanges.subscribe(listener);
   }
 
   requestPermission(): Promise<BluetoothState> {
@@ -86,10 +86,6 @@ export class RemoteCentral implements BleCentral {
       .emitWithAck('request', method, parameters);
     if ('error' in result) throw new Error(result.error);
     return result.value as Awaited<ReturnType<RadioRequests[Method]>>;
-  }
-
-  private emitState(state: BluetoothState): void {
-    for (const listener of [...this.stateListeners]) listener(state);
   }
 
   private createHandle(callbacks: HandleCallbacks): number {

@@ -1,3 +1,5 @@
+import { Emitter } from '@eavelight/mesh';
+
 import type { ProxyServer } from '../node/proxyServer';
 import type { SimulatedNode } from '../node/simulatedNode';
 import type { HistoryEntry, LoggedMessage, SimulatorOptions } from '../types';
@@ -28,7 +30,7 @@ export class Environment {
   readonly faults = new FaultList();
   readonly nodes = new Map<string, SimulatedNode>();
   readonly proxyServers = new Set<ProxyServer>();
-  readonly advertisingListeners = new Set<() => void>();
+  readonly advertisingChanges = new Emitter<void>();
   readonly history = new BoundedLog<HistoryEntry & { deviceId: string }>(LOG_CAPACITY);
   readonly messages = new BoundedLog<LoggedMessage>(LOG_CAPACITY);
   lossRate: number;
@@ -63,10 +65,6 @@ export class Environment {
 
   isPduLost(): boolean {
     return this.lossRate > 0 && this.random.getBoolean(this.lossRate);
-  }
-
-  notifyScanners(): void {
-    for (const listener of this.advertisingListeners) listener();
   }
 
   cancelTimers(): void {

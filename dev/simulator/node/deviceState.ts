@@ -63,7 +63,7 @@ const PRODUCT_NAMES: Record<DeviceType, string> = {
   colorWhite: 'Color Light',
   rgb: 'RGB Light',
   white: 'White Light',
-  dim: 'Dimmable Light',
+  dim: 'Dimmer',
   fan: 'Fan',
   pixel: 'Pixel Strip',
 };

@@ -134,8 +134,9 @@ export class MeshStack {
     );
     environment.runAfterLatency(delayMs, () => {
       if (!isLost && this.node.stack === this) this.sendResponse(request, response);
-      // The node needs its keys until the status has been sent.
-      if (ConfigNodeResetStatus.decode(response.payload)) this.node.reset();
+      if (!ConfigNodeResetStatus.decode(response.payload)) return;
+      // The node needs its keys and its connections until the status has been sent.
+      environment.runAfterLatency(LATENCY_MS.connectionInterval, () => this.node.reset());
     });
   }
 

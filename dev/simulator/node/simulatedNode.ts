@@ -103,7 +103,7 @@ export class SimulatedNode {
 
   restartAdvertising(): void {
     this.advertisingStartedAt = performance.now();
-    this.environment.notifyScanners();
+    this.environment.advertisingChanges.emit();
   }
 
   setNodeIdentity(isEnabled: boolean): void {

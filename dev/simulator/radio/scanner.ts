@@ -70,11 +70,11 @@ export function startScanner(
   const scheduleReport = (): void =>
     environment.runAfterLatency(LATENCY_MS.discovery, reportAdvertisements);
   const timer = setInterval(reportAdvertisements, ADVERTISING_INTERVAL_MS);
-  environment.advertisingListeners.add(scheduleReport);
+  const unsubscribe = environment.advertisingChanges.subscribe(scheduleReport);
   scheduleReport();
   return () => {
     isActive = false;
     clearInterval(timer);
-    environment.advertisingListeners.delete(scheduleReport);
+    unsubscribe();
   };
 }

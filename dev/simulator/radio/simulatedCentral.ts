@@ -1,10 +1,11 @@
-import type {
-  Advertisement,
-  BleCentral,
-  BluetoothState,
-  ConnectOptions,
-  GattConnection,
-  MeshService,
+import {
+  type Advertisement,
+  type BleCentral,
+  type BluetoothState,
+  type ConnectOptions,
+  Emitter,
+  type GattConnection,
+  type MeshService,
 } from '@eavelight/mesh';
 
 import { type Environment, LATENCY_MS } from '../environment/environment';
@@ -36,7 +37,7 @@ export class SimulatedCentral implements BleCentral {
   };
   readonly links = new Set<GattLink>();
   statistics = createStatistics();
-  private readonly stateListeners = new Set<(state: BluetoothState) => void>();
+  private readonly stateChanges = new Emitter<BluetoothState>();
   private readonly scans = new Set<Scan>();
   private readonly cachedServices = new Map<string, MeshService>();
   private scanStartTimes: number[] = [];
@@ -48,8 +49,7 @@ export class SimulatedCentral implements BleCentral {
   }
 
   subscribeToState(listener: (state: BluetoothState) => void): () => void {
-    this.stateListeners.add(listener);
-    return () => this.stateListeners.delete(listener);
+    return this.stateChanges.subscribe(listener);
   }
 
   requestPermission(): Promise<BluetoothState> {
@@ -109,7 +109,7 @@ export class SimulatedCentral implements BleCentral {
     Object.assign(this.settings, Object.fromEntries(definedChanges));
     if (!this.canReachNodes) this.dropLinks();
     if (this.settings.bluetoothState === previousState) return;
-    for (const listener of [...this.stateListeners]) listener(this.settings.bluetoothState);
+    this.stateChanges.emit(this.settings.bluetoothState);
     this.failScansUnlessReady();
   }
 

@@ -23,7 +23,7 @@ export function loadState(stateFile: string): SimulatorState | undefined {
 
 /** Saves changes periodically. The returned function saves once more and stops. */
 export function startSavingState(stateFile: string, simulator: Simulator): () => void {
-  let savedRevision = simulator.revision;
+  let savedRevision: number | null = null;
 
   function saveState(): void {
     savedRevision = simulator.revision;
