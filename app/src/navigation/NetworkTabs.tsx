@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components';
+import { EffectsScreen } from '../features/effects/EffectsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useTheme } from '../theme';
@@ -55,6 +56,7 @@ export function NetworkTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Effects" component={EffectsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,8 +1,10 @@
+import { effectsScreens } from '../features/effects/routes';
 import { groupsScreens } from '../features/groups/routes';
 import { NetworkTabs } from './NetworkTabs';
 
 /** The screens that need an open network. The first one is the initial route. */
 export const networkScreens = {
   Tabs: NetworkTabs,
+  ...effectsScreens,
   ...groupsScreens,
 };

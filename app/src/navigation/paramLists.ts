@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '../features/auth/routes';
+import type { EffectsParamList } from '../features/effects/routes';
 import type { GroupsParamList } from '../features/groups/routes';
 import type { NetworksParamList } from '../features/networks/routes';
 import type { SettingsParamList } from '../features/settings/routes';
@@ -22,6 +23,7 @@ type NavigatorParamList = {
 /** The routes of every stack. An action bubbles up to the stack that has its route. */
 export type AppParamList = NavigatorParamList &
   AuthParamList &
+  EffectsParamList &
   GroupsParamList &
   NetworksParamList &
   SettingsParamList;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BarHeader, Button, EmptyState, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { usePermission, useRecords } from '../../sync';
+import { ScenesCard } from '../scenes/ScenesCard';
 import { DevicesCard } from './DevicesCard';
 import { EditMembersButton } from './EditMembersButton';
 import { FansCard } from './FansCard';
@@ -58,6 +59,7 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetai
     <Screen header={header}>
       <SubscriptionFullBanner group={group} />
       {lightCount > 0 && <LightControlCard group={group} capabilities={capabilities} />}
+      {lightCount > 0 && <ScenesCard groupId={groupId} />}
       {fans.length > 0 && <FansCard group={group} fans={fans} />}
       {group.kind === 'zone' && (
         <ZoneGroupsCard

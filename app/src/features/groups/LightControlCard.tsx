@@ -1,10 +1,11 @@
 import type { CommandTarget, Group, LightMode, LightStateChange } from '@eavelight/api';
-import type { GroupCapabilities } from '@eavelight/core';
+import { createEffectChange, type GroupCapabilities } from '@eavelight/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ColorPicker, KelvinSlider, LedRow, SegmentedControl, Text } from '../../components';
 import { useLightCommands } from '../../control';
+import { EffectPicker } from '../effects/EffectPicker';
 import { TargetSlider } from './TargetControls';
 import { useLightPreview } from './useLightPreview';
 
@@ -53,6 +54,13 @@ export function LightControlCard({ group, capabilities }: LightControlCardProps)
         <Text variant="secondary" color="muted" className="text-center">
           {t(isWhiteTunable ? 'whiteOnly' : 'fixedWhite')}
         </Text>
+      )}
+      {mode === 'effect' && (
+        <EffectPicker
+          groupId={group.id}
+          selectedEffectId={state.on ? state.effectId : null}
+          onSelect={(selected) => changeLights(createEffectChange(selected.id, selected), true)}
+        />
       )}
     </Card>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TitleHeader, useCurrentTime } from '../../components';
 import { useNetwork } from '../../sync';
 import { SyncIndicator } from '../networks/SyncIndicator';
+import { VoiceButton } from '../voice/VoiceButton';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 17) return 'evening';
@@ -26,6 +27,7 @@ export function HomeHeader(): ReactElement {
   return (
     <TitleHeader title={t(`greetings.${getDayPeriod(hour)}`)} subtitle={subtitle}>
       <SyncIndicator />
+      {network.deviceCount > 0 && <VoiceButton />}
     </TitleHeader>
   );
 }

@@ -3,10 +3,10 @@ const WORDS_BY_CATEGORY = {
   on: 'on activate enable illuminate',
   off: 'off deactivate disable extinguish kill shutoff shutdown turnoff',
   increase:
-    'up increase increased raise raised rise higher boost amplify intensify enhance stronger heighten improve elevate maximize maximise',
+    'up increase raise rise higher boost amplify intensify enhance stronger heighten improve elevate maximize maximise',
   decrease:
-    'down decrease decreased lower lowered reduce reduced lessen less drop attenuate diminish soften softer weaker lesser fade minimize minimise',
-  brighten: 'brighten brighter brightened brightener brightening bright lighten lighter',
+    'down decrease lower reduce lessen less drop attenuate diminish soften softer weaker lesser fade minimize minimise',
+  brighten: 'brighten brighter brightener bright lighten lighter',
   dim: 'dim dimmer dimmed dimming darken darker dark darkness dull duller',
   more: 'more add extra',
   light:
@@ -15,8 +15,8 @@ const WORDS_BY_CATEGORY = {
   random: 'random randomize randomise randomly surprise shuffle different',
   scene: 'scene recall preset',
   effect: 'effect play pattern animation',
-  verb: `turn turned turning switch switched put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want wanna need needs like prefer wish
-    setting making changed become look try hit flick click press push pull send provide`,
+  verb: `turn switch put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want wanna need like prefer wish
+    setting spread become look try hit flick click press push pull send provide`,
   determiner: 'the my our your this that these those a an some',
   preposition: 'in at of to for by with into from near around',
   conjunction: 'and also plus',
@@ -30,7 +30,7 @@ const WORDS_BY_CATEGORY = {
     can could would will may should must shall you i id we me us it them they is are be do ask mind help able possible
     now just again immediately quickly currently completely totally fully only then there here
     little bit tad slightly slight somewhat notch touch lot much few even very really way about
-    all every each both any whole entire everything everywhere house home outside outdoor exterior
+    all every each both any whole entire everything everywhere house home property apartment outside outdoor outdoors exterior
     level levels settings mode intensity strength output amount speed shade glow something group zone current
     ahead appreciate sure well too rather quite kind sort great good nice dear
     asap automatically instantly gently slowly gradually further anymore step than percent`,
@@ -38,11 +38,30 @@ const WORDS_BY_CATEGORY = {
 
 export type WordCategory = keyof typeof WORDS_BY_CATEGORY;
 
-export const WORD_CATEGORIES = new Map(
+const WORD_CATEGORIES = new Map(
   Object.entries(WORDS_BY_CATEGORY).flatMap(([category, words]) =>
     words.split(/\s+/).map((word) => [word, category as WordCategory] as const),
   ),
 );
+
+const INFLECTED_CATEGORIES: readonly WordCategory[] = [
+  'verb',
+  'on',
+  'off',
+  'increase',
+  'decrease',
+  'brighten',
+  'dim',
+];
+
+/** Also recognizes the regular forms of a verb, such as "turns", "powered" and "raising". */
+export function findWordCategory(word: string): WordCategory | undefined {
+  const stem = /^(.{4,}?)(?:s|ed|ing)$/.exec(word)?.[1];
+  const stemCategory = stem && (WORD_CATEGORIES.get(stem) ?? WORD_CATEGORIES.get(`${stem}e`));
+  return (
+    WORD_CATEGORIES.get(word) ?? INFLECTED_CATEGORIES.find((category) => category === stemCategory)
+  );
+}
 
 /** Percentages of brightness or fan speed. */
 export const LEVEL_WORDS = new Map(
@@ -82,6 +101,7 @@ const IDIOMS: readonly (readonly [RegExp, string])[] = [
   [/\b(lights?|it|them|turn|go) back (?=(?:on|off|up|down|to)\b)/g, '$1 '],
   [/\bright (?:now|away)\b/g, 'now'],
   [/\bper cent\b|\bpercentage\b/g, 'percent'],
+  [/\bhalf way\b/g, 'half'],
   [/\bi am\b/g, 'im'],
   [/\bit is\b/g, 'its'],
 ];

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { memoizeByIdentity } from '../records/memoize';
 import { findColor, findKelvin } from './colorWords';
-import { LEVEL_WORDS, WORD_CATEGORIES } from './lexicon';
+import { findWordCategory, LEVEL_WORDS } from './lexicon';
 import { splitWords } from './splitWords';
 import type { NamedRecord } from './voiceCommand';
 
@@ -27,7 +27,7 @@ interface Span {
 
 export function isKnownWord(word: string): boolean {
   return (
-    WORD_CATEGORIES.has(word) ||
+    findWordCategory(word) !== undefined ||
     LEVEL_WORDS.has(word) ||
     findKelvin(word) !== null ||
     findColor(word) !== null

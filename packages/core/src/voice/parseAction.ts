@@ -1,5 +1,5 @@
 import { isBasicColor } from './colorWords';
-import { WORD_CATEGORIES } from './lexicon';
+import { findWordCategory } from './lexicon';
 import { filterTokens, hasToken, isTokenType, type Token } from './tokenize';
 import type { VoiceAction } from './voiceCommand';
 
@@ -14,7 +14,7 @@ const MAX_AMBIGUOUS_LEVEL = 10;
 
 /** Also finds the word inside a name, such as "Patio Fan". */
 export function hasWordOfCategory(tokens: readonly Token[], category: 'fan' | 'light'): boolean {
-  return tokens.some(({ words }) => words.some((word) => WORD_CATEGORIES.get(word) === category));
+  return tokens.some(({ words }) => words.some((word) => findWordCategory(word) === category));
 }
 
 /** "On" is a preposition in "the lights on the porch". */

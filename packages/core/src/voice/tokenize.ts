@@ -1,6 +1,6 @@
 import { clampKelvin, type Rgb } from '../color';
 import { findColor, findKelvin } from './colorWords';
-import { LEVEL_WORDS, rewriteIdioms, WORD_CATEGORIES, type WordCategory } from './lexicon';
+import { findWordCategory, LEVEL_WORDS, rewriteIdioms, type WordCategory } from './lexicon';
 import { findNameMatches, isPartialMatch, selectMatches } from './matchNames';
 import type { NamedRecord, VoiceNames } from './voiceCommand';
 
@@ -70,7 +70,7 @@ function readWord(word: string): Token {
   const value = LEVEL_WORDS.get(word);
   if (value !== undefined)
     return { type: 'level', words: [word], value, hasUnit: true, isRelative: false };
-  return { type: WORD_CATEGORIES.get(word) ?? 'unknown', words: [word] };
+  return { type: findWordCategory(word) ?? 'unknown', words: [word] };
 }
 
 function readTokens(spokenWords: readonly string[], isPhraseStart: boolean): Token[] {

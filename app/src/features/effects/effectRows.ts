@@ -1,0 +1,61 @@
+import type { Effect } from '@eavelight/api';
+import { EFFECT_IDS_BY_HOLIDAY } from '@eavelight/core';
+import { chunk } from 'es-toolkit';
+
+import { filterByName } from '../../components';
+import { i18n } from '../../i18n';
+import type { ListedSection } from './useEffectSections';
+
+export const TILES_PER_ROW = 4;
+
+const HOLIDAYS_BY_EFFECT_ID = new Map(
+  Object.entries(EFFECT_IDS_BY_HOLIDAY).map(([holidayCode, effectId]) => [effectId, holidayCode]),
+);
+
+/** A horizontal slice of a section's card. */
+export type EffectRow = { key: string; isLast: boolean } & (
+  | { type: 'heading'; sectionId: ListedSection['id']; effectCount: number }
+  | { type: 'tiles'; effects: readonly Effect[] }
+);
+
+/** An effect also matches by its holiday, its pattern and its section. */
+function searchSection({ id, effects }: ListedSection, query: string): readonly Effect[] {
+  if (id === 'favorites') return [];
+  const sectionTitle = i18n.t(`effects:sections.${id}`);
+  const entries = effects.map((effect) => ({
+    effect,
+    name: [effect.name, effect.pattern, sectionTitle, HOLIDAYS_BY_EFFECT_ID.get(effect.id)].join(
+      ' ',
+    ),
+  }));
+  return filterByName(entries, query).map(({ effect }) => effect);
+}
+
+/** Flattens the sections that have a match for `query` into the rows of a virtualized list. */
+export function createEffectRows(
+  sections: readonly ListedSection[],
+  query: string,
+  collapsedIds: readonly string[],
+): EffectRow[] {
+  return sections.flatMap((section): EffectRow[] => {
+    const effects = query.trim() === '' ? section.effects : searchSection(section, query);
+    if (effects.length === 0) return [];
+    const isCollapsed = collapsedIds.includes(section.id);
+    const tileRows = isCollapsed ? [] : chunk(effects, TILES_PER_ROW);
+    return [
+      {
+        type: 'heading',
+        key: section.id,
+        sectionId: section.id,
+        effectCount: effects.length,
+        isLast: isCollapsed,
+      },
+      ...tileRows.map((rowEffects, index): EffectRow => ({
+        type: 'tiles',
+        key: `${section.id}-${index}`,
+        effects: rowEffects,
+        isLast: index === tileRows.length - 1,
+      })),
+    ];
+  });
+}

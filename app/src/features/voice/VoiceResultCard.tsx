@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Icon, Text } from '../../components';
+import { useControlPath } from '../../control';
+import type { VoiceResult } from './useVoiceCommands';
+
+const OUTCOME_ICONS = {
+  sending: { name: 'ellipsis-horizontal-circle', color: 'muted' },
+  sent: { name: 'checkmark-circle', color: 'success' },
+  unchanged: { name: 'information-circle', color: 'muted' },
+  unsent: { name: 'alert-circle', color: 'warning' },
+  undone: { name: 'arrow-undo-circle', color: 'muted' },
+  rejected: { name: 'help-circle', color: 'warning' },
+} as const;
+
+export function VoiceResultCard({
+  result,
+  onUndo,
+}: {
+  result: VoiceResult;
+  onUndo: () => void;
+}): ReactElement {
+  const { t } = useTranslation('voice');
+  const hasPath = useControlPath() !== 'none';
+  const outcome = result.isUnderstood ? result.outcome : 'rejected';
+  return (
+    <View className="flex-row items-center gap-2.5 rounded-card bg-inset p-3">
+      <Icon {...OUTCOME_ICONS[outcome]} size={26} />
+      <View aria-live="polite" className="flex-1 gap-0.5">
+        <Text variant="secondary" color="muted" numberOfLines={2}>
+          {t('quotedPhrase', { phrase: result.phrase })}
+        </Text>
+        <Text weight="semibold">
+          {result.isUnderstood
+            ? result.summary
+            : t(`failures.${result.errorCode}`, { name: result.name })}
+        </Text>
+        {outcome !== 'rejected' && (
+          <Text variant="secondary" color="muted">
+            {t(`outcomes.${outcome === 'unsent' && !hasPath ? 'noPath' : outcome}`)}
+          </Text>
+        )}
+      </View>
+      {outcome === 'sent' && (
+        <Button isCompact variant="secondary" label={t('undo')} onPress={onUndo} />
+      )}
+    </View>
+  );
+}
