@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ScreenNoticeContext } from '../components';
+import { EffectConflictPrompt } from '../features/effects/EffectConflictPrompt';
 import { UnsentCommandBanner } from '../features/home/UnsentCommandBanner';
 import { NetworkLoadingScreen } from '../features/networks/NetworkLoadingScreen';
+import { SceneLimitPrompt } from '../features/scenes/SceneLimitPrompt';
 import { NetworkProvider, useSyncState } from '../sync';
 import { networkScreens } from './networkScreens';
 import type { ScreenProps } from './paramLists';
@@ -20,6 +22,8 @@ export function NetworkNavigator({ route }: ScreenProps<'Network'>): ReactElemen
       {isControlled ? (
         <ScreenNoticeContext value={SCREEN_NOTICE}>
           <ScreenStack screens={networkScreens} />
+          <SceneLimitPrompt />
+          <EffectConflictPrompt />
         </ScreenNoticeContext>
       ) : (
         loadingScreen

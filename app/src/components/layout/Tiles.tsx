@@ -40,8 +40,10 @@ interface GradientTileProps {
   label: string;
   colors: readonly string[];
   isActive?: boolean;
-  /** A marker in the lower corner, such as a heart. */
+  /** A marker in the upper corner, such as a heart. */
   icon?: IconName;
+  /** Drawn above the gradient. */
+  overlay?: ReactNode;
   onPress: () => void;
   onLongPress?: () => void;
 }
@@ -51,6 +53,7 @@ export function GradientTile({
   colors,
   isActive = false,
   icon,
+  overlay,
   onPress,
   onLongPress,
 }: GradientTileProps): ReactElement {
@@ -73,6 +76,7 @@ export function GradientTile({
         className={`rounded-card border-2 p-0.5 ${isActive ? 'border-accent' : 'border-transparent'}`}
       >
         <GradientSwatch colors={colors} />
+        {overlay}
         {isActive && (
           <Animated.View
             entering={ZoomIn.springify()}
@@ -84,7 +88,7 @@ export function GradientTile({
           </Animated.View>
         )}
         {icon && (
-          <View className="absolute bottom-1.5 left-1.5 h-5 w-5 items-center justify-center rounded-full bg-black/50">
+          <View className="absolute left-1.5 top-1.5 h-5 w-5 items-center justify-center rounded-full bg-black/50">
             <Icon name={icon} size={12} color="on-solid" />
           </View>
         )}

@@ -18,6 +18,7 @@ import {
 import { useLightCommands } from '../../control';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useNetworkSync } from '../../sync';
+import { moveItem } from '../effects/moveItem';
 import { useGroupContents } from './useGroupContents';
 
 interface DeviceOrderRowProps {
@@ -74,11 +75,9 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
   const disableGuard = useDiscardGuard(hasChanges);
 
-  function moveDevice(device: Device, targetIndex: number): void {
+  function moveDevice(sourceIndex: number, targetIndex: number): void {
     void selectionAsync();
-    const reorderedDevices = devices.filter((otherDevice) => otherDevice !== device);
-    reorderedDevices.splice(targetIndex, 0, device);
-    setDevices(reorderedDevices);
+    setDevices(moveItem(devices, sourceIndex, targetIndex));
   }
 
   async function saveOrder(): Promise<void> {
@@ -108,7 +107,7 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
             device={item}
             index={index}
             isLast={index === devices.length - 1}
-            onMove={(targetIndex) => moveDevice(item, targetIndex)}
+            onMove={(targetIndex) => moveDevice(index, targetIndex)}
           />
         )}
         ItemSeparatorComponent={CardGap}

@@ -1,17 +1,16 @@
-import type { CommandTarget, Effect, LightState } from '@eavelight/api';
-import { findEffect } from '@eavelight/core';
+import type { CommandTarget, LightState } from '@eavelight/api';
 
 import { useLightState } from '../../control';
-import { useRecords } from '../../sync';
+import { type NamedEffect, useStateEffect } from '../effects/unsavedEffects';
 
 export interface LightPreview {
   state: LightState;
-  effect: Effect | null;
+  effect: NamedEffect | null;
 }
 
 /** The displayed state of the lights of `target`, with the effect that it names. */
 export function useLightPreview(target: CommandTarget): LightPreview {
   const state = useLightState(target);
-  const effect = useRecords((records) => findEffect(state.effectId, records.effects));
+  const effect = useStateEffect(state);
   return { state, effect };
 }

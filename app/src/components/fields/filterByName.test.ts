@@ -1,0 +1,13 @@
+import { filterByName } from './filterByName';
+
+const GROUPS = [{ name: 'Café Patio' }, { name: 'Pat’s Porch' }, { name: 'Lot (B)' }];
+
+test.each([
+  ['  ', ['Café Patio', 'Pat’s Porch', 'Lot (B)']],
+  ['patio  CAFE', ['Café Patio']],
+  ["pat's", ['Pat’s Porch']],
+  ['(b', ['Lot (B)']],
+  ['garage', []],
+])('the query "%s" matches %j', (query, expectedNames) => {
+  expect(filterByName(GROUPS, query).map(({ name }) => name)).toEqual(expectedNames);
+});

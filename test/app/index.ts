@@ -1,0 +1,3 @@
+export { buildRooflineLayout } from '../controller/simulatedNetwork';
+export * from './interactions';
+export * from './renderApp';
