@@ -1,9 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import {
+  type ChangePage,
   type Device,
   type DeviceConfiguration,
+  type DeviceCreate,
   type Effect,
+  type EffectWrite,
   type Gateway,
   type Group,
   type LightState,
@@ -13,7 +16,9 @@ import {
   type Permission,
   type Role,
   type Scene,
+  type SceneCreate,
   type Schedule,
+  type ScheduleWrite,
   updateTable,
   type User,
 } from '@eavelight/api';
@@ -116,6 +121,16 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     createdAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildDeviceCreate(overrides: Partial<DeviceCreate> = {}): DeviceCreate {
+  const { id, uuid, name, meshAddress, elementCount } = buildDevice(overrides);
+  const keys = {
+    deviceKey: randomBytes(16).toString('hex'),
+    keyGeneration: 0,
+    keyPhase: 0,
+  } as const;
+  return { id, uuid, name, meshAddress, elementCount, groupIds: [], ...keys, ...overrides };
 }
 
 /** `id` is the device's ID. */
@@ -229,6 +244,21 @@ export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
   };
 }
 
+export function buildSceneCreate(overrides: Partial<SceneCreate> = {}): SceneCreate {
+  const { groupId, order, ...scene } = buildScene();
+  return { ...scene, ...overrides };
+}
+
+export function buildEffectWrite(overrides: Partial<EffectWrite> = {}): EffectWrite {
+  const { networkId, ...effect } = buildEffect(overrides);
+  return effect;
+}
+
+export function buildScheduleWrite(overrides: Partial<ScheduleWrite> = {}): ScheduleWrite {
+  const { networkId, syncState, isRemovalPending, ...schedule } = buildSchedule(overrides);
+  return schedule;
+}
+
 export function buildNotification(overrides: Partial<Notification> = {}): Notification {
   return {
     id: randomUUID(),
@@ -262,5 +292,24 @@ export function buildRecords(lists: RecordLists = {}): NetworkRecords {
     scenes: updateTable({}, lists.scenes ?? []),
     effects: updateTable({}, lists.effects ?? []),
     schedules: updateTable({}, lists.schedules ?? []),
+  };
+}
+
+export function buildChangePage(overrides: Partial<ChangePage> = {}): ChangePage {
+  const lists = {
+    devices: [],
+    configurations: [],
+    groups: [],
+    scenes: [],
+    effects: [],
+    schedules: [],
+  };
+  return {
+    network: buildNetwork(),
+    ...lists,
+    tombstones: [],
+    cursor: '1',
+    hasMore: false,
+    ...overrides,
   };
 }

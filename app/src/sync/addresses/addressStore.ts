@@ -13,7 +13,7 @@ import { z } from 'zod';
 import type { SecureItem } from '../storage/secureItem';
 
 const ADDRESS_KINDS = ['unicast', 'group'] as const;
-const BLOCK_SIZES: Record<AddressKind, number> = { unicast: 512, group: 32 };
+export const BLOCK_SIZES: Record<AddressKind, number> = { unicast: 512, group: 32 };
 
 /** The server assigns these to the creator of a network, who may use them before the upload. */
 export const CREATOR_LEASE: ControllerLease = {

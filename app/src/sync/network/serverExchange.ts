@@ -94,14 +94,10 @@ export class ServerExchange {
 
   /** Pulls first, which fails for a removed member and shows the records that won otherwise. */
   private async rejectEdit(entry: QueuedEdit, rejection: Rejection): Promise<void> {
-    const { queue } = this.context;
     await this.pullRecords();
-    const createdIds = getCreatedIds(entry.edit);
-    const uncreatedIds = createdIds.filter((id) => !this.replica.cache.hasRecord(id));
-    // A creation conflicts with itself when it is repeated after its idempotency key has expired.
-    const isRepeat = rejection.code === 'conflict' && uncreatedIds.length < createdIds.length;
-    if (isRepeat) await queue.acknowledgeEntry(entry);
-    else await queue.rejectEntry(entry, rejection, uncreatedIds);
+    const { cache } = this.replica;
+    const uncreatedIds = getCreatedIds(entry.edit).filter((id) => !cache.hasRecord(id));
+    await this.context.queue.rejectEntry(entry, rejection, uncreatedIds);
     this.listeners.onRecords();
   }
 
@@ -110,7 +106,7 @@ export class ServerExchange {
     edit: EditOfKind<'createNetwork'>,
     rejection: Rejection,
   ): Promise<void> {
-    const { api, networkList, notices, queue } = this.context;
+    const { notices, queue } = this.context;
     const { networkId } = this.replica;
     const { timezone } = edit;
     const isTimezoneRejected =
@@ -121,9 +117,7 @@ export class ServerExchange {
       await notices.addNotice({ ...entry, edit: rejectedEdit }, rejection);
       return queue.replaceEdit(entry, { ...edit, timezone: FALLBACK_TIMEZONE });
     }
-    await networkList.fetchNetworks(api);
-    if (networkList.findNetwork(networkId)) await queue.acknowledgeEntry(entry);
-    else await queue.rejectNetwork(networkId, rejection);
+    await queue.rejectNetwork(networkId, rejection);
   }
 
   private async pullRecords(): Promise<void> {
