@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { CommandTarget, Device, Group, Network } from '@eavelight/api';
 import { type ControllerOptions, Scanner } from '@eavelight/controller';
+import { getDeviceGroups } from '@eavelight/core';
 
 import { buildCommissionedDevice } from '../../dev/seed/commissionedDevice';
 import {

@@ -26,6 +26,8 @@ export interface Controller {
   /** Releases the radio. Displayed state still follows the schedules. */
   stop(): Promise<void>;
   dispose(): Promise<void>;
+  /** Unlike `store`, it is already false when a disconnection rejects a command. */
+  isConnected(): boolean;
   /** Resolves with false on timeout or abort. */
   waitForConnection(options: WaitOptions): Promise<boolean>;
   /** Resolves once the command is transmitted. Rejects with a `CommandError`. */
@@ -76,6 +78,7 @@ export function createController(options: ControllerOptions): Controller {
     start: () => void lifecycleQueue.run(acquireRadio),
     stop: () => lifecycleQueue.run(releaseRadio),
     dispose: () => lifecycleQueue.run(releaseRadio).finally(components.disposeComponents),
+    isConnected: () => link.isConnected(),
     waitForConnection: (waitOptions) => link.waitForConnection(waitOptions),
     executeCommand: (command) => commandExecutor.executeCommand(command),
     reconcile: () => reconciler.reconcileNow(),
