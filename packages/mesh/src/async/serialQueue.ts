@@ -1,4 +1,4 @@
-import { rejectOnAbort, throwIfAborted } from './deferred';
+import { Deferred, throwIfAborted } from './deferred';
 
 /** Runs tasks one at a time, in call order. */
 export class SerialQueue {
@@ -7,15 +7,17 @@ export class SerialQueue {
 
   constructor(private readonly onIdle?: () => void) {}
 
-  /** Aborting `signal` rejects at once, and skips the task if it has not started. */
+  /** Aborting `signal` rejects and skips a waiting task. A started task handles it itself. */
   run<T>(task: () => Promise<T>, signal?: AbortSignal): Promise<T> {
     this.taskCount++;
+    const start = new Deferred<void>(signal);
     const result = this.tail.then(() => {
       throwIfAborted(signal);
+      start.resolve();
       return task();
     });
     this.tail = result.then(this.finishTask, this.finishTask);
-    return signal ? rejectOnAbort(result, signal) : result;
+    return start.promise.then(() => result);
   }
 
   private readonly finishTask = (): void => {

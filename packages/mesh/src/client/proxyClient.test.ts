@@ -31,6 +31,14 @@ describe('request', () => {
     expect(await client.request(REQUEST)).toEqual(STATUS);
   });
 
+  it('resolves if the node disconnects immediately after responding', async () => {
+    proxy.onAccessMessage.mockImplementation(({ dst }) => {
+      void sendStatus(dst);
+      proxy.peripheral.dropConnection();
+    });
+    expect(await client.request(REQUEST)).toEqual(STATUS);
+  });
+
   it('exchanges segmented messages under a device key', async () => {
     const payload = new Uint8Array(30).fill(STATUS[1]);
     proxy.onAccessMessage.mockImplementation(({ dst, key }) => sendStatus(dst, { key, payload }));

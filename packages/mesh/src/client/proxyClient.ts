@@ -96,7 +96,9 @@ export class ProxyClient {
 
   /** Sends an unacknowledged message. It does not wait for requests to the same destination. */
   send(options: SendOptions): Promise<void> {
-    return this.runOperation(options.signal, (signal) => this.sendMessage({ ...options, signal }));
+    return this.runOperation(options.signal, (signal) =>
+      rejectOnAbort(this.sendMessage({ ...options, signal }), signal),
+    );
   }
 
   /** Sends an acknowledged unicast message, with retries, and returns the response. */
@@ -221,7 +223,7 @@ export class ProxyClient {
     callerSignal?.addEventListener('abort', abortOperation);
     this.operations.add(controller);
     try {
-      return await rejectOnAbort(operation(controller.signal), controller.signal);
+      return await operation(controller.signal);
     } catch (error) {
       const isAbortedByDisconnection = isMeshError(error, 'aborted') && !callerSignal?.aborted;
       throw isAbortedByDisconnection ? (this.link.bearer.closeReason ?? error) : error;
