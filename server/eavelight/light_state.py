@@ -46,5 +46,5 @@ class LightStateChange(Schema):
     g: ColorChannel | MISSING = MISSING
     b: ColorChannel | MISSING = MISSING
     kelvin: Kelvin | MISSING = MISSING
-    effect_id: EffectId | None | MISSING = MISSING
+    effect_id: EffectId | MISSING | None = MISSING
     fan_speed: Percentage | MISSING = MISSING

@@ -3,7 +3,7 @@
 import unicodedata
 from collections.abc import Hashable
 from datetime import UTC, datetime
-from typing import Annotated, Protocol, TypeVar
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -36,21 +36,24 @@ class Schema(BaseModel):
         validate_by_name=True,
     )
 
+    def get_set_fields(self) -> dict[str, object]:
+        """Return the fields that the request contained, by attribute name."""
+        return {name: getattr(self, name) for name in self.model_fields_set}
 
-class Identified(Protocol):
-    @property
-    def id(self) -> UUID: ...
+
+class Record(Schema):
+    id: UUID
 
 
 HashableT = TypeVar("HashableT", bound=Hashable)
-IdentifiedT = TypeVar("IdentifiedT", bound=Identified)
+RecordT = TypeVar("RecordT", bound=Record)
 
 
 def remove_duplicates(values: list[HashableT]) -> list[HashableT]:
     return list(dict.fromkeys(values))
 
 
-def check_unique_ids(records: list[IdentifiedT]) -> list[IdentifiedT]:
+def check_unique_ids(records: list[RecordT]) -> list[RecordT]:
     seen_ids: set[UUID] = set()
     for record in records:
         if record.id in seen_ids:

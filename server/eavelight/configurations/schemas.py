@@ -5,7 +5,7 @@ from pydantic import Field, StringConstraints
 from typing_extensions import TypeAliasType
 
 from eavelight.limits import MAX_DEVICE_COUNT, MAX_GROUP_COUNT, MAX_SCHEDULE_COUNT
-from eavelight.schemas import TEXT_PATTERN, Counter, Schema, ShortText, Timestamp
+from eavelight.schemas import TEXT_PATTERN, Counter, Record, Schema, ShortText, Timestamp
 
 KeyPhase = TypeAliasType("KeyPhase", Literal[0, 1, 2])
 
@@ -17,10 +17,9 @@ ScheduleFingerprint = Annotated[str, StringConstraints(max_length=32, pattern=TE
 ScheduleTable = Annotated[str, StringConstraints(max_length=8000, pattern=TEXT_PATTERN)]
 
 
-class DeviceConfiguration(Schema):
+class DeviceConfiguration(Record):
     """What the device with this `id` has acknowledged. The latest `acknowledgedAt` wins."""
 
-    id: UUID
     acknowledged_at: Timestamp
     controller_id: UUID | None
     key_generation: Counter

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, Field, StringConstraints
+from pydantic import MISSING, AfterValidator, Field, StringConstraints
 
 from eavelight.configurations.schemas import KeyPhase
 from eavelight.groups.schemas import GroupCreate
@@ -15,6 +15,7 @@ from eavelight.schemas import (
     GroupIds,
     Hex128,
     Name,
+    Record,
     Schema,
     ShortText,
     UniqueIds,
@@ -55,8 +56,7 @@ ReplayListSize = Annotated[int, Field(ge=0, le=0xFFFF)]
 PixelCount = Annotated[int, Field(ge=1, le=1000)]
 
 
-class Device(Schema):
-    id: UUID
+class Device(Record):
     network_id: UUID
     mesh_address: int
     name: str
@@ -76,8 +76,7 @@ class Device(Schema):
     created_at: datetime
 
 
-class DeviceCreate(Schema):
-    id: UUID
+class DeviceCreate(Record):
     uuid: Hex128
     name: Name
     mesh_address: int = Field(ge=1, le=0x7FFF)
@@ -89,19 +88,31 @@ class DeviceCreate(Schema):
     replaces_device_id: UUID | None = None
 
 
+def check_replacement_order(creations: list[DeviceCreate]) -> list[DeviceCreate]:
+    indexes = {creation.id: index for index, creation in enumerate(creations)}
+    for index, creation in enumerate(creations):
+        if creation.replaces_device_id in indexes and indexes[creation.replaces_device_id] >= index:
+            raise ValueError(f"replacesDeviceId at index {index} must name an earlier device")
+    return creations
+
+
 class DeviceCreateBatch(Schema):
-    devices: Annotated[list[DeviceCreate], Field(max_length=MAX_DEVICE_COUNT), UniqueIds]
+    devices: Annotated[
+        list[DeviceCreate],
+        Field(max_length=MAX_DEVICE_COUNT),
+        UniqueIds,
+        AfterValidator(check_replacement_order),
+    ]
 
 
-class DeviceUpdate(Schema):
-    id: UUID
+class DeviceUpdate(Record):
     name: Name | MISSING = MISSING
     kind: DeviceKind | MISSING = MISSING
     capabilities: Capabilities | MISSING = MISSING
     firmware: ShortText | MISSING = MISSING
-    composition_data: CompositionData | None | MISSING = MISSING
-    replay_list_size: ReplayListSize | None | MISSING = MISSING
-    pixel_count: PixelCount | None | MISSING = MISSING
+    composition_data: CompositionData | MISSING | None = MISSING
+    replay_list_size: ReplayListSize | MISSING | None = MISSING
+    pixel_count: PixelCount | MISSING | None = MISSING
     is_reversed: bool | MISSING = MISSING
     schedule_support: ScheduleSupport | MISSING = MISSING
 
@@ -119,8 +130,7 @@ class DeviceResetConfirmation(Schema):
     device_ids: DeviceIds
 
 
-class DeviceEdit(Schema):
-    id: UUID
+class DeviceEdit(Record):
     name: Name | MISSING = MISSING
     add_group_ids: GroupIds = Field(default_factory=list)
     remove_group_ids: GroupIds = Field(default_factory=list)

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from eavelight.limits import MAX_EFFECT_COUNT
-from eavelight.schemas import MAX_INTEGER, Name, Schema, Timestamp, UniqueIds
+from eavelight.schemas import MAX_INTEGER, Name, Record, Schema, Timestamp, UniqueIds
 
 # A custom effect's UUID, or a built-in ID such as builtin-candy-cane.
 EffectId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
@@ -36,16 +36,14 @@ class EffectDefinition(Schema):
     off_pixel_count: int = Field(ge=0, le=15)
 
 
-class Effect(EffectDefinition):
-    id: UUID
+class Effect(EffectDefinition, Record):
     network_id: UUID | None = Field(description="Null for a built-in effect.")
     name: str
     version: int
     updated_at: datetime
 
 
-class EffectWrite(EffectDefinition):
-    id: UUID
+class EffectWrite(EffectDefinition, Record):
     name: Name
     version: int = Field(ge=1, le=MAX_INTEGER)
     updated_at: Timestamp

@@ -3,11 +3,11 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, ValidationInfo, field_validator
 
 from eavelight.limits import MAX_SCENES_PER_GROUP
 from eavelight.scenes.schemas import SceneCreate
-from eavelight.schemas import DeviceIds, GroupIds, Name, Schema, UniqueIds
+from eavelight.schemas import DeviceIds, GroupIds, Name, Record, Schema, UniqueIds
 
 # 0xC000 is the address of all lights.
 GroupAddress = Annotated[int, Field(ge=0xC001, le=0xFEFF)]
@@ -18,10 +18,9 @@ class GroupKind(StrEnum):
     ZONE = auto()
 
 
-class Group(Schema):
+class Group(Record):
     """A group lists `deviceIds` and a zone lists `groupIds`, both in order."""
 
-    id: UUID
     network_id: UUID
     name: str
     mesh_group_address: int
@@ -31,16 +30,24 @@ class Group(Schema):
     created_at: datetime
 
 
-class GroupCreate(Schema):
+class GroupCreate(Record):
     """Without `meshGroupAddress`, the server allocates one."""
 
-    id: UUID
     name: Name
     kind: GroupKind
     mesh_group_address: GroupAddress | MISSING = MISSING
     device_ids: DeviceIds
     group_ids: GroupIds
     scenes: Annotated[list[SceneCreate], Field(max_length=MAX_SCENES_PER_GROUP), UniqueIds]
+
+    @field_validator("device_ids", "group_ids")
+    @classmethod
+    def check_member_kind(cls, member_ids: list[UUID], info: ValidationInfo) -> list[UUID]:
+        kind = info.data.get("kind")
+        member_field = "group_ids" if kind is GroupKind.ZONE else "device_ids"
+        if kind and member_ids and info.field_name != member_field:
+            raise ValueError(f"the list must be empty when kind is {kind}")
+        return member_ids
 
 
 class GroupUpdate(Schema):

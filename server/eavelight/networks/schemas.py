@@ -69,8 +69,8 @@ class NetworkCreate(Schema):
 
 class NetworkUpdate(Schema):
     name: Name | MISSING = MISSING
-    latitude: Latitude | None | MISSING = MISSING
-    longitude: Longitude | None | MISSING = MISSING
+    latitude: Latitude | MISSING | None = MISSING
+    longitude: Longitude | MISSING | None = MISSING
     timezone: Timezone | MISSING = MISSING
 
 

@@ -6,11 +6,10 @@ from pydantic import MISSING, Field
 from eavelight.effects.schemas import EffectWrite
 from eavelight.light_state import LightState
 from eavelight.limits import MAX_SCENES_PER_GROUP
-from eavelight.schemas import Deduplicated, Name, Schema
+from eavelight.schemas import Deduplicated, Name, Record, Schema
 
 
-class Scene(Schema):
-    id: UUID
+class Scene(Record):
     group_id: UUID
     name: str
     built_in: bool
@@ -19,10 +18,9 @@ class Scene(Schema):
     order: int
 
 
-class SceneCreate(Schema):
+class SceneCreate(Record):
     """`effect` is saved in the same transaction as the scene."""
 
-    id: UUID
     name: Name
     built_in: bool
     randomized: bool

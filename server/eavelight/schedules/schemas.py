@@ -17,7 +17,7 @@ from typing_extensions import TypeAliasType
 
 from eavelight.light_state import LightState
 from eavelight.limits import MAX_GROUP_COUNT, MAX_SCHEDULE_COUNT
-from eavelight.schemas import Deduplicated, Name, Schema, Timestamp, UniqueIds
+from eavelight.schemas import Deduplicated, Name, Record, Schema, Timestamp, UniqueIds
 
 LEAP_YEAR = 2000
 
@@ -84,8 +84,7 @@ HolidayDayCount = Annotated[int, Field(ge=0, le=45)]
 Priority = Annotated[int, Field(ge=1, le=9)]
 
 
-class ScheduleWrite(Schema):
-    id: UUID
+class ScheduleWrite(Record):
     name: Name
     created_at: Timestamp
     group_ids: TargetGroupIds
@@ -146,12 +145,12 @@ class ScheduleUpdate(Schema):
     start_time: TimeOfDay | MISSING = MISSING
     offset_min: OffsetMinutes | MISSING = MISSING
     end_kind: EndKind | MISSING = MISSING
-    end_time: TimeOfDay | None | MISSING = MISSING
+    end_time: TimeOfDay | MISSING | None = MISSING
     repeat: Repeat | MISSING = MISSING
     weekdays: WeekdayMask | MISSING = MISSING
-    date_from: MonthDay | None | MISSING = MISSING
-    date_to: MonthDay | None | MISSING = MISSING
-    holiday_code: HolidayCode | None | MISSING = MISSING
+    date_from: MonthDay | MISSING | None = MISSING
+    date_to: MonthDay | MISSING | None = MISSING
+    holiday_code: HolidayCode | MISSING | None = MISSING
     days_before: HolidayDayCount | MISSING = MISSING
     days_after: HolidayDayCount | MISSING = MISSING
     priority: Priority | MISSING = MISSING

@@ -10,7 +10,7 @@ from eavelight.groups.schemas import Group
 from eavelight.networks.schemas import Network
 from eavelight.scenes.schemas import Scene
 from eavelight.schedules.schemas import Schedule
-from eavelight.schemas import Schema
+from eavelight.schemas import Record, Schema
 
 
 class TombstoneKind(StrEnum):
@@ -21,11 +21,10 @@ class TombstoneKind(StrEnum):
     SCHEDULE = auto()
 
 
-class Tombstone(Schema):
+class Tombstone(Record):
     """A deleted record. A device's tombstone also removes its configuration."""
 
     kind: TombstoneKind
-    id: UUID
 
 
 class ChangeQuery(Schema):

@@ -1,0 +1,32 @@
+from uuid import UUID
+
+from eavelight.access.blueprint import NETWORK_PATH, GuardedBlueprint
+from eavelight.access.permissions import NetworkAccess
+from eavelight.access.schemas import Permission
+from eavelight.groups import service
+from eavelight.groups.schemas import GroupCreate, GroupUpdate
+
+blueprint = GuardedBlueprint("groups", __name__, url_prefix=NETWORK_PATH)
+
+
+@blueprint.post("/groups")
+@blueprint.require_permission(Permission.COMMISSION)
+@blueprint.input(GroupCreate, arg_name="body")
+@blueprint.output({}, status_code=204)
+def create_group(access: NetworkAccess, body: GroupCreate) -> None:
+    service.create_groups(access, [body])
+
+
+@blueprint.patch("/groups/<uuid:group_id>")
+@blueprint.require_permission(Permission.COMMISSION)
+@blueprint.input(GroupUpdate, arg_name="body")
+@blueprint.output({}, status_code=204)
+def update_group(access: NetworkAccess, group_id: UUID, body: GroupUpdate) -> None:
+    service.update_group(access, group_id, body)
+
+
+@blueprint.delete("/groups/<uuid:group_id>")
+@blueprint.require_permission(Permission.COMMISSION)
+@blueprint.output({}, status_code=204)
+def delete_group(access: NetworkAccess, group_id: UUID) -> None:
+    service.delete_group(access, group_id)

@@ -1,0 +1,15 @@
+from apiflask import APIBlueprint
+from sqlalchemy import select
+
+from eavelight.database.session import db
+from eavelight.health.schemas import Health
+
+blueprint = APIBlueprint("health", __name__)
+
+
+@blueprint.get("/health")
+@blueprint.output(Health)
+def check_health() -> Health:
+    """Succeed if this process can query the database."""
+    db.session.execute(select(1))
+    return Health(status="ok")

@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from eavelight.database.base import Base, JsonObject
+from eavelight.networks.columns import NetworkId
+from eavelight.sync.schemas import TombstoneKind
+
+
+class SyncedRow(Base):
+    """A row of the change feed. Its ID is unique only within its network."""
+
+    __abstract__ = True
+
+    network_id: Mapped[NetworkId] = mapped_column(primary_key=True, sort_order=-1)
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+def build_feed_index() -> Index:
+    return Index(None, "network_id", "revision", "id")
+
+
+class TombstoneRow(SyncedRow):
+    __tablename__ = "tombstones"
+    __table_args__ = (build_feed_index(),)
+
+    kind: Mapped[TombstoneKind] = mapped_column(primary_key=True)
+    # Resolves references in edits that were made offline before the deletion.
+    deleted_record: Mapped[JsonObject]

@@ -1,0 +1,63 @@
+import socket
+import ssl
+from contextlib import contextmanager
+
+import pytest
+import trustme
+
+from eavelight.mail import send_mail
+from mail_sink import LOOPBACK_ADDRESS, run_mail_sink
+
+
+@pytest.fixture
+def trusted_authority(monkeypatch):
+    authority = trustme.CA()
+    with authority.cert_pem.tempfile() as certificate_path:
+        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
+        yield authority
+
+
+@pytest.fixture
+def run_tls_sink(change_settings):
+    @contextmanager
+    def run(certificate):
+        context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+        certificate.configure_cert(context)
+        with run_mail_sink(context) as sink:
+            change_settings(smtp_port=sink.port, smtp_security="starttls")
+            yield sink
+
+    return run
+
+
+def send_greeting():
+    send_mail("pat@example.com", "Café lights", "Hello")
+
+
+def test_delivers_over_verified_tls(run_tls_sink, trusted_authority):
+    with run_tls_sink(trusted_authority.issue_cert(LOOPBACK_ADDRESS)) as sink:
+        send_greeting()
+
+    assert [message["subject"] for message in sink.messages] == ["Café lights"]
+
+
+def test_rejects_a_certificate_for_another_host(run_tls_sink, trusted_authority):
+    certificate = trusted_authority.issue_cert("mail.example.com")
+
+    with run_tls_sink(certificate), pytest.raises(ssl.SSLCertVerificationError):
+        send_greeting()
+
+
+def test_rejects_an_untrusted_certificate(run_tls_sink):
+    certificate = trustme.CA().issue_cert(LOOPBACK_ADDRESS)
+
+    with run_tls_sink(certificate), pytest.raises(ssl.SSLCertVerificationError):
+        send_greeting()
+
+
+def test_silent_server_times_out(change_settings):
+    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
+        change_settings(smtp_port=listener.getsockname()[1], smtp_timeout_seconds=0.05)
+
+        with pytest.raises(OSError, match="timed out"):
+            send_greeting()
