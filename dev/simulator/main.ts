@@ -12,6 +12,8 @@ const argumentsSchema = z.object({
   latency: z.enum(['realistic', 'none']).optional(),
 });
 
+const environmentSchema = z.object({ DEV_HOST: z.string().trim().optional() });
+
 async function main(): Promise<void> {
   const optionNames = Object.keys(argumentsSchema.shape);
   const { values } = parseArgs({
@@ -20,7 +22,7 @@ async function main(): Promise<void> {
   const options = argumentsSchema.parse(values);
   const server = await startSimulatorServer({
     port: options.port,
-    host: process.env.DEV_HOST || undefined,
+    host: environmentSchema.parse(process.env).DEV_HOST || undefined,
     apiUrl: options['api-url'],
     stateFile: options['state-file'],
     latency: options.latency,

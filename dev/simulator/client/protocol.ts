@@ -41,19 +41,19 @@ export type SerializedAdvertisement = Omit<Advertisement, 'serviceData'> & {
 
 /** The client chooses the `handle` that identifies each scan and connection. */
 export interface RadioRequests {
-  getState(): Promise<BluetoothState>;
-  requestPermission(): Promise<BluetoothState>;
-  startScan(handle: number): void;
+  getState: () => Promise<BluetoothState>;
+  requestPermission: () => Promise<BluetoothState>;
+  startScan: (handle: number) => void;
   /** Returns the MTU. */
-  connect(
+  connect: (
     handle: number,
     peripheralId: string,
     service: MeshService,
     refreshGatt: boolean,
-  ): Promise<number>;
-  write(handle: number, value: number[]): Promise<void>;
+  ) => Promise<number>;
+  write: (handle: number, value: number[]) => Promise<void>;
   /** Ends a scan or a connection. */
-  release(handle: number): Promise<void>;
+  release: (handle: number) => Promise<void>;
 }
 
 export interface ClientEvents {

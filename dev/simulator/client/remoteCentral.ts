@@ -8,7 +8,7 @@ import {
 } from '@eavelight/mesh';
 import type { Socket } from 'socket.io-client';
 
-import type { ClientEvents, RadioRequests, ServerEvents } from './protocol';
+import type { ClientEvents, RadioRequests, RadioResult, ServerEvents } from './protocol';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -81,11 +81,13 @@ export class RemoteCentral implements BleCentral {
     method: Method,
     ...parameters: Parameters<RadioRequests[Method]>
   ): Promise<Awaited<ReturnType<RadioRequests[Method]>>> {
-    const result = await this.socket
+    const result = (await this.socket
       .timeout(REQUEST_TIMEOUT_MS)
-      .emitWithAck('request', method, parameters);
+      .emitWithAck('request', method, parameters)) as RadioResult<
+      Awaited<ReturnType<RadioRequests[Method]>>
+    >;
     if ('error' in result) throw new Error(result.error);
-    return result.value as Awaited<ReturnType<RadioRequests[Method]>>;
+    return result.value;
   }
 
   private createHandle(callbacks: HandleCallbacks): number {

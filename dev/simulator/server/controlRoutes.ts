@@ -14,7 +14,7 @@ export function createControlRoutes(simulator: Simulator): Router {
     const method = CONTROL_METHODS.find((name) => name === request.params.method);
     if (!method) throw new Error(`Unknown method ${request.params.method}`);
     if (!Array.isArray(request.body)) throw new Error('The body must be a JSON array of arguments');
-    const value: unknown = Reflect.apply(simulator[method], simulator, request.body);
+    const value: unknown = Reflect.apply(simulator[method].bind(simulator), null, request.body);
     response.json({ value });
   });
   router.use(respondWithError);
