@@ -41,3 +41,7 @@ export function computeFingerprint(
 export function markFingerprint(fingerprint: string, marker: FingerprintMarker): string {
   return `${fingerprint}:${marker}`;
 }
+
+export function hasFingerprintMarker(fingerprint: string, marker: FingerprintMarker): boolean {
+  return fingerprint.endsWith(`:${marker}`);
+}

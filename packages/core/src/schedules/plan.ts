@@ -35,6 +35,8 @@ export interface SchedulePlan {
   getDeviceSet: (deviceId: string) => ScheduleSet;
   /** The schedules that name the group or its zone, or that reach every one of its devices. */
   getGroupSet: (groupId: string) => ScheduleSet;
+  /** The set of exactly these schedules, which must be in ID order. */
+  getSharedSet: (schedules: readonly ResolvedSchedule[]) => ScheduleSet;
 }
 
 export function isScheduleActive({ enabled, isRemovalPending }: Schedule): boolean {
@@ -120,7 +122,7 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
     );
   });
 
-  return { calendar, getDeviceSet, getGroupSet };
+  return { calendar, getDeviceSet, getGroupSet, getSharedSet };
 }
 
 interface PlanCache {

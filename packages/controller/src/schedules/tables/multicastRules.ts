@@ -1,0 +1,44 @@
+import type { NetworkRecords } from '@eavelight/api';
+import { getDeviceGroups, getGroupDevices } from '@eavelight/core';
+
+import type { ControllerContext } from '../../context';
+import { multicastTable } from '../../vendor';
+
+/** Multicast segments are transmitted three times, so fewer lights are cheaper one by one. */
+const MIN_MULTICAST_LIGHT_COUNT = 4;
+
+/** A light that left the group but still subscribes to it would commit the group's table. */
+function hasFormerMember(records: NetworkRecords, address: number): boolean {
+  return Object.values(records.configurations).some(
+    ({ id, groupAddresses }) =>
+      groupAddresses.includes(address) &&
+      !getDeviceGroups(records, id).some(({ meshGroupAddress }) => meshGroupAddress === address),
+  );
+}
+
+/** Sends a table once to each group or zone whose pixel lights all need that same table. */
+export async function multicastRules(
+  { host, link }: ControllerContext,
+  bytesByDeviceId: ReadonlyMap<string, Uint8Array>,
+  signal: AbortSignal,
+): Promise<void> {
+  if (bytesByDeviceId.size < MIN_MULTICAST_LIGHT_COUNT) return;
+  const records = host.getRecords();
+  const unsentBytes = new Map(bytesByDeviceId);
+  const destinations = Object.values(records.groups)
+    .map(({ id, meshGroupAddress }) => ({
+      address: meshGroupAddress,
+      lights: getGroupDevices(records, id).filter(
+        ({ scheduleSupport }) => scheduleSupport === 'rules',
+      ),
+    }))
+    .filter(({ lights }) => lights.length >= MIN_MULTICAST_LIGHT_COUNT)
+    .sort((first, second) => second.lights.length - first.lights.length);
+
+  for (const { address, lights } of destinations) {
+    const [bytes, ...otherTables] = new Set(lights.map(({ id }) => unsentBytes.get(id)));
+    if (!bytes || otherTables.length > 0 || hasFormerMember(records, address)) continue;
+    await multicastTable(link, address, { tableId: 'schedules', bytes }, signal);
+    for (const { id } of lights) unsentBytes.delete(id);
+  }
+}

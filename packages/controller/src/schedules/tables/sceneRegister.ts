@@ -1,0 +1,169 @@
+import type { Device, LightState } from '@eavelight/api';
+import { computeDigest, getAppearanceKey } from '@eavelight/core';
+import {
+  GenericLevelGet,
+  GenericLevelStatus,
+  GenericOnOffGet,
+  GenericOnOffStatus,
+  LightCtlGet,
+  LightCtlStatus,
+  LightHslGet,
+  LightHslStatus,
+  LightLightnessGet,
+  LightLightnessStatus,
+  type MessageType,
+  SceneDelete,
+  SceneRegisterGet,
+  SceneRegisterStatus,
+  SceneStatusCode,
+  SceneStore,
+} from '@eavelight/mesh';
+
+import { isFan } from '../../commands/addressing';
+import {
+  createFanSpeedMessage,
+  createLightMessages,
+  createPowerMessage,
+  hasColor,
+  hasTemperature,
+  isDimmable,
+} from '../../commands/stateMessages';
+import { type DeviceSession, requestFromDevice } from '../requestFromDevice';
+import type { TableWrite } from './deviceTable';
+
+export interface StoredScene {
+  sceneNumber: number;
+  digest: string;
+  state: LightState;
+}
+
+const MAX_SCENE_NUMBER = 0xffff;
+const MAX_STORE_ATTEMPT_COUNT = 3;
+
+/**
+ * Returns the scene for each of `states`. Numbers derive from the state, so an entry means the same
+ * to every controller, and a new state does not overwrite a scene that old entries still recall.
+ */
+export function numberScenes(states: readonly LightState[]): StoredScene[] {
+  const scenesByNumber = new Map<number, StoredScene>();
+  return states.map((state) => {
+    const digest = computeDigest(getAppearanceKey({ state, effect: null }));
+    for (let hash = parseInt(digest, 16); ; hash++) {
+      const sceneNumber = 1 + (hash % MAX_SCENE_NUMBER);
+      const scene = scenesByNumber.get(sceneNumber) ?? { sceneNumber, digest, state };
+      scenesByNumber.set(sceneNumber, scene);
+      if (scene.digest === digest) return scene;
+    }
+  });
+}
+
+/** The Get and the Status of the model through which `device` shows `state`. */
+function selectStateMessages(
+  device: Device,
+  state: LightState,
+): [MessageType<object>, MessageType<object>] {
+  if (isFan(device)) return [GenericLevelGet, GenericLevelStatus];
+  if (!isDimmable(device)) return [GenericOnOffGet, GenericOnOffStatus];
+  if (state.mode === 'white' && hasTemperature(device)) return [LightCtlGet, LightCtlStatus];
+  return hasColor(device)
+    ? [LightHslGet, LightHslStatus]
+    : [LightLightnessGet, LightLightnessStatus];
+}
+
+async function checkVisibleState(
+  { context, device, signal }: DeviceSession,
+  state: LightState,
+): Promise<boolean> {
+  const transaction = { tid: 0, transitionTime: 0, delay: 0 };
+  const messages = isDimmable(device)
+    ? createLightMessages(state, transaction)
+    : [
+        isFan(device)
+          ? createFanSpeedMessage(state.fanSpeed, transaction)
+          : createPowerMessage(true, transaction),
+      ];
+  const [getType, statusType] = selectStateMessages(device, state);
+  const status = await context.link.request(
+    device.meshAddress,
+    getType.encode({}),
+    (payload) => statusType.decode(payload) && payload,
+    { priority: 'background', signal },
+  );
+  return messages.some(({ isAcknowledgment }) => isAcknowledgment(status));
+}
+
+/** Scene Store saves the visible state. Returns false if the register is full. */
+async function storeScene(
+  write: TableWrite,
+  { sceneNumber, state }: StoredScene,
+): Promise<boolean> {
+  const { context, device } = write;
+  for (let attemptCount = 0; attemptCount < MAX_STORE_ATTEMPT_COUNT; attemptCount++) {
+    const displayed = context.status.getDisplayedState(device.id);
+    await context.sendState([device], state);
+    if (context.status.getHealth(device.id)?.state === 'offline') continue;
+    const { status } = await requestFromDevice(
+      write,
+      SceneStore.encode({ sceneNumber }),
+      SceneRegisterStatus,
+      (response) =>
+        response.status === SceneStatusCode.registerFull || response.scenes.includes(sceneNumber),
+    );
+    if (status === SceneStatusCode.registerFull) return false;
+    // A command or one of the light's own entries may have changed the state before the Store.
+    const isIntact = await checkVisibleState(write, state);
+    if (isIntact && displayed === context.status.getDisplayedState(device.id)) return true;
+  }
+  throw new Error(`Device ${device.id} did not keep the state of scene ${sceneNumber}`);
+}
+
+export async function deleteScenes(
+  session: DeviceSession,
+  sceneNumbers: readonly number[],
+): Promise<void> {
+  for (const sceneNumber of sceneNumbers) {
+    await requestFromDevice(
+      session,
+      SceneDelete.encode({ sceneNumber }),
+      SceneRegisterStatus,
+      ({ scenes }) => !scenes.includes(sceneNumber),
+    );
+  }
+}
+
+/**
+ * Stores the scenes that the light lacks. Returns the numbers to delete once no entry recalls them,
+ * or the register's capacity if `scenes` exceeds it.
+ */
+export async function storeMissingScenes(
+  write: TableWrite,
+  scenes: readonly StoredScene[],
+): Promise<{ obsoleteNumbers: number[] } | { sceneCapacity: number }> {
+  const { scenes: presentNumbers } = await requestFromDevice(
+    write,
+    SceneRegisterGet.encode({}),
+    SceneRegisterStatus,
+  );
+  const storedNumbers = new Set(
+    scenes
+      .map(({ sceneNumber }) => sceneNumber)
+      .filter((sceneNumber) => presentNumbers.includes(sceneNumber)),
+  );
+  const obsoleteNumbers = presentNumbers.filter((sceneNumber) => !storedNumbers.has(sceneNumber));
+  const missingScenes = scenes.filter(
+    ({ sceneNumber, digest }) =>
+      !storedNumbers.has(sceneNumber) || write.record.sceneDigests[sceneNumber] !== digest,
+  );
+  try {
+    for (const scene of missingScenes) {
+      while (!(await storeScene(write, scene))) {
+        if (obsoleteNumbers.length === 0) return { sceneCapacity: storedNumbers.size };
+        await deleteScenes(write, obsoleteNumbers.splice(0));
+      }
+      storedNumbers.add(scene.sceneNumber);
+    }
+    return { obsoleteNumbers };
+  } finally {
+    if (missingScenes.length > 0) await write.restoreState();
+  }
+}

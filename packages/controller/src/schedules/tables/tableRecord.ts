@@ -1,0 +1,37 @@
+import type { DeviceConfiguration } from '@eavelight/api';
+import { MAX_COMPILED_ENTRY_COUNT, memoizeByIdentity } from '@eavelight/core';
+import { z } from 'zod';
+
+const tableRecordSchema = z.object({
+  /** Identifies the acknowledged table; null for an empty one. */
+  digest: z.string().nullable().default(null),
+  /** Identifies the schedules of a write that has begun and is not acknowledged. */
+  pendingDigest: z.string().nullable().default(null),
+  /** Pixel lights: the CRC-32 of the rules table. */
+  rulesChecksum: z.number().default(0),
+  /** Standard lights: each Scheduler entry as hex, by index. */
+  entries: z.array(z.string().nullable()).default([]),
+  /** Standard lights: the digest of each stored state, by scene number. */
+  sceneDigests: z.record(z.string(), z.string()).default({}),
+  /** Standard lights: lowered when the light reports a full register. */
+  sceneCapacity: z.number().default(MAX_COMPILED_ENTRY_COUNT),
+  /** Standard lights: the time of the offset change that the light holds. */
+  offsetChangeTime: z.number().nullable().default(null),
+});
+
+/** The contents of `DeviceConfiguration.scheduleTable`. */
+export type TableRecord = z.infer<typeof tableRecordSchema>;
+
+export const EMPTY_TABLE_RECORD: TableRecord = tableRecordSchema.parse({});
+
+/** An unreadable record counts as an interrupted write, so that the table is written again. */
+export const getTableRecord = memoizeByIdentity(
+  ({ scheduleTable }: DeviceConfiguration): TableRecord => {
+    if (scheduleTable === null) return EMPTY_TABLE_RECORD;
+    try {
+      return tableRecordSchema.parse(JSON.parse(scheduleTable));
+    } catch {
+      return { ...EMPTY_TABLE_RECORD, pendingDigest: 'unreadable' };
+    }
+  },
+);

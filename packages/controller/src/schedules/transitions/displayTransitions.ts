@@ -1,0 +1,40 @@
+import {
+  getSchedulePlan,
+  getTargetDevices,
+  isScheduleActive,
+  type ScheduleSet,
+} from '@eavelight/core';
+
+import { getIds, groupBy } from '../../collections';
+import type { ControllerContext } from '../../context';
+import { getRunningSet, getScheduledState, type ScheduledState } from './scheduledState';
+
+/** Displays the last transition of `set` on the devices that have not changed since. */
+export function displayLastTransition(
+  { clock, kind, status }: ControllerContext,
+  set: ScheduleSet,
+  deviceIds: readonly string[],
+): ScheduledState | null {
+  const scheduled = getScheduledState(set, clock.getTime());
+  if (!scheduled) return null;
+  const { state, changedAt } = scheduled;
+  // Every controller derives transitions. The gateway also uploads them, for the web console.
+  status.mergeDisplayedState(
+    deviceIds,
+    { state, changedAt, isManual: false },
+    kind === 'gateway' ? 'local' : 'transient',
+  );
+  return scheduled;
+}
+
+export function displayTransitions(context: ControllerContext): void {
+  const records = context.host.getRecords();
+  if (!Object.values(records.schedules).some(isScheduleActive)) return;
+  const plan = getSchedulePlan(records);
+  const allDevices = getTargetDevices(records, { kind: 'network' });
+  for (const [set, devices] of groupBy(allDevices, (device) =>
+    getRunningSet(records, device, plan),
+  )) {
+    displayLastTransition(context, set, getIds(devices));
+  }
+}
