@@ -5,6 +5,7 @@ import { isGroupAddress, UNASSIGNED_ADDRESS } from '@eavelight/mesh';
 import { getIds } from '../collections';
 import type { ControllerContext, EffectPlayer, EffectRequest } from '../context';
 import { startAnimationClockSync } from './animationClockSync';
+import { startEffectUpdates } from './effectUpdates';
 import { createLayoutPlanner } from './layoutPlanner';
 import { findLayoutGroup, isPixelLight } from './lightSelection';
 import { getObservedChange } from './observedChange';
@@ -56,6 +57,7 @@ export function createEffectPlayer(context: ControllerContext): EffectPlayer {
   const registry = new StreamRegistry(context);
   const supervisor = new StreamSupervisor(context, registry);
   const stopAnimationClockSync = startAnimationClockSync(context);
+  const stopEffectUpdates = startEffectUpdates(context);
   /** A brightness or power command during a preview does not repeat `previewEffect`. */
   let lastPreviewEffect: EffectDefinition | null = null;
 
@@ -92,6 +94,7 @@ export function createEffectPlayer(context: ControllerContext): EffectPlayer {
       supervisor.dispose();
       registry.stopStreams();
       stopAnimationClockSync();
+      stopEffectUpdates();
     },
   };
 }

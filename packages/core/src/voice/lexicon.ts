@@ -98,10 +98,10 @@ const IDIOMS: readonly (readonly [RegExp, string])[] = [
     'off',
   ],
   [/\blight up(?= (?:the|my|our)\b)|\bopen(?= (?:the )?light)/g, 'turn on lights'],
-  [/\b(lights?|it|them|turn|go) back (?=(?:on|off|up|down|to)\b)/g, '$1 '],
   [/\bright (?:now|away)\b/g, 'now'],
   [/\bper cent\b|\bpercentage\b/g, 'percent'],
   [/\bhalf way\b/g, 'half'],
+  [/(\d) (?:k|kelvin) white\b/g, '$1 kelvin'],
   [/\bi am\b/g, 'im'],
   [/\bit is\b/g, 'its'],
 ];
@@ -120,4 +120,20 @@ export function rewriteIdioms(words: readonly string[]): string[] {
   )
     .split(' ')
     .filter((word) => word !== '');
+}
+
+/** "Back" is an adverb in "turn the patio back on", and part of a name in "turn the back on". */
+export function removeAdverbBack(words: readonly string[]): string[] {
+  return words.filter((word, index) => {
+    if (word !== 'back' || index === 0 || !/^(?:on|off|up|down|to)$/.test(words[index + 1] ?? ''))
+      return true;
+    const previousCategory = findWordCategory(words[index - 1] ?? '');
+    // An object follows in "turn back on the lights".
+    if (previousCategory === 'verb') return index + 2 === words.length;
+    return (
+      previousCategory === 'determiner' ||
+      previousCategory === 'conjunction' ||
+      previousCategory === 'preposition'
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import { isQuestion } from './lexicon';
+import { isQuestion, removeAdverbBack } from './lexicon';
 import { isKnownWord } from './matchNames';
 import { getSpokenBrightness, hasConflict, hasWordOfCategory, parseAction } from './parseAction';
 import { splitWords } from './splitWords';
@@ -38,7 +38,11 @@ function findUnknownName(tokens: readonly Token[]): string | null {
   const endIndex = tokens.findIndex(
     (token, index) => index > startIndex && !isTokenType(token, 'unknown', 'group'),
   );
-  const nameTokens = tokens.slice(startIndex, endIndex === -1 ? undefined : endIndex);
+  const precedingCount = isTokenType(tokens[startIndex - 1], 'group') ? 1 : 0;
+  const nameTokens = tokens.slice(
+    startIndex - precedingCount,
+    endIndex === -1 ? undefined : endIndex,
+  );
   return nameTokens.flatMap(({ words }) => words).join(' ');
 }
 
@@ -128,7 +132,7 @@ function interpretTokens(tokens: readonly Token[], names: VoiceNames): VoiceInte
 /** Like `parseVoiceCommand`, with the reason when `phrase` is not understood. */
 export function interpretVoicePhrase(phrase: string, names: VoiceNames): VoiceInterpretation {
   if (phrase.length > MAX_VOICE_PHRASE_LENGTH) return createVoiceFailure();
-  const words = splitWords(phrase);
+  const words = removeAdverbBack(splitWords(phrase));
   if (isQuestion(words)) return createVoiceFailure();
   const tokens = tokenizeWords(words, names);
 

@@ -5,6 +5,8 @@ import { findNameMatches, isPartialMatch, selectMatches } from './matchNames';
 import type { NamedRecord, VoiceNames } from './voiceCommand';
 
 const MAX_COLOR_WORD_COUNT = 3;
+/** "At 7" is a time of day, and "at 70" a level. */
+const LAST_HOUR = 24;
 /** A number without a unit is a level only after one of these. Elsewhere it is part of a name. */
 const LEVEL_PREFIXES = ['to', 'at', 'brightness', 'speed', 'level'];
 
@@ -47,6 +49,7 @@ function readNumber(words: readonly string[], index: number): Token | null {
     /^(?:brighter|dimmer|darker|more|less)$/.test(words[index + 2] ?? '');
   if (unit === 'percent')
     return { type: 'level', words: [word, unit], value, hasUnit: true, isRelative };
+  if (previousWord === 'at' && value <= LAST_HOUR) return { type: 'unsupported', words: [word] };
   if (!isRelative && !LEVEL_PREFIXES.includes(previousWord)) return null;
   return { type: 'level', words: [word], value, hasUnit: false, isRelative };
 }
