@@ -2,6 +2,7 @@ import {
   type ApiClient,
   ApiError,
   createApiClient,
+  type KeyGeneration,
   type Network,
   type Notification,
   type SignInResult,
@@ -160,6 +161,13 @@ export class SyncEngine {
     network.close();
     const hasQueuedEdits = this.account?.context.queue.getEntries(network.networkId).length;
     if (hasQueuedEdits) this.account?.scheduleSync();
+  }
+
+  /** Reads a network's newest keys without opening it. Empty if this phone has never opened it. */
+  async loadKeyGenerations(networkId: string): Promise<KeyGeneration[]> {
+    const keyStore = this.account?.context.storage.createKeyStore(networkId);
+    await keyStore?.loadNetworkKeys();
+    return keyStore?.keys?.generations ?? [];
   }
 
   setLastNetworkId(networkId: string | null): void {

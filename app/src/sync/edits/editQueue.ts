@@ -127,7 +127,8 @@ export class EditQueue {
         }
       }
       await this.addNotice(droppedEntries, rejection);
-      await this.commitChanges(prunedEntries, droppedEntries);
+      // `entry` is removed last, so that an interrupted rejection is repeated.
+      await this.commitChanges(prunedEntries, droppedEntries.reverse());
     });
   }
 
