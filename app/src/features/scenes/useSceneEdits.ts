@@ -80,7 +80,7 @@ export function useSceneEdits(): SceneEdits {
         : { kind: 'createScene', groupId, scene: { ...fields, id: engine.createId() } },
     );
     if (effect) commitPreview(groupId, effect);
-    showToast({ message: t('saved', { name, groupName: records.groups[groupId]?.name }) });
+    showToast({ message: t('saved', { name, groupName: records.groups[groupId]?.name ?? '' }) });
     return true;
   }
 

@@ -35,7 +35,7 @@ export function VoiceResultCard({
         <Text weight="semibold">
           {result.isUnderstood
             ? result.summary
-            : t(`failures.${result.errorCode}`, { name: result.name })}
+            : t(`failures.${result.errorCode}`, { name: result.name ?? '' })}
         </Text>
         {outcome !== 'rejected' && (
           <Text variant="secondary" color="muted">

@@ -1,5 +1,5 @@
 import type { EffectDefinition } from '@eavelight/api';
-import { findEffect, PREVIEW_EFFECT_ID } from '@eavelight/core';
+import { findEffect, formatHexColor, getSpreadColor, PREVIEW_EFFECT_ID } from '@eavelight/core';
 import { isGroupAddress, UNASSIGNED_ADDRESS } from '@eavelight/mesh';
 
 import { getIds } from '../collections';
@@ -59,15 +59,30 @@ export function createEffectPlayer(context: ControllerContext): EffectPlayer {
   const stopAnimationClockSync = startAnimationClockSync(context);
   const stopEffectUpdates = startEffectUpdates(context);
   /** A brightness or power command during a preview does not repeat `previewEffect`. */
-  let lastPreviewEffect: EffectDefinition | null = null;
+  const previewsByDeviceId = new Map<string, EffectDefinition>();
+
+  function resolveEffect({
+    devices,
+    state,
+    previewEffect,
+  }: EffectRequest): EffectDefinition | null {
+    if (previewEffect) {
+      for (const { id } of devices) previewsByDeviceId.set(id, previewEffect);
+      return previewEffect;
+    }
+    if (state.effectId !== PREVIEW_EFFECT_ID)
+      return findEffect(state.effectId, context.host.getRecords().effects);
+    const preview = previewsByDeviceId.get(devices[0]?.id ?? '');
+    // The colors differ if another controller has started a preview since.
+    return preview && formatHexColor(getSpreadColor(preview, 0)) === formatHexColor(state)
+      ? preview
+      : null;
+  }
 
   async function playEffect(request: EffectRequest): Promise<void> {
     const { devices, state, previewEffect, isFinal } = request;
-    lastPreviewEffect = previewEffect ?? lastPreviewEffect;
     const isPreview = previewEffect !== null || state.effectId === PREVIEW_EFFECT_ID;
-    const effect = isPreview
-      ? lastPreviewEffect
-      : findEffect(state.effectId, context.host.getRecords().effects);
+    const effect = resolveEffect(request);
     if (!effect) return context.sendState(devices, { ...state, mode: 'color', effectId: null });
 
     const playback = { effect, brightness: state.brightness };

@@ -1,4 +1,4 @@
-import { normalizeText } from '../normalizeText';
+import { normalizeText } from './normalizeText';
 
 // prettier-ignore
 const SMALL_NUMBERS = [
