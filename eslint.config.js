@@ -50,7 +50,7 @@ module.exports = defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: TEST_FILES, extends: [typescriptEslint.configs.recommended] },
