@@ -38,7 +38,8 @@ interface KelvinSliderProps {
 
 export function KelvinSlider({ kelvin, onChange }: KelvinSliderProps): ReactElement {
   const { t } = useTranslation();
-  const { displayedValue, sliderProps } = useSliderDrag(clampKelvin(kelvin), onChange);
+  const sliderProps = useSliderDrag(clampKelvin(kelvin), onChange);
+  const displayedValue = sliderProps.value;
   return (
     <View className="gap-3">
       <View className="items-center">

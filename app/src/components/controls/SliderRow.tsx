@@ -35,7 +35,8 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const { displayedValue, sliderProps } = useSliderDrag(value, onChange);
+  const sliderProps = useSliderDrag(value, onChange);
+  const displayedValue = sliderProps.value;
   const trackColor = isMuted ? colors['neutral-solid'] : colors.accent;
   return (
     <View className="-my-1.5 flex-row items-center gap-2">

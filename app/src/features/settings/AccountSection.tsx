@@ -19,7 +19,8 @@ export function AccountSection(): ReactElement {
 
   async function renameUser(): Promise<void> {
     const displayName = await promptForName({
-      title: t('name'),
+      title: t('rename'),
+      label: t('name'),
       hint: t('nameHint'),
       initialName: user?.displayName,
     });

@@ -15,6 +15,7 @@ export const settingsStrings = {
   account: {
     title: 'Account',
     name: 'Your name',
+    rename: 'Change your name',
     nameHint: 'People who share your networks see this name.',
     email: 'E-mail',
     signOut: 'Sign out',
