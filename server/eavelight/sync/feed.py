@@ -11,7 +11,7 @@ from eavelight.networks.models import NetworkRow
 from eavelight.networks.service import serialize_network
 from eavelight.schemas import RecordT
 from eavelight.sync import repositories
-from eavelight.sync.models import SyncedRow
+from eavelight.sync.models import FEED_INDEX_PREDICATE, SyncedRow
 from eavelight.sync.repository import Repository
 from eavelight.sync.schemas import ChangePage, ChangeQuery
 
@@ -42,7 +42,7 @@ def load_change_page(access: NetworkAccess, query: ChangeQuery) -> ChangePage:
 
     def load_records(repository: Repository[RecordT]) -> list[RecordT]:
         position = tuple_(repository.model.revision, repository.model.id)
-        return repository.find_all(network, position > start, position <= end)
+        return repository.find_all(network, FEED_INDEX_PREDICATE, position > start, position <= end)
 
     return ChangePage(
         network=serialize_network(access),
@@ -66,6 +66,7 @@ def find_page_end(network: NetworkRow, start: Position, limit: int) -> Position 
     positions_by_table = [
         select(model.revision, model.id)
         .where(model.network_id == network.id, tuple_(model.revision, model.id) > start)
+        .where(FEED_INDEX_PREDICATE)
         .order_by(model.revision, model.id)
         .limit(limit + 1)
         for model in SyncedRow.__subclasses__()

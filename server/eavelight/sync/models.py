@@ -1,11 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import BigInteger, Boolean, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from eavelight.database.base import Base, JsonObject
 from eavelight.networks.columns import NetworkId
 from eavelight.sync.schemas import TombstoneKind
+
+# True for every row. PostgreSQL uses the feed index only for a query that repeats this predicate.
+# Otherwise its cached foreign key checks can prefer that index to the primary key, and then scan a
+# whole network for each row of a bulk write.
+FEED_INDEX_PREDICATE = literal_column("revision > 0", Boolean)
 
 
 class SyncedRow(Base):
@@ -19,7 +24,7 @@ class SyncedRow(Base):
 
 
 def build_feed_index() -> Index:
-    return Index(None, "network_id", "revision", "id")
+    return Index(None, "network_id", "revision", "id", postgresql_where=FEED_INDEX_PREDICATE)
 
 
 class TombstoneRow(SyncedRow):

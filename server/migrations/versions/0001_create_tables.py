@@ -230,6 +230,7 @@ def upgrade() -> None:
         "devices",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "effects",
@@ -266,6 +267,7 @@ def upgrade() -> None:
         "effects",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "gateways",
@@ -318,6 +320,7 @@ def upgrade() -> None:
         "groups",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "key_generations",
@@ -458,6 +461,7 @@ def upgrade() -> None:
         "schedules",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "tombstones",
@@ -483,6 +487,7 @@ def upgrade() -> None:
         "tombstones",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "configurations",
@@ -527,6 +532,7 @@ def upgrade() -> None:
         "configurations",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "controller_addresses",
@@ -634,6 +640,7 @@ def upgrade() -> None:
         "scenes",
         ["network_id", "revision", "id"],
         unique=False,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_table(
         "sockets",
