@@ -4,6 +4,7 @@ import {
   type Controller,
   type ControllerHost,
   createController,
+  isIntermediateCommand,
   type Scanner,
   startStatusUpload,
   type StatusUpload,
@@ -124,7 +125,7 @@ export class NetworkControl {
   }
 
   private async relayCommand(request: CommandRequest): Promise<void> {
-    await this.uploadEdits();
+    if (!isIntermediateCommand(request.command)) await this.uploadEdits();
     await this.engine.api.sendCommand(this.network.networkId, request);
   }
 

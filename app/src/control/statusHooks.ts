@@ -1,4 +1,5 @@
 import type { CommandTarget, Device, LightState } from '@eavelight/api';
+import type { ControlledKind } from '@eavelight/controller';
 import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
 
 import { useNetworkControl } from './ControlProvider';
@@ -15,9 +16,9 @@ function useTargetStatus<Value>(
   return useSnapshot(targetStatus, () => (targetStatus ? select(targetStatus) : initialValue));
 }
 
-/** Includes a command that is still being sent. */
-export function useLightState(target: CommandTarget): LightState {
-  return useTargetStatus((status) => status.getLightState(target), DEFAULT_LIGHT_STATE);
+/** Includes a command that is still being sent. `deviceKind` limits it to the lights or the fans. */
+export function useLightState(target: CommandTarget, deviceKind?: ControlledKind): LightState {
+  return useTargetStatus((status) => status.getLightState(target, deviceKind), DEFAULT_LIGHT_STATE);
 }
 
 export function useHasManualChange(target: CommandTarget): boolean {

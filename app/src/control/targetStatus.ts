@@ -6,7 +6,13 @@ import type {
   LightStateChange,
   SetStateCommand,
 } from '@eavelight/api';
-import type { ControllerHost, StatusStore } from '@eavelight/controller';
+import {
+  type ControlledKind,
+  type ControllerHost,
+  getAffectedKinds,
+  splitByKind,
+  type StatusStore,
+} from '@eavelight/controller';
 import {
   applyLightStateChange,
   areLightStatesEqual,
@@ -51,16 +57,21 @@ export class TargetStatus {
     ];
   }
 
-  getLightState(target: CommandTarget): LightState {
-    const devices = this.getDevices(target);
+  getLightState(target: CommandTarget, deviceKind?: ControlledKind): LightState {
+    const allDevices = this.getDevices(target);
+    const devices = deviceKind ? splitByKind(allDevices)[deviceKind] : allDevices;
     const derivedState =
       this.derivedStates.get(devices) ?? deriveGroupState(devices, this.status.getDisplayedState);
     this.derivedStates.set(devices, derivedState);
     const targetKey = getTargetKey(target);
-    const state = applyLightStateChange(derivedState, this.pendingChanges.get(targetKey) ?? {});
-    const returnedState = this.returnedStates.get(targetKey);
+    const pendingChange = this.pendingChanges.get(targetKey);
+    const isPending =
+      pendingChange && (!deviceKind || getAffectedKinds(pendingChange).includes(deviceKind));
+    const state = isPending ? applyLightStateChange(derivedState, pendingChange) : derivedState;
+    const stateKey = `${targetKey}:${deviceKind}`;
+    const returnedState = this.returnedStates.get(stateKey);
     if (returnedState && areLightStatesEqual(returnedState, state)) return returnedState;
-    this.returnedStates.set(targetKey, state);
+    this.returnedStates.set(stateKey, state);
     return state;
   }
 

@@ -1,8 +1,8 @@
-import type { Network } from '@eavelight/api';
+import { ApiError, type KeyGeneration, type Network } from '@eavelight/api';
 import { advertisesGeneration, type Scanner } from '@eavelight/controller';
 import { delay, isMeshError } from '@eavelight/mesh';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../services';
 import { type SyncEngine, useSyncEngine, useSyncState } from '../sync';
@@ -16,22 +16,30 @@ const SCAN_TIMEOUT_MS = 5_000;
 const SCAN_INTERVAL_MS = 15_000;
 
 interface RangeMonitorOptions {
-  engine: SyncEngine;
   scanner: Scanner;
-  networkId: string;
+  generations: readonly KeyGeneration[];
   signal: AbortSignal;
   onRange: (isInRange: boolean) => void;
 }
 
+/** A network that was never opened has no stored keys, so they are fetched and kept in memory. */
+function createKeyLoader(engine: SyncEngine, networkId: string): () => Promise<KeyGeneration[]> {
+  let fetchedGenerations: KeyGeneration[] | undefined;
+  return async () => {
+    const storedGenerations = await engine.loadKeyGenerations(networkId);
+    if (storedGenerations.length > 0) return storedGenerations;
+    fetchedGenerations ??= (await engine.api.getKeys(networkId)).generations;
+    return fetchedGenerations;
+  };
+}
+
 async function monitorRange({
-  engine,
   scanner,
-  networkId,
+  generations,
   signal,
   onRange,
 }: RangeMonitorOptions): Promise<void> {
-  const generations = await engine.loadKeyGenerations(networkId);
-  while (generations.length > 0) {
+  while (!signal.aborted) {
     const result = await scanner.findResult(
       ({ content }) => advertisesGeneration(content, generations),
       {
@@ -55,19 +63,21 @@ export function useNetworkPath({ id: networkId, deviceCount, gateway }: Network)
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [isInRange, setIsInRange] = useState(false);
+  const loadKeys = useMemo(() => createKeyLoader(engine, networkId), [engine, networkId]);
   const shouldScan = !isOpen && deviceCount > 0 && isBluetoothReady && isFocused && isForeground;
 
   useEffect(() => {
     if (!shouldScan) return undefined;
     const abortController = new AbortController();
     const { signal } = abortController;
-    monitorRange({ engine, scanner, networkId, signal, onRange: setIsInRange }).catch(
-      (error: unknown) => {
-        if (!isMeshError(error, 'aborted')) console.error(error);
-      },
-    );
+    loadKeys()
+      .then((generations) => monitorRange({ scanner, generations, signal, onRange: setIsInRange }))
+      .catch((error: unknown) => {
+        // After a failed request, a change of `isOnline` starts the next attempt.
+        if (!isMeshError(error, 'aborted') && !(error instanceof ApiError)) console.error(error);
+      });
     return () => abortController.abort();
-  }, [engine, scanner, networkId, shouldScan]);
+  }, [loadKeys, scanner, shouldScan, isOnline]);
 
   return isOpen
     ? openNetworkPath

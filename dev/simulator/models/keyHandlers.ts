@@ -1,6 +1,7 @@
 import {
   bytesToHex,
   ConfigAppKeyAdd,
+  ConfigAppKeyDelete,
   ConfigAppKeyStatus,
   ConfigAppKeyUpdate,
   ConfigKeyRefreshPhaseGet,
@@ -38,6 +39,19 @@ function addAppKey(
   if (netKeyIndex !== configuration.netKey.index) return ConfigStatusCode.invalidNetKeyIndex;
   configuration.appKey ??= { index: appKeyIndex, current: bytesToHex(appKey), updated: null };
   return getRepeatedAddStatus(configuration.appKey, appKeyIndex, appKey);
+}
+
+/** Deleting a key removes its bindings. Deleting an absent key succeeds. */
+function deleteAppKey(
+  configuration: NodeConfiguration,
+  { netKeyIndex, appKeyIndex }: MessageValues<typeof ConfigAppKeyDelete>,
+): number {
+  if (netKeyIndex !== configuration.netKey.index) return ConfigStatusCode.invalidNetKeyIndex;
+  if (configuration.appKey?.index === appKeyIndex) {
+    configuration.appKey = null;
+    configuration.boundModelKeys = [];
+  }
+  return ConfigStatusCode.success;
 }
 
 function storeUpdatedKey(storedKey: StoredKey, key: Uint8Array): number {
@@ -92,6 +106,9 @@ export const keyHandlers: MessageHandler[] = [
   ),
   defineHandler(SERVER, ConfigAppKeyAdd, ({ configuration }, values) =>
     ConfigAppKeyStatus.encode({ ...values, status: addAppKey(configuration, values) }),
+  ),
+  defineHandler(SERVER, ConfigAppKeyDelete, ({ configuration }, values) =>
+    ConfigAppKeyStatus.encode({ ...values, status: deleteAppKey(configuration, values) }),
   ),
   defineHandler(SERVER, ConfigAppKeyUpdate, ({ configuration }, values) =>
     ConfigAppKeyStatus.encode({ ...values, status: updateAppKey(configuration, values) }),

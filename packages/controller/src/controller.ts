@@ -7,6 +7,7 @@ import { Commissioner } from './commissioning/commissioner';
 import { type ControllerOptions, createComponents } from './components';
 import type { CommissioningHost } from './host';
 import type { ReconcilerState } from './reconciler/reconciler';
+import { reportSyncStates } from './schedules/reportSyncStates';
 import type { StatusStore } from './status/statusStore';
 
 /** A phone is suspended a few seconds after it enters the background. */
@@ -70,6 +71,8 @@ export function createController(options: ControllerOptions): Controller {
     }
     await Promise.all([link.stop(), reconcilerStop]);
     options.scanner.stopIdleScan();
+    // The periodic report may not run again before the process is suspended.
+    await reportSyncStates(context).catch(reportError);
   }
 
   return {

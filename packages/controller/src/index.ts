@@ -1,8 +1,9 @@
 export { waitAtMost, waitUntil } from './async';
 export { getIds } from './collections';
+export { type ControlledKind, splitByKind } from './commands/addressing';
 export { CommandError } from './commands/commandError';
-export { CommandQueue, isIntermediateCommand, mergeCommands } from './commands/commandQueue';
-export { planStateChange } from './commands/planStateChange';
+export { CommandQueue, isIntermediateCommand } from './commands/commandQueue';
+export { getAffectedKinds, planStateChange } from './commands/planStateChange';
 export { getRestoreCommands } from './commands/restoreCommands';
 export type { Commissioner } from './commissioning/commissioner';
 export { parseSetupCode } from './commissioning/setupCode';

@@ -10,6 +10,9 @@ import {
 /** Beyond this, devices that await a subscription get only their group's message. */
 const MAX_UNICAST_FALLBACK_COUNT = 50;
 
+/** Commands treat every device that is not a fan as a light. */
+export type ControlledKind = 'light' | 'fan';
+
 type DevicePredicate = (device: Device) => boolean;
 
 interface MulticastCandidate {
@@ -35,12 +38,17 @@ const getTargetsByGroupAddress = memoizeByIdentity(
     ),
 );
 
-const selectLights = memoizeByIdentity((devices: readonly Device[]) => devices.filter(isLight));
+export const splitByKind = memoizeByIdentity(
+  (devices: readonly Device[]): Record<ControlledKind, Device[]> => ({
+    light: devices.filter(isLight),
+    fan: devices.filter(isFan),
+  }),
+);
 
 /** The devices that a message to `address` is meant for. */
 export function getAddressedDevices(records: NetworkRecords, address: number): readonly Device[] {
   if (address === ALL_LIGHTS_ADDRESS) {
-    return selectLights(getTargetDevices(records, { kind: 'network' }));
+    return splitByKind(getTargetDevices(records, { kind: 'network' })).light;
   }
   const target = getTargetsByGroupAddress(records.groups).get(address);
   if (target) return getTargetDevices(records, target);

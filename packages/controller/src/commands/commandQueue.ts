@@ -29,7 +29,7 @@ export function isIntermediateCommand(
 }
 
 /** Returns one command with the effect of both, or null if `earlier` must be sent on its own. */
-export function mergeCommands(earlier: Command, later: Command): SetStateCommand | null {
+function mergeCommands(earlier: Command, later: Command): SetStateCommand | null {
   if (!isIntermediateCommand(earlier) || later.kind !== 'setState') return null;
   if (getTargetKey(earlier.target) !== getTargetKey(later.target)) return null;
   return { ...later, change: { ...earlier.change, ...later.change } };

@@ -20,7 +20,7 @@ import {
 } from '@eavelight/core';
 
 import { groupBy } from '../collections';
-import { isFan, isLight } from './addressing';
+import { type ControlledKind, splitByKind } from './addressing';
 
 export type GetDisplayedState = (deviceId: string) => DisplayedState | undefined;
 
@@ -69,7 +69,7 @@ function planPowerOn(
   devices: readonly Device[],
   getDisplayedState: GetDisplayedState,
 ): StateOperation[] {
-  const partitionsByKind = [devices.filter(isLight), devices.filter(isFan)].map((members) =>
+  const partitionsByKind = Object.values(splitByKind(devices)).map((members) =>
     partitionByState(members, getDisplayedState),
   );
   const operations = partitionsByKind.flat().map((partition) => ({
@@ -110,7 +110,18 @@ function planDeviceLists(
   );
 }
 
-/** Decides which devices of the target get which state. Colors leave fans alone, and the reverse. */
+function getSettingFields(change: LightStateChange): (keyof LightState)[] {
+  return getChangedFields(change).filter((field) => field !== 'on');
+}
+
+/** Power applies to all devices. A color leaves fans alone, and a fan speed leaves lights alone. */
+export function getAffectedKinds(change: LightStateChange): ControlledKind[] {
+  const fields = getSettingFields(change);
+  if (change.on === false || fields.length === 0) return ['light', 'fan'];
+  return [...new Set(fields.map((field) => (field === 'fanSpeed' ? 'fan' : 'light')))];
+}
+
+/** Decides which devices of the target get which state. */
 export function planStateChange(
   records: NetworkRecords,
   { target, change }: Pick<SetStateCommand, 'target' | 'change'>,
@@ -118,7 +129,7 @@ export function planStateChange(
 ): StateOperation[] {
   const devices = getTargetDevices(records, target);
   if (devices.length === 0) return [];
-  const fields = getChangedFields(change).filter((field) => field !== 'on');
+  const fields = getSettingFields(change);
   if (change.on === false) return [{ kind: 'power', devices, change: { ...change, on: false } }];
   if (fields.length === 0) return change.on ? planPowerOn(devices, getDisplayedState) : [];
 
@@ -126,13 +137,9 @@ export function planStateChange(
   const deviceLists = isLevelChange
     ? getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget))
     : [devices];
-  const predicates = [
-    ...(fields.some((field) => field !== 'fanSpeed') ? [isLight] : []),
-    ...(fields.includes('fanSpeed') ? [isFan] : []),
-  ];
-  return predicates.flatMap((predicate) =>
+  return getAffectedKinds(change).flatMap((kind) =>
     planDeviceLists(
-      deviceLists.map((list) => list.filter(predicate)),
+      deviceLists.map((list) => splitByKind(list)[kind]),
       change,
       getDisplayedState,
     ),

@@ -19,6 +19,13 @@ export const getKeySet = memoizeByIdentity(({ netKey, appKey }: KeyGeneration): 
   appKey: hexToBytes(appKey),
 }));
 
+export function findGeneration(
+  generations: readonly KeyGeneration[],
+  { netKey }: KeySet,
+): number | undefined {
+  return generations.find((keys) => equalBytes(getKeySet(keys).netKey, netKey))?.generation;
+}
+
 const getNetworkId = memoizeByIdentity(
   (generation: KeyGeneration) => deriveNetworkKey(getKeySet(generation).netKey).networkId,
 );

@@ -1,9 +1,9 @@
 import type { ControllerLease, KeyGeneration } from '@eavelight/api';
-import { equalBytes, type KeySet, type LocalNode, type MeshKeys } from '@eavelight/mesh';
+import { type KeySet, type LocalNode, type MeshKeys } from '@eavelight/mesh';
 
 import type { ControllerHost } from '../host';
 import { createLocalNode } from './createLocalNode';
-import { getKeySet, type KeySelection, selectKeys } from './keyGenerations';
+import { findGeneration, getKeySet, type KeySelection, selectKeys } from './keyGenerations';
 
 const LEASE_RETRY_INTERVAL_MS = 30_000;
 
@@ -41,11 +41,14 @@ export class NetworkCredentials {
     return { ...selection, transmit: transmit ?? selection.transmit };
   }
 
+  /** The generation of `keySet`, or undefined if the network no longer relays under it. */
+  findCurrentGeneration(keySet: KeySet): number | undefined {
+    return findGeneration(this.getKeySelection()?.current ?? [], keySet);
+  }
+
   /** A beacon under newer keys shows that a Key Refresh is further along than the records say. */
-  adoptProxyKeys({ netKey }: KeySet): void {
-    const generations = this.getKeySelection()?.current ?? [];
-    const match = generations.find((keys) => equalBytes(getKeySet(keys).netKey, netKey));
-    this.proxyGeneration = match?.generation ?? 0;
+  adoptProxyKeys(keySet: KeySet): void {
+    this.proxyGeneration = this.findCurrentGeneration(keySet) ?? 0;
     this.updateLocalNode();
   }
 

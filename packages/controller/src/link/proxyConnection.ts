@@ -139,7 +139,7 @@ export class ProxyConnection implements MeshLink {
         if (!localNode) continue;
         const client = await this.connectToBestProxy(localNode, signal);
         failureCount = 0;
-        await this.useConnection(client, localNode, signal);
+        await this.publishConnection(client, localNode, signal);
       } catch (error) {
         this.options.reportError(error);
         failureCount++;
@@ -171,26 +171,29 @@ export class ProxyConnection implements MeshLink {
   }
 
   /** Publishes `client` until it disconnects, a prerequisite is lost or `signal` aborts. */
-  private async useConnection(
+  private async publishConnection(
     client: ProxyClient,
     localNode: LocalNode,
     signal: AbortSignal,
   ): Promise<void> {
     if (!client.isConnected) return;
+    const { credentials } = this.options;
     const connectionEnd = waitForValue(
       (resolve) => {
         const subscriptions = [
           localNode.subscribe((message) => this.messages.emit(message)),
           client.subscribeToDisconnect(resolve),
           this.subscribeToPrerequisites(() => {
-            if (!this.canConnect()) resolve(null);
+            const hasMissedKeyRefresh =
+              credentials.findCurrentGeneration(client.proxyKeySet) === undefined;
+            if (!this.canConnect() || hasMissedKeyRefresh) resolve(null);
           }),
         ];
         return () => subscriptions.forEach((unsubscribe) => unsubscribe());
       },
       { signal },
     );
-    this.options.credentials.adoptProxyKeys(client.proxyKeySet);
+    credentials.adoptProxyKeys(client.proxyKeySet);
     this.client = client;
     this.connectionChanges.emit(true);
     await connectionEnd;

@@ -14,6 +14,9 @@ import { waitForValue, type WaitOptions } from '../async';
 /** Android silently ignores the sixth scan start within 30 s. */
 const MIN_SCAN_START_INTERVAL_MS = 6_500;
 
+/** Android demotes a long-running scan to one that gets few or no results. */
+const MAX_SCAN_DURATION_MS = 5 * 60_000;
+
 export interface ScanResult extends Advertisement {
   content: MeshAdvertisement;
 }
@@ -34,6 +37,7 @@ export class Scanner {
   private readonly unsubscribeFromState: () => void;
   private subscriberCount = 0;
   private stopPlatformScan: (() => void) | null = null;
+  private restartTimer: ReturnType<typeof setTimeout> | undefined;
   private cooldownTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(readonly central: BleCentral) {
@@ -100,6 +104,11 @@ export class Scanner {
   /** The scan is neither stopped nor restarted until the cooldown ends. */
   private startScan(): void {
     this.startCooldown();
+    clearTimeout(this.restartTimer);
+    this.restartTimer = setTimeout(() => {
+      this.stopScan();
+      this.updateScan();
+    }, MAX_SCAN_DURATION_MS);
     let hasFailed = false;
     const stopPlatformScan = this.central.startScan(
       (advertisement) => {
@@ -124,6 +133,7 @@ export class Scanner {
   }
 
   private stopScan(): void {
+    clearTimeout(this.restartTimer);
     clearTimeout(this.cooldownTimer);
     this.cooldownTimer = undefined;
     this.stopPlatformScan?.();

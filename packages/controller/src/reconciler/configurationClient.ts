@@ -9,7 +9,7 @@ import {
 } from '@eavelight/mesh';
 
 import type { ControllerHost } from '../host';
-import { getKeySet } from '../link/keyGenerations';
+import { findGeneration, getKeySet } from '../link/keyGenerations';
 import { REQUEST_ATTEMPT_COUNT } from '../link/proxyConnection';
 
 /** A network has one network key and one application key. */
@@ -53,6 +53,16 @@ export class ConfigurationClient {
     const keys = generations?.find((each) => each.generation === generation);
     if (!keys) throw new ConfigurationError(`Key generation ${generation} is not available.`);
     return getKeySet(keys);
+  }
+
+  /** The generation of the keys that the connected proxy uses. */
+  getProxyGeneration(): number {
+    const { client, generation, host } = this.options;
+    return findGeneration(host.getKeys()?.generations ?? [], client.proxyKeySet) ?? generation;
+  }
+
+  withGeneration(generation: number): ConfigurationClient {
+    return new ConfigurationClient({ ...this.options, generation });
   }
 
   /** Sends under the device key. `isResponse` rejects a late reply to an earlier request. */

@@ -2,6 +2,7 @@ import type { Device, DeviceConfiguration, Network, NetworkRecords } from '@eave
 import { getDeviceGroups, getExpectedGroupAddresses, hasCurrentKeys } from '@eavelight/core';
 import { ModelId, type ModelIdentifier, NodeFeature } from '@eavelight/mesh';
 
+import { getOldestRelayedGeneration } from '../link/keyGenerations';
 import { getBoundModels, getComposition, hasPrimaryModel } from './deviceProfile';
 
 export type SetupStep =
@@ -17,7 +18,11 @@ export interface SubscriptionStep {
 }
 
 export type ConfigurationStep =
-  { kind: 'readComposition' | 'completeSetup' } | SetupStep | KeyStep | SubscriptionStep;
+  | { kind: 'readComposition' | 'completeSetup' }
+  | { kind: 'replaceKeys'; generation: number }
+  | SetupStep
+  | KeyStep
+  | SubscriptionStep;
 
 /** Starts the `completedSteps` entries that are dropped once a device is set up. */
 export const SETUP_KEY_PREFIX = 'setup:';
@@ -50,10 +55,11 @@ function getSetupSteps(device: Device, configuration: DeviceConfiguration): Conf
   return [...steps.filter(isMissing), { kind: 'completeSetup' }];
 }
 
-/** A late device advances one generation at a time, so its record always names the keys it has. */
 function getKeySteps(network: Network, configuration: DeviceConfiguration): KeyStep[] {
   if (hasCurrentKeys(network, configuration)) return [];
-  if (configuration.keyPhase === 0) return [{ kind: 'distributeKeys' }];
+  // A device that was skipped in phase 1 gets `replaceKeys` from phase 3 on.
+  if (configuration.keyPhase === 0)
+    return network.keyRefresh?.phase === 1 ? [{ kind: 'distributeKeys' }] : [];
   const isInPhase2 =
     configuration.keyGeneration === network.keyGeneration && network.keyRefresh?.phase === 2;
   return [{ kind: isInPhase2 ? 'useNewKeys' : 'revokeOldKeys' }];
@@ -101,6 +107,8 @@ export function getConfigurationSteps(
   configuration: DeviceConfiguration,
   records: NetworkRecords,
 ): ConfigurationStep[] {
+  const generation = getOldestRelayedGeneration(records.network);
+  if (configuration.keyGeneration < generation) return [{ kind: 'replaceKeys', generation }];
   const steps = [
     ...getSetupSteps(device, configuration),
     ...getKeySteps(records.network, configuration),

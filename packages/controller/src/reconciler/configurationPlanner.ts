@@ -8,7 +8,7 @@ import {
   getStepKey,
   SETUP_KEY_PREFIX,
 } from './configurationPlan';
-import { executeKeyStep } from './keySteps';
+import { executeKeyStep, replaceKeys } from './keySteps';
 import { executeSetupStep, readComposition } from './setupSteps';
 import type { ConfigurationChange, StepContext, StepPlanner } from './step';
 import { executeSubscriptionStep, getPartialSubscriptionChange } from './subscriptionSteps';
@@ -20,14 +20,20 @@ async function executeStep(
   configuration: DeviceConfiguration,
 ): Promise<ConfigurationChange> {
   const { completedSteps, keyGeneration } = configuration;
+  const featureSteps = completedSteps.filter((key) => !key.startsWith(SETUP_KEY_PREFIX));
   switch (step.kind) {
     case 'readComposition':
       await host.updateDevices([await readComposition(client)]);
       return {};
     case 'completeSetup':
+      return { isSetUp: true, completedSteps: featureSteps };
+    case 'replaceKeys':
+      await replaceKeys(client, configuration, step.generation);
       return {
-        isSetUp: true,
-        completedSteps: completedSteps.filter((key) => !key.startsWith(SETUP_KEY_PREFIX)),
+        keyGeneration: step.generation,
+        keyPhase: 0,
+        isSetUp: false,
+        completedSteps: featureSteps,
       };
     case 'distributeKeys':
     case 'useNewKeys':

@@ -1,5 +1,6 @@
 import type { DeviceConfiguration } from '@eavelight/api';
 import {
+  ConfigAppKeyDelete,
   ConfigAppKeyStatus,
   ConfigAppKeyUpdate,
   ConfigKeyRefreshPhaseSet,
@@ -14,21 +15,26 @@ import type { ConfigurationChange } from './step';
 
 const { netKeyIndex } = KEY_INDEXES;
 
-const PHASE_TRANSITIONS = {
-  useNewKeys: { transition: 2, keyPhase: 2 },
-  revokeOldKeys: { transition: 3, keyPhase: 0 },
-} as const;
+async function updateNetKey(client: ConfigurationClient, generation: number): Promise<void> {
+  const { netKey } = client.getKeySet(generation);
+  const request = ConfigNetKeyUpdate.encode({ netKeyIndex, netKey });
+  assertSuccess(await client.request(request, ConfigNetKeyStatus), 'NetKey Update');
+}
 
-async function distributeKeys(
-  client: ConfigurationClient,
-  keyGeneration: number,
-): Promise<ConfigurationChange> {
-  const { netKey, appKey } = client.getKeySet(keyGeneration);
-  const netKeyUpdate = ConfigNetKeyUpdate.encode({ netKeyIndex, netKey });
-  assertSuccess(await client.request(netKeyUpdate, ConfigNetKeyStatus), 'NetKey Update');
-  const appKeyUpdate = ConfigAppKeyUpdate.encode({ ...KEY_INDEXES, appKey });
-  assertSuccess(await client.request(appKeyUpdate, ConfigAppKeyStatus), 'AppKey Update');
-  return { keyGeneration, keyPhase: 1 };
+async function updateAppKey(client: ConfigurationClient, generation: number): Promise<void> {
+  const { appKey } = client.getKeySet(generation);
+  const request = ConfigAppKeyUpdate.encode({ ...KEY_INDEXES, appKey });
+  assertSuccess(await client.request(request, ConfigAppKeyStatus), 'AppKey Update');
+}
+
+/** Transition 3 revokes the old keys and returns to phase 0. */
+async function setPhase(client: ConfigurationClient, keyPhase: 0 | 2): Promise<void> {
+  const response = await client.request(
+    ConfigKeyRefreshPhaseSet.encode({ netKeyIndex, transition: keyPhase === 0 ? 3 : 2 }),
+    ConfigKeyRefreshPhaseStatus,
+    ({ phase }) => phase === keyPhase,
+  );
+  assertSuccess(response, 'Key Refresh Phase Set');
 }
 
 export async function executeKeyStep(
@@ -36,14 +42,37 @@ export async function executeKeyStep(
   client: ConfigurationClient,
   configuration: DeviceConfiguration,
 ): Promise<ConfigurationChange> {
-  if (kind === 'distributeKeys') return distributeKeys(client, configuration.keyGeneration + 1);
-  const { transition, keyPhase } = PHASE_TRANSITIONS[kind];
-  const request = ConfigKeyRefreshPhaseSet.encode({ netKeyIndex, transition });
-  const response = await client.request(
-    request,
-    ConfigKeyRefreshPhaseStatus,
-    ({ phase }) => phase === keyPhase,
-  );
-  assertSuccess(response, 'Key Refresh Phase Set');
+  if (kind === 'distributeKeys') {
+    const keyGeneration = configuration.keyGeneration + 1;
+    await updateNetKey(client, keyGeneration);
+    await updateAppKey(client, keyGeneration);
+    return { keyGeneration, keyPhase: 1 };
+  }
+  const keyPhase = kind === 'useNewKeys' ? 2 : 0;
+  await setPhase(client, keyPhase);
   return { keyPhase };
+}
+
+/**
+ * Brings a device that missed a Key Refresh to the network key of `targetGeneration`, and deletes
+ * its application key, so that setup adds the new one. AppKey Update would not work: it needs
+ * phase 1, which the first beacon from another node ends.
+ */
+export async function replaceKeys(
+  client: ConfigurationClient,
+  { keyGeneration, keyPhase }: DeviceConfiguration,
+  targetGeneration: number,
+): Promise<void> {
+  let generation = client.getProxyGeneration();
+  if (keyPhase === 2 && generation === keyGeneration) await setPhase(client, 0);
+  // An interrupted attempt leaves the next generation's key, and a device accepts only that again.
+  for (; generation < targetGeneration; generation++) {
+    await updateNetKey(client.withGeneration(generation), generation + 1);
+    await setPhase(client.withGeneration(generation + 1), 0);
+  }
+  const request = ConfigAppKeyDelete.encode(KEY_INDEXES);
+  const response = await client
+    .withGeneration(targetGeneration)
+    .request(request, ConfigAppKeyStatus);
+  assertSuccess(response, 'AppKey Delete');
 }

@@ -5,7 +5,7 @@ import { runConcurrently } from '../async';
 import { getIds } from '../collections';
 import type { ControllerKind } from '../context';
 import type { ControllerHost } from '../host';
-import { getOldestRelayedGeneration, isLateDevice } from '../link/keyGenerations';
+import { isLateDevice } from '../link/keyGenerations';
 import type { NetworkCredentials } from '../link/networkCredentials';
 import type { ProxyConnection } from '../link/proxyConnection';
 import type { Scanner } from '../link/scanner';
@@ -52,10 +52,6 @@ type DeviceFilter = (
   records: NetworkRecords,
 ) => boolean;
 
-/** A device in phase 1 may have completed the refresh without its reply arriving. */
-const mayBeRelayed: DeviceFilter = (_device, { keyGeneration }, { network }) =>
-  keyGeneration >= getOldestRelayedGeneration(network);
-
 const isOperational: DeviceFilter = (device, configuration, { network }) =>
   configuration.isSetUp && !device.isRemovalPending && !isLateDevice(network, configuration);
 
@@ -89,13 +85,13 @@ export class ReconcilerPass {
   /** Setup, keys, subscriptions and removals through the proxy. */
   async configureDevices(): Promise<void> {
     const { link, connectionSignal } = this.options;
-    const devices = this.selectDevices(mayBeRelayed);
+    const devices = this.getPendingDevices();
     await this.runPlanner(this.configurationPlanner, devices, () => false);
 
     if (connectionSignal.aborted) return;
     const client = link.getClient();
     const removedDevices = devices.filter(
-      ({ id, isRemovalPending }) => isRemovalPending && this.hasWork(id),
+      ({ id }) => this.options.host.getRecords().devices[id]?.isRemovalPending,
     );
     // Resetting the proxy ends the connection, so it goes last.
     for (const isProxy of [false, true]) {
@@ -143,6 +139,8 @@ export class ReconcilerPass {
               ),
         ),
     );
+    // A missing device may have taken the new network key unnoticed, so the proxy is tried next.
+    if (this.options.link.isConnected()) return;
     for (const { id } of missingDevices) {
       retryPolicy.recordFailure(id);
       progress.completeDevice(id);

@@ -3,6 +3,7 @@ import { memoizeByIdentity } from '@eavelight/core';
 
 import { getIds } from '../collections';
 import { getAddressedDevices } from '../commands/addressing';
+import { isDimmable } from '../commands/stateMessages';
 import {
   type ControllerContext,
   type EffectPlayer,
@@ -14,9 +15,10 @@ import { decodeObservedSet, isSetDisplayed, type ObservedSet } from './observedS
 /** An observed state is dated earlier, so that the sender's exact report replaces it. */
 const OBSERVATION_BACKDATE_MS = 2_000;
 
+/** Effect Play also names the effect that is streamed to the standard lights of its group. */
 function decodeVendorSet(effectPlayer: EffectPlayer, payload: Uint8Array): ObservedSet | null {
   const change = effectPlayer.getObservedChange(payload);
-  return change && { change, appliesTo: (device) => device.pixelCount !== null };
+  return change && { change, appliesTo: isDimmable };
 }
 
 /** Displays other controllers' commands and yields to them. Returns the unsubscribe function. */

@@ -41,6 +41,7 @@ export const ConfigNetKeyList = defineMessage(0x8043, { netKeyIndexes: listField
 const keyIndexPair = { netKeyIndex: packedKeyIndex, appKeyIndex: packedKeyIndex };
 export const ConfigAppKeyAdd = defineMessage(0x00, { ...keyIndexPair, appKey: key });
 export const ConfigAppKeyUpdate = defineMessage(0x01, { ...keyIndexPair, appKey: key });
+export const ConfigAppKeyDelete = defineMessage(0x8000, keyIndexPair);
 export const ConfigAppKeyStatus = defineMessage(0x8003, { ...status, ...keyIndexPair });
 export const ConfigAppKeyGet = defineMessage(0x8001, subnet);
 export const ConfigAppKeyList = defineMessage(0x8002, {
