@@ -3,8 +3,6 @@
  * format that @date-fns/tz reads. `DateTimeFormat` is replaced on every platform, so that all
  * controllers compile schedules from the same time zone data.
  */
-import { systemTimezone } from './systemTimezone';
-
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
@@ -14,10 +12,3 @@ import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-import type { DateTimeFormat } from '@formatjs/intl-datetimeformat';
-
-import { isValidTimezone } from '../location/timezone';
-
-if (isValidTimezone(systemTimezone)) {
-  (Intl.DateTimeFormat as unknown as typeof DateTimeFormat).__setDefaultTimeZone(systemTimezone);
-}

@@ -1,13 +1,16 @@
-import type { CommandTarget, NetworkRecords, Schedule } from '@eavelight/api';
+import type { CommandTarget, NetworkRecords } from '@eavelight/api';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { type EpochDay, getLocalDay, hasCoordinates } from '../location';
 import { getTargetDevices } from '../records';
 import {
   getOccurrences,
   hasPrecedence,
+  type Occurrence,
   OCCURRENCE_MARGIN_DAYS,
   SEARCH_DAY_COUNT,
   type Segment,
+  type Timeline,
   usesSun,
 } from './evaluator';
 import { getSchedulePlan, isScheduleActive, type ResolvedSchedule, type ScheduleSet } from './plan';
@@ -37,6 +40,8 @@ export interface NextRun extends ScheduleActivity {
   noRunReason: NoRunReason | null;
 }
 
+const NO_ACTIVITY: ScheduleActivity = { running: null, next: null };
+
 function convertToRun(segment: Segment<ResolvedSchedule> | undefined): ScheduleRun | null {
   if (!segment) return null;
   const { schedule, day, isOpenEnded } = segment.occurrence;
@@ -55,22 +60,17 @@ function getTargetSets(records: NetworkRecords, target: CommandTarget): Schedule
   return (target.kind === 'network' ? Object.keys(records.groups) : [target.id]).map(getGroupSet);
 }
 
-function findActivity(
-  sets: readonly ScheduleSet[],
-  now: number,
-  predicate: (segment: Segment) => boolean,
-): ScheduleActivity {
-  const timelines = [...new Set(sets)]
+function getTimelines(sets: readonly ScheduleSet[]): Timeline<ResolvedSchedule>[] {
+  return [...new Set(sets)]
     .filter(({ schedules }) => schedules.length > 0)
     .map(({ timeline }) => timeline);
-  const [running] = timelines
-    .flatMap((timeline) => timeline.getSegmentAt(now) ?? [])
-    .filter(predicate)
-    .sort(comparePrecedence);
-  const [next] = timelines
-    .flatMap((timeline) => timeline.findNextSegment(now, predicate) ?? [])
-    .sort((first, second) => first.startsAt - second.startsAt || comparePrecedence(first, second));
-  return { running: convertToRun(running), next: convertToRun(next) };
+}
+
+function selectEarliest(segments: Segment<ResolvedSchedule>[]): ScheduleRun | null {
+  segments.sort(
+    (first, second) => first.startsAt - second.startsAt || comparePrecedence(first, second),
+  );
+  return convertToRun(segments[0]);
 }
 
 /** The schedule that is effective on `target` at `now`, and the next one to become effective. */
@@ -79,35 +79,56 @@ export function getScheduleActivity(
   target: CommandTarget,
   now: number,
 ): ScheduleActivity {
-  if (!Object.values(records.schedules).some(isScheduleActive))
-    return { running: null, next: null };
-  return findActivity(getTargetSets(records, target), now, () => true);
+  if (!Object.values(records.schedules).some(isScheduleActive)) return NO_ACTIVITY;
+  const timelines = getTimelines(getTargetSets(records, target));
+  const [running] = timelines
+    .flatMap((timeline) => timeline.getSegmentAt(now) ?? [])
+    .sort(comparePrecedence);
+  return {
+    running: convertToRun(running),
+    next: selectEarliest(timelines.flatMap((timeline) => timeline.findNextSegment(now) ?? [])),
+  };
 }
 
-function getNoRunReason(records: NetworkRecords, schedule: Schedule, now: number): NoRunReason {
-  if (usesSun(schedule) && !hasCoordinates(records.network)) return 'needsLocation';
-  const { calendar } = getSchedulePlan(records);
-  const today = getLocalDay(calendar.zone, now);
-  const lastDay = today + SEARCH_DAY_COUNT - OCCURRENCE_MARGIN_DAYS;
-  const hasOccurrence = getOccurrences(schedule, calendar, today, lastDay).some(
-    ({ startsAt }) => startsAt > now,
-  );
-  return hasOccurrence && schedule.groupIds.length > 0 ? 'overridden' : 'noOccurrence';
+/** Evaluates the other schedules only around `occurrences`, in windows that double in length. */
+function findOwnActivity(
+  occurrences: readonly Occurrence[],
+  timelines: readonly Timeline<ResolvedSchedule>[],
+  now: number,
+): ScheduleActivity {
+  let running: ScheduleRun | null = null;
+  let windowEnd = now;
+  let windowMs = millisecondsInDay;
+  for (const { schedule, startsAt, endsAt } of occurrences) {
+    if (endsAt <= windowEnd) continue;
+    const windowStart = Math.max(windowEnd, startsAt);
+    windowEnd = Math.max(endsAt, windowStart + windowMs);
+    windowMs *= 2;
+    const segments = timelines
+      .flatMap((timeline) => timeline.getSegments(windowStart, windowEnd))
+      .filter(({ occurrence }) => occurrence.schedule.id === schedule.id);
+    running ??= selectEarliest(segments.filter((segment) => segment.startsAt <= now));
+    const next = selectEarliest(segments.filter((segment) => segment.startsAt > now));
+    if (next) return { running, next };
+  }
+  return { running, next: null };
 }
 
 /** When the schedule is next effective on any of its lights, given the other schedules. */
 export function getNextRun(records: NetworkRecords, scheduleId: string, now: number): NextRun {
   const schedule = records.schedules[scheduleId];
-  if (!schedule || !isScheduleActive(schedule))
-    return { running: null, next: null, noRunReason: 'disabled' };
-  const sets = schedule.groupIds.flatMap((id) => getTargetSets(records, { kind: 'group', id }));
-  const activity = findActivity(
-    sets,
-    now,
-    ({ occurrence }) => occurrence.schedule.id === scheduleId,
+  if (!schedule || !isScheduleActive(schedule)) return { ...NO_ACTIVITY, noRunReason: 'disabled' };
+  if (usesSun(schedule) && !hasCoordinates(records.network))
+    return { ...NO_ACTIVITY, noRunReason: 'needsLocation' };
+
+  const { calendar } = getSchedulePlan(records);
+  const firstDay = getLocalDay(calendar.zone, now) - OCCURRENCE_MARGIN_DAYS;
+  const occurrences = getOccurrences(schedule, calendar, firstDay, firstDay + SEARCH_DAY_COUNT);
+  const timelines = getTimelines(
+    schedule.groupIds.flatMap((id) => getTargetSets(records, { kind: 'group', id })),
   );
-  return {
-    ...activity,
-    noRunReason: activity.next ? null : getNoRunReason(records, schedule, now),
-  };
+  const activity = findOwnActivity(occurrences, timelines, now);
+  if (activity.next) return { ...activity, noRunReason: null };
+  const isOverridden = timelines.length > 0 && occurrences.some(({ startsAt }) => startsAt > now);
+  return { ...activity, noRunReason: isOverridden ? 'overridden' : 'noOccurrence' };
 }

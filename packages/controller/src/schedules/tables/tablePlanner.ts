@@ -121,9 +121,13 @@ export class TablePlanner {
       };
     }
 
+    const { scheduleValidUntil } = configuration;
+    const hadExpired =
+      scheduleValidUntil !== null && Date.parse(scheduleValidUntil) <= context.clock.getTime();
     const isLeftToGateway =
       storedSet !== set && context.host.getRecords().network.gatewayId !== null;
-    if (!isLeftToGateway) await applyWrittenSchedules(context, device, storedSet, isEdit);
+    if (!isLeftToGateway)
+      await applyWrittenSchedules(context, device, storedSet, isEdit || hadExpired);
     const writtenRecord = {
       ...record,
       ...result.changes,

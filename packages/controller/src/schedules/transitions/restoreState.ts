@@ -84,21 +84,24 @@ export function restoreDisplayedState(context: ControllerContext, device: Device
   );
 }
 
-/** A light acts only on future transitions, so this gives it the state that `set` has now. */
+/**
+ * A light acts only on future transitions, so this gives it the state that `set` has now.
+ * `wasOutdated`: its previous table had other schedules, or had expired.
+ */
 export async function applyWrittenSchedules(
   context: ControllerContext,
   device: Device,
   set: ScheduleSet,
-  isEdit: boolean,
+  wasOutdated: boolean,
 ): Promise<void> {
   const scheduled = displayLastTransition(context, set, [device.id]);
   if (context.status.getDisplayedState(device.id)?.isManual || scheduled?.phase === 'expired')
     return;
   const mayHaveSkippedEntry =
     device.scheduleSupport === 'scheduler' &&
-    scheduled !== null &&
+    scheduled?.followsSun === true &&
     context.clock.getTime() - scheduled.changedAt < MAX_ENTRY_SHIFT_MS;
-  if (isEdit || mayHaveSkippedEntry) {
+  if (wasOutdated || mayHaveSkippedEntry) {
     await applyScheduledState(
       context,
       [device],

@@ -12,6 +12,8 @@ export interface ScheduledState {
   state: LightState;
   /** The time of the transition. */
   changedAt: number;
+  /** Whether the transition follows sunrise or sunset. */
+  followsSun: boolean;
   /** `expired`: an open-ended occurrence whose noon has passed, which must not be started now. */
   phase: 'active' | 'ended' | 'expired';
 }
@@ -21,13 +23,14 @@ export function getScheduledState({ timeline }: ScheduleSet, now: number): Sched
   const transition = timeline.findLastTransition(now);
   if (!transition) return null;
   const { time: changedAt, occurrence, isOff } = transition;
-  const { state } = occurrence.schedule;
-  if (now < occurrence.endsAt) return { state, changedAt, phase: 'active' };
+  const { state, startKind, endKind } = occurrence.schedule;
+  const followsSun = isOff ? endKind === 'sunrise' : startKind !== 'time';
+  if (now < occurrence.endsAt) return { state, changedAt, followsSun, phase: 'active' };
   const precedesCreation = changedAt < occurrence.createdAt && occurrence.createdAt <= now;
   if (precedesCreation) return null;
   return isOff
-    ? { state: { ...state, on: false }, changedAt, phase: 'ended' }
-    : { state, changedAt, phase: 'expired' };
+    ? { state: { ...state, on: false }, changedAt, followsSun, phase: 'ended' }
+    : { state, changedAt, followsSun, phase: 'expired' };
 }
 
 /** Whether `device` cannot store its schedules. */

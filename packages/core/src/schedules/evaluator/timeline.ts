@@ -18,8 +18,8 @@ export interface Timeline<S extends ScheduleTiming = ScheduleTiming> {
   /** The segments that intersect [`startTime`, `endTime`), unclipped. */
   getSegments(startTime: number, endTime: number): Segment<S>[];
   getSegmentAt(time: number): Segment<S> | null;
-  /** The first segment that starts after `time` and satisfies `predicate`. */
-  findNextSegment(time: number, predicate?: (segment: Segment<S>) => boolean): Segment<S> | null;
+  /** The first segment that starts after `time`. */
+  findNextSegment(time: number): Segment<S> | null;
   /** The last transition at or before `time`. */
   findLastTransition(time: number): OccurrenceTransition<S> | null;
 }
@@ -50,11 +50,9 @@ export function createTimeline<S extends ScheduleTiming>(
   return {
     getSegments,
     getSegmentAt: (time) => getSegments(time, time + 1)[0] ?? null,
-    findNextSegment(time, predicate = () => true) {
+    findNextSegment(time) {
       for (const chunkIndex of getChunkIndexes(time, time + SEARCH_DURATION_MS)) {
-        const next = getChunk(chunkIndex).find(
-          (segment) => segment.startsAt > time && predicate(segment),
-        );
+        const next = getChunk(chunkIndex).find((segment) => segment.startsAt > time);
         if (next) return next;
       }
       return null;
