@@ -6,7 +6,6 @@ import type {
   LeaseRequest,
   NetworkKeys,
   NetworkRecords,
-  NetworkStatus,
   ScheduleSyncReport,
 } from '@eavelight/api';
 

@@ -1,6 +1,10 @@
 import { ALL_LIGHTS_ADDRESS } from '@eavelight/core';
 
-import { advanceUntilSettled, createTestNetwork } from '../../../../test/controller';
+import {
+  advanceUntilSettled,
+  buildRooflineLayout,
+  createTestNetwork,
+} from '../../../../test/controller';
 import { getRestoreCommands } from './restoreCommands';
 
 const RED = { on: true, mode: 'color', r: 255, g: 0, b: 0, brightness: 100 };
@@ -111,6 +115,27 @@ describe('overlapping groups and zones', () => {
     await phone.setState('Garage', BLUE);
     for (const change of changes) await phone.setState('House', change);
     expect([network.getOutput('A').color, network.getOutput('B').color]).toEqual(expectedColors);
+  });
+
+  it('turns on a large zone of differing colors with messages to its own address only', async () => {
+    const { devices, groups } = buildRooflineLayout(50);
+    const { network, phone } = await connectPhone({
+      devices: { ...devices, A: 'colorWhite' },
+      groups: { ...groups, Porch: ['A'] },
+      zones: { House: ['Roofline', 'Porch'] },
+    });
+    await phone.setState('Roofline', RED);
+    await phone.setState('Porch', BLUE);
+    await phone.setState('House', { on: false });
+    network.simulator.resetStatistics();
+    await phone.setState('House', { on: true });
+    expect(getGroupDestinations(network)).toEqual(
+      Array(3).fill(network.getGroup('House').meshGroupAddress),
+    );
+    expect([network.getOutput('Light 1').color, network.getOutput('A').color]).toEqual([
+      '#ff0000',
+      '#0000ff',
+    ]);
   });
 
   it('leaves a group off when its zone is dimmed', async () => {

@@ -29,6 +29,9 @@ export type StateOperation =
   | { kind: 'power'; devices: readonly Device[]; change: { on: boolean } }
   | { kind: 'state'; devices: readonly Device[]; change: LightState };
 
+/** Resending differing states can take a message for each device. */
+const MAX_RESENT_DEVICE_COUNT = 50;
+
 const getStateKey = memoizeByIdentity((state: LightState) =>
   JSON.stringify(applyLightStateChange(state, {})),
 );
@@ -64,7 +67,7 @@ export function getSubtargets(records: NetworkRecords, target: CommandTarget): C
   ];
 }
 
-/** Generic OnOff restores each device's own last output, but does not restart an effect. */
+/** Resends the displayed states, which can differ from the last output, as after a preview. */
 function planPowerOn(
   devices: readonly Device[],
   getDisplayedState: GetDisplayedState,
@@ -77,7 +80,9 @@ function planPowerOn(
     devices: partition.devices,
     change: { ...partition.state, on: true },
   }));
-  if (partitionsByKind.every((partitions) => partitions.length <= 1)) return operations;
+  const isUniform = partitionsByKind.every((partitions) => partitions.length <= 1);
+  if (isUniform || devices.length <= MAX_RESENT_DEVICE_COUNT) return operations;
+  // Generic OnOff restores each device's own last output, but does not restart an effect.
   return [
     { kind: 'power', devices, change: { on: true } },
     ...operations.filter(({ change }) => change.mode === 'effect'),

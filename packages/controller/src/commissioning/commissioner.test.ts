@@ -142,6 +142,17 @@ describe('a batch', () => {
     expect(await commissionLights(...requests)).toEqual(Array(10).fill('done'));
   });
 
+  it('connects directly to a device that does not answer through the proxy', async () => {
+    const { network, addLight, commissionLights } = createSite({ devices: { First: 'dim' } });
+    network.simulator.injectFault({
+      step: { opcode: ConfigCompositionDataGet.opcode },
+      effect: 'dropRequest',
+      count: 5,
+    });
+    expect(await commissionLights(addLight('A'))).toEqual(['done']);
+    expect(network.simulator.getStatistics('phone').connectionCount).toBe(3);
+  });
+
   it('stops before the devices that are not yet provisioned', async () => {
     const { network, commissioner, getJobs, addLight } = createSite();
     const requests = [addLight('A'), addLight('B'), addLight('C')];

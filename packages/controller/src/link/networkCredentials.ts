@@ -1,5 +1,5 @@
 import type { ControllerLease, KeyGeneration } from '@eavelight/api';
-import { type KeySet, type LocalNode, type MeshKeys } from '@eavelight/mesh';
+import type { KeySet, LocalNode, MeshKeys } from '@eavelight/mesh';
 
 import type { ControllerHost } from '../host';
 import { createLocalNode } from './createLocalNode';

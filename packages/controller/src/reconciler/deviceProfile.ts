@@ -94,9 +94,6 @@ export function getSubscribedModels(composition: CompositionData): ModelIdentifi
   const sigModels = selectSigModels(composition, [
     ModelId.genericOnOffServer,
     ...(kind === 'fan' ? [ModelId.genericLevelServer] : []),
-    ...(scheduleSupport === 'scheduler'
-      ? [ModelId.sceneSetupServer, ModelId.schedulerSetupServer]
-      : []),
   ]);
   return scheduleSupport === 'rules' ? [...sigModels, PIXEL_SERVER_MODEL] : sigModels;
 }

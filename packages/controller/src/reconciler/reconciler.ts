@@ -2,7 +2,6 @@ import type { Device, DeviceConfiguration, NetworkRecords } from '@eavelight/api
 import { memoizeByIdentity } from '@eavelight/core';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getIds } from '../collections';
 import { isLateDevice } from '../link/keyGenerations';
 import { getUnprovisionedUuid, type ScanResult } from '../link/scanner';
 import { ProgressTracker, type ReconcilerProgress } from './progressTracker';
@@ -184,14 +183,14 @@ export class Reconciler {
       radioSignal: radio.signal,
     });
 
-    if (isConnected && host.isOnline() && pass.getPendingDevices().length > 0) {
+    const hasPendingDevices = isConnected && pass.getPendingDevices().length > 0;
+    if (hasPendingDevices && host.isOnline()) {
       // Another controller may have done the work. If the pull fails, the cached records apply.
       await host.pullChanges().catch(() => undefined);
     }
     await pass.updateLateDevices();
     if (isConnected) {
-      progress.addDevices(getIds(pass.getPendingDevices()));
-      await pass.configureDevices();
+      if (hasPendingDevices) await pass.configureDevices();
       plannedInputs = getConfigurationInputs(host.getRecords());
       if (isForced || !isDeferringToGateway()) await pass.runFeaturePlanners();
     }

@@ -84,8 +84,9 @@ export class ReconcilerPass {
 
   /** Setup, keys, subscriptions and removals through the proxy. */
   async configureDevices(): Promise<void> {
-    const { link, connectionSignal } = this.options;
+    const { link, connectionSignal, progress } = this.options;
     const devices = this.getPendingDevices();
+    progress.addDevices(getIds(devices));
     await this.runPlanner(this.configurationPlanner, devices, () => false);
 
     if (connectionSignal.aborted) return;

@@ -106,19 +106,19 @@ export class HealthMonitor {
         (payload) => GenericOnOffStatus.decode(payload),
         { priority: 'background', signal },
       );
-      if (!this.isSuspended()) this.correctPower(device.id, targetOnOff ?? presentOnOff);
+      if (!this.isSuspended()) this.correctPower(device, targetOnOff ?? presentOnOff);
     } catch (error) {
       if (isMeshError(error, 'responseTimeout')) this.recordHealth(device.id, 'offline');
       else this.options.reportError(error);
     }
   }
 
-  private correctPower(deviceId: string, on: boolean): void {
+  private correctPower({ id: deviceId, pixelCount }: Device, on: boolean): void {
     const { status } = this.options;
     const displayed = status.getDisplayedState(deviceId);
     const { state = DEFAULT_LIGHT_STATE, changedAt = 0, isManual = false } = displayed ?? {};
     // A standard light reports off during the dark phase of a strobe.
-    if (state.on === on || (state.on && state.mode === 'effect')) return;
+    if (state.on === on || (state.on && state.mode === 'effect' && pixelCount === null)) return;
     // The correction keeps its date, so any later command or transition still replaces it.
     const corrected = { state: { ...state, on }, changedAt: changedAt + 1, isManual };
     status.setDisplayedState([deviceId], corrected, 'local');

@@ -48,6 +48,15 @@ describe('reading back', () => {
     expect(phone.getState('Front')).toEqual({ ...DEFAULT_LIGHT_STATE, on: true });
   });
 
+  it.each(['pixel', 'colorWhite'])('leaves the effect of a %s light displayed', async (type) => {
+    const network = createTestNetwork(buildRooflineLayout(1, type));
+    const phone = await network.connectController();
+    const change = { on: true, mode: 'effect', effectId: 'builtin-candy-cane' };
+    await phone.setState('Roofline', change);
+    await jest.advanceTimersByTimeAsync(90_000);
+    expect(phone.getState('Roofline')).toMatchObject(change);
+  });
+
   it('follows a device that loses and regains power', async () => {
     const network = createTestNetwork(LAYOUT);
     const { controller } = await network.connectController();
