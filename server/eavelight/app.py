@@ -6,9 +6,11 @@ from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from eavelight.api_request import ApiRequest
 from eavelight.blueprints import BLUEPRINTS
 from eavelight.database.session import ENGINE_OPTIONS, db, parse_database_url
 from eavelight.errors.handlers import register_error_handlers
+from eavelight.hooks.redaction import install_token_redaction
 from eavelight.jobs import create_celery
 from eavelight.limits import MAX_JSON_BODY_BYTES
 from eavelight.openapi.document import configure_openapi
@@ -23,6 +25,7 @@ REDIS_TIMEOUT_SECONDS = 2
 def create_api() -> APIFlask:
     """Create the routes and their OpenAPI document, which need no settings."""
     app = APIFlask(__name__, title="Eavelight", version="1.0.0", docs_path=None)
+    app.request_class = ApiRequest
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     register_error_handlers(app)
@@ -46,6 +49,7 @@ def create_app(settings: Settings, backends: Backends) -> APIFlask:
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
     )
+    install_token_redaction(app)
     db.init_app(app)
     limiter.init_app(app)
     JWTManager(app)

@@ -9,6 +9,11 @@ from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from eavelight.settings import get_settings
 
 NONCE_BYTE_COUNT = 12
+TOKEN_BYTE_COUNT = 24
+
+
+def generate_token(prefix: str) -> str:
+    return prefix + secrets.token_hex(TOKEN_BYTE_COUNT)
 
 
 def hash_secret(secret: str) -> str:

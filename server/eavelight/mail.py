@@ -30,11 +30,15 @@ class VerifiedConnection(Connection):
         return host
 
 
+def deliver_mail(recipient: str, subject: str, body: str) -> None:
+    with VerifiedConnection(current_app.extensions["mail"]) as connection:
+        connection.send(Message(subject=subject, recipients=[recipient], body=body))
+
+
 # SMTP, TLS and socket errors all derive from OSError. Retries span a sign-in code's lifetime.
 @shared_task(autoretry_for=(OSError,), max_retries=8, retry_backoff=2, retry_jitter=False)
 def send_mail(recipient: str, subject: str, body: str) -> None:
-    with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(subject=subject, recipients=[recipient], body=body))
+    deliver_mail(recipient, subject, body)
 
 
 def enqueue_mail(recipient: str, subject: str, body: str) -> None:

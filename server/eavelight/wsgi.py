@@ -4,5 +4,7 @@ Do not pass --preload: psycopg yields to gevent only if it is imported after gev
 """
 
 from eavelight.production import create_production_app
+from eavelight.realtime.sockets import start_message_queue_listener
 
 app = create_production_app("gevent")
+start_message_queue_listener()

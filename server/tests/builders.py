@@ -3,6 +3,8 @@
 import secrets
 from uuid import uuid4
 
+from eavelight.members.schemas import CODE_ALPHABET
+
 EARLY_TIME = "2026-03-01T18:00:00Z"
 LATE_TIME = "2026-03-01T19:00:00Z"
 
@@ -148,3 +150,18 @@ def build_light_update(device_ids, **fields):
         "isManual": True,
         **fields,
     }
+
+
+def build_invite(**fields):
+    code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(8))
+    return {"id": create_id(), "code": code, "role": "member", "isHandover": False, **fields}
+
+
+def build_command_request(**fields):
+    command = {
+        "kind": "setState",
+        "target": {"kind": "network"},
+        "change": {"brightness": 37},
+        "isFinal": True,
+    }
+    return {"senderId": "phone", "sequence": 1, "command": command, **fields}

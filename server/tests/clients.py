@@ -2,15 +2,18 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from functools import partialmethod
+from typing import NamedTuple
 
 from eavelight.realtime.sockets import socketio
 from tests.builders import (
     build_device,
     build_effect,
     build_group,
+    build_invite,
     build_network,
     build_scene,
     build_schedule,
+    create_id,
 )
 
 
@@ -52,8 +55,17 @@ class Client:
     def open_network(self, network_id):
         return NetworkClient(self, network_id)
 
-    def connect_socket(self):
-        return socketio.test_client(self.app, auth={"token": self.token})
+    def accept_invite(self, code):
+        return self.open_network(self.post("/invites/accept", {"code": code})["id"])
+
+    def connect_socket(self, **auth):
+        return socketio.test_client(self.app, auth={"token": self.token, **auth})
+
+
+class Hook(NamedTuple):
+    id: str
+    token: str
+    client: Client
 
 
 class NetworkClient(Client):
@@ -91,6 +103,25 @@ class NetworkClient(Client):
         schedule = build_schedule(group_id, **fields)
         self.put("/schedules", {"schedules": [schedule]})
         return schedule["id"]
+
+    def create_invite_code(self, **fields):
+        return self.post("/invites", build_invite(**fields))["inviteCode"]
+
+    def get_membership_path(self, member):
+        user_id = member.account.get("/me")["id"]
+        members = self.get("/members")["members"]
+        return next(f"/members/{item['id']}" for item in members if item["userId"] == user_id)
+
+    def pair_gateway(self):
+        body = {"code": self.post("/gateway/pairing-code")["code"], "name": "Garage"}
+        token = Client(self.app).post("/gateways/pair", body)["token"]
+        return Client(self.app, token).open_network(self.id)
+
+    def create_hook(self, kind):
+        """Return the integration's ID, its token, and a client for its URL."""
+        integration_id = create_id()
+        token = self.post("/integrations", {"id": integration_id, "kind": kind})["token"]
+        return Hook(integration_id, token, Client(self.app, prefix=f"/hooks/{kind}/{token}"))
 
     def report_status(self, health=(), light_states=()):
         self.post("/status", {"health": health, "lightStates": light_states})

@@ -54,3 +54,8 @@ def authenticate_request() -> Caller:
     if caller is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is missing, expired or revoked.")
     return caller
+
+
+def get_caller_key() -> str:
+    """Return the key of a rate limit that applies to each caller."""
+    return str(authenticate_request().id)

@@ -3,6 +3,7 @@ from pydantic import MISSING
 
 from eavelight.access.blueprint import GuardedBlueprint
 from eavelight.access.callers import UserCaller
+from eavelight.accounts.deletion import delete_account
 from eavelight.accounts.models import SessionRow
 from eavelight.accounts.schemas import (
     SignInCodeRequest,
@@ -81,3 +82,11 @@ def update_user(caller: UserCaller, body: UserUpdate) -> User:
         changed_settings = body.notification_settings.model_dump()
         user.notification_settings = user.notification_settings | changed_settings
     return User.model_validate(user)
+
+
+@blueprint.delete("/me")
+@blueprint.require_user
+@blueprint.output({}, status_code=204)
+def delete_user(caller: UserCaller) -> None:
+    """Delete the account, unless a network with other members would lose its last owner."""
+    delete_account(caller)

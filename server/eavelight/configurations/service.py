@@ -2,6 +2,7 @@ from eavelight.access.permissions import NetworkAccess
 from eavelight.configurations.schemas import DeviceConfiguration
 from eavelight.devices.schemas import DeviceCreate
 from eavelight.errors.exceptions import InvalidFieldsError
+from eavelight.keys.refresh import advance_key_refresh
 from eavelight.networks.models import NetworkRow
 from eavelight.schemas import MIN_TIMESTAMP
 from eavelight.sync.merging import is_superseded
@@ -63,6 +64,7 @@ def save_configurations(access: NetworkAccess, reports: list[DeviceConfiguration
     configuration_repository.save_all(
         network, [configurations[device_id] for device_id in changed_ids]
     )
+    advance_key_refresh(network)
 
 
 def merge_schedule_fields(

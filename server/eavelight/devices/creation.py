@@ -12,6 +12,7 @@ from eavelight.database.base import get_current_time
 from eavelight.devices.removal import delete_devices, mark_for_removal, update_device_count
 from eavelight.devices.schemas import Device, DeviceCreate, DeviceKind, DeviceState, ScheduleSupport
 from eavelight.groups.membership import change_memberships, replace_in_groups
+from eavelight.keys.refresh import advance_key_refresh
 from eavelight.keys.service import store_device_keys
 from eavelight.networks.models import NetworkRow
 from eavelight.sync.repositories import configuration_repository, device_repository
@@ -46,6 +47,7 @@ def create_devices(access: NetworkAccess, creations: list[DeviceCreate]) -> None
     if replacements:
         replace_devices(access, replacements)
     update_device_count(network)
+    advance_key_refresh(network)
     added_names = [creation.name for creation in creations if not creation.replaces_device_id]
     record_activity(access, ActivityAction.DEVICE_ADDED, added_names)
 

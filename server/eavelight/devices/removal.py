@@ -9,6 +9,7 @@ from eavelight.activity.service import record_activity
 from eavelight.devices.models import DeviceRow
 from eavelight.devices.schemas import Device, DeviceRemoval
 from eavelight.groups.membership import remove_from_groups
+from eavelight.keys.refresh import advance_key_refresh
 from eavelight.keys.service import increment_key_version
 from eavelight.networks.models import NetworkRow
 from eavelight.sync.repositories import device_repository
@@ -24,6 +25,7 @@ def remove_devices(access: NetworkAccess, removal: DeviceRemoval) -> None:
     else:
         mark_for_removal(network, active_devices)
     update_device_count(network)
+    advance_key_refresh(network)
     record_activity(
         access, ActivityAction.DEVICE_REMOVED, [device.name for device in active_devices]
     )

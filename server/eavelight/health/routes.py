@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from eavelight.database.session import db
 from eavelight.health.schemas import Health
+from eavelight.health.service import is_redis_available
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -12,4 +13,4 @@ blueprint = APIBlueprint("health", __name__)
 def check_health() -> Health:
     """Succeed if this process can query the database."""
     db.session.execute(select(1))
-    return Health(status="ok")
+    return Health(status="ok" if is_redis_available() else "degraded")

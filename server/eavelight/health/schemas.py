@@ -4,4 +4,6 @@ from eavelight.schemas import Schema
 
 
 class Health(Schema):
-    status: Literal["ok"]
+    """`degraded` means that Redis is unavailable. Records still sync."""
+
+    status: Literal["ok", "degraded"]

@@ -2,20 +2,14 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import Field
 
-from eavelight.commands.schemas import Phrase
-from eavelight.schemas import Name, Schema
+from eavelight.schemas import Schema
 
 
 class IntegrationKind(StrEnum):
     VOICE = auto()
     IFTTT = auto()
-
-
-class HookAction(StrEnum):
-    ON = auto()
-    OFF = auto()
 
 
 class Integration(Schema):
@@ -44,15 +38,3 @@ class IntegrationUpdate(Schema):
 class IntegrationToken(Schema):
     integration: Integration
     token: str
-
-
-class IftttHookRequest(Schema):
-    """`group` and `scene` are names or IDs. Send either `scene` or `action`."""
-
-    group: Name
-    scene: Name | MISSING = MISSING
-    action: HookAction | MISSING = MISSING
-
-
-class VoiceHookRequest(Schema):
-    phrase: Phrase

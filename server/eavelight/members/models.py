@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from eavelight.access.schemas import Role
+from eavelight.accounts.models import UserRow
 from eavelight.database.base import Base, get_current_time
 from eavelight.members.schemas import MembershipStatus
 from eavelight.networks.columns import NetworkId
@@ -17,7 +18,7 @@ class MembershipRow(Base):
     __table_args__ = (
         CheckConstraint("status <> 'active' OR user_id IS NOT NULL", name="active_has_user"),
         CheckConstraint(
-            "status <> 'invited' OR num_nulls(invite_code, invite_expires_at) = 0",
+            "status <> 'invited' OR num_nulls(invite_code_hash, invite_expires_at) = 0",
             name="invite_has_code",
         ),
         Index(
@@ -34,10 +35,24 @@ class MembershipRow(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     role: Mapped[Role]
     status: Mapped[MembershipStatus]
-    invite_code: Mapped[str | None] = mapped_column(unique=True)
+    issuer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # The hash finds an invite by its code. The ciphertext lets an owner see the code again.
+    invite_code_hash: Mapped[str | None] = mapped_column(unique=True)
+    encrypted_invite_code: Mapped[str | None]
     invite_expires_at: Mapped[datetime | None]
     is_handover: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    user: Mapped[UserRow | None] = relationship(foreign_keys=user_id, lazy="joined")
+
+    def get_user(self) -> UserRow:
+        assert self.user, f"membership {self.id} is an invite"
+        return self.user
+
 
 IS_ACTIVE_MEMBERSHIP = MembershipRow.status == MembershipStatus.ACTIVE
+IS_OPEN_INVITE = (MembershipRow.status == MembershipStatus.INVITED) & (
+    MembershipRow.invite_expires_at > func.now()
+)

@@ -6,33 +6,11 @@ import re
 from apiflask import APIFlask
 from pydantic.json_schema import models_json_schema
 
-from eavelight.commands.schemas import (
-    CommandAcknowledgment,
-    CommandRequest,
-    CommandResult,
-    RelayedCommand,
-)
+from eavelight.commands.schemas import CommandAcknowledgment, RelayedCommand
 from eavelight.database.base import JsonObject
 from eavelight.errors.schemas import ErrorResponse
-from eavelight.gateways.schemas import (
-    GatewayCredentials,
-    GatewayEvent,
-    Heartbeat,
-    HeartbeatAcknowledgment,
-    PairingCode,
-    PairingRequest,
-)
-from eavelight.integrations.schemas import (
-    IftttHookRequest,
-    IntegrationCreate,
-    IntegrationList,
-    IntegrationToken,
-    IntegrationUpdate,
-    VoiceHookRequest,
-)
-from eavelight.keys.schemas import KeyRefreshSkip
-from eavelight.members.schemas import InviteAcceptance, InviteCreate, MemberList, MembershipUpdate
-from eavelight.notifications.schemas import Notification, NotificationList, NotificationReadRequest
+from eavelight.gateways.schemas import GatewayEvent, Heartbeat, HeartbeatAcknowledgment
+from eavelight.notifications.schemas import Notification
 from eavelight.realtime.schemas import NetworksEvent, SocketAuth
 from eavelight.schemas import Schema
 from eavelight.settings import SERVER_DIRECTORY
@@ -61,26 +39,6 @@ SOCKET_PAYLOADS: list[type[Schema]] = [
     RevisionEvent,
     SocketAuth,
     StatusEvent,
-]
-SHARING_AND_REMOTE_SCHEMAS: list[type[Schema]] = [
-    CommandRequest,
-    CommandResult,
-    GatewayCredentials,
-    IftttHookRequest,
-    IntegrationCreate,
-    IntegrationList,
-    IntegrationToken,
-    IntegrationUpdate,
-    InviteAcceptance,
-    InviteCreate,
-    KeyRefreshSkip,
-    MemberList,
-    MembershipUpdate,
-    NotificationList,
-    NotificationReadRequest,
-    PairingCode,
-    PairingRequest,
-    VoiceHookRequest,
 ]
 
 
@@ -114,7 +72,7 @@ def process_document(document: JsonObject | str) -> JsonObject:
 
 def build_standalone_schemas() -> JsonObject:
     """Describe the models that no route declares."""
-    models: list[type[Schema]] = [ErrorResponse, *SOCKET_PAYLOADS, *SHARING_AND_REMOTE_SCHEMAS]
+    models: list[type[Schema]] = [ErrorResponse, *SOCKET_PAYLOADS]
     _, root_schema = models_json_schema(
         [(model, "validation") for model in models], ref_template=REFERENCE_PREFIX + "{model}"
     )

@@ -50,3 +50,10 @@ def disconnect_sockets(condition: ColumnElement[bool]) -> None:
     disconnect = socketio.server.disconnect  # type: ignore[attr-defined]
     for socket_id in db.session.scalars(select(SocketRow.id).where(condition)):
         run_after_commit(partial(disconnect, socket_id))
+
+
+def start_message_queue_listener() -> None:
+    """Socket.IO starts its listener on the first connection, but a relay needs it before that."""
+    server = socketio.server  # type: ignore[attr-defined]
+    server.manager_initialized = True
+    server.manager.initialize()

@@ -276,8 +276,8 @@ def upgrade() -> None:
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("version", sa.Text(), nullable=False),
-        sa.Column("is_online", sa.Boolean(), nullable=False),
-        sa.Column("is_mesh_connected", sa.Boolean(), nullable=False),
+        sa.Column("socket_id", sa.Text(), nullable=True),
+        sa.Column("was_mesh_connected", sa.Boolean(), nullable=False),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -285,6 +285,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gateways")),
         sa.UniqueConstraint("network_id", name=op.f("uq_gateways_network_id")),
+        sa.UniqueConstraint("socket_id", name=op.f("uq_gateways_socket_id")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_gateways_token_hash")),
     )
     op.create_table(
@@ -322,6 +323,56 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("revision > 0"),
     )
+    op.create_table(
+        "incidents",
+        sa.Column("network_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "scheduleFailed",
+                "scheduleExpiring",
+                "gatewayOffline",
+                "devicesOffline",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("first_detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_detected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["network_id"],
+            ["networks.id"],
+            name=op.f("fk_incidents_network_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("network_id", "kind", "subject", name=op.f("pk_incidents")),
+    )
+    op.create_table(
+        "integrations",
+        sa.Column("network_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("voice", "ifttt", name="integrationkind"), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("token_ref", sa.Text(), nullable=False),
+        sa.Column("issuer_id", sa.Uuid(), nullable=True),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["issuer_id"], ["users.id"], name=op.f("fk_integrations_issuer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["network_id"],
+            ["networks.id"],
+            name=op.f("fk_integrations_network_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("network_id", "id", name=op.f("pk_integrations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_integrations_token_hash")),
+    )
+    op.create_index(op.f("ix_integrations_issuer_id"), "integrations", ["issuer_id"], unique=False)
     op.create_table(
         "key_generations",
         sa.Column("network_id", sa.Uuid(), nullable=False),
@@ -363,7 +414,9 @@ def upgrade() -> None:
             sa.Enum("invited", "active", "removed", name="membershipstatus"),
             nullable=False,
         ),
-        sa.Column("invite_code", sa.Text(), nullable=True),
+        sa.Column("issuer_id", sa.Uuid(), nullable=True),
+        sa.Column("invite_code_hash", sa.Text(), nullable=True),
+        sa.Column("encrypted_invite_code", sa.Text(), nullable=True),
         sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_handover", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -371,8 +424,11 @@ def upgrade() -> None:
             "status <> 'active' OR user_id IS NOT NULL", name=op.f("ck_memberships_active_has_user")
         ),
         sa.CheckConstraint(
-            "status <> 'invited' OR num_nulls(invite_code, invite_expires_at) = 0",
+            "status <> 'invited' OR num_nulls(invite_code_hash, invite_expires_at) = 0",
             name=op.f("ck_memberships_invite_has_code"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["issuer_id"], ["users.id"], name=op.f("fk_memberships_issuer_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
             ["network_id"],
@@ -384,8 +440,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
-        sa.UniqueConstraint("invite_code", name=op.f("uq_memberships_invite_code")),
+        sa.UniqueConstraint("invite_code_hash", name=op.f("uq_memberships_invite_code_hash")),
     )
+    op.create_index(op.f("ix_memberships_issuer_id"), "memberships", ["issuer_id"], unique=False)
     op.create_index(op.f("ix_memberships_network_id"), "memberships", ["network_id"], unique=False)
     op.create_index(
         "uq_memberships_active_user",
@@ -393,6 +450,82 @@ def upgrade() -> None:
         ["user_id", "network_id"],
         unique=True,
         postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("network_id", sa.Uuid(), nullable=False),
+        sa.Column("network_name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "scheduleFailed",
+                "scheduleExpiring",
+                "gatewayOffline",
+                "devicesOffline",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["network_id"],
+            ["networks.id"],
+            name=op.f("fk_notifications_network_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_network_id"), "notifications", ["network_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_outbox",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_mail_pending"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"),
+        "notifications",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "pairing_codes",
+        sa.Column("network_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("issuer_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["issuer_id"], ["users.id"], name=op.f("fk_pairing_codes_issuer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["network_id"],
+            ["networks.id"],
+            name=op.f("fk_pairing_codes_network_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("network_id", name=op.f("pk_pairing_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_pairing_codes_code_hash")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("network_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["network_id"], ["networks.id"], name=op.f("fk_photos_network_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("network_id", name=op.f("pk_photos")),
     )
     op.create_table(
         "schedules",
