@@ -41,7 +41,12 @@ export function createScheduleRunner(context: ControllerContext): ScheduleRunner
     createCoalescedTask(updateSchedules);
   const clocks = new ClockAuditor(context);
   const sender = context.kind === 'gateway' ? new TransitionSender(context, requestUpdate) : null;
-  const subscriptions = [host.subscribe(requestUpdate), subscribeToMinutes(clock, requestUpdate)];
+  const subscriptions = [
+    host.subscribe(requestUpdate),
+    subscribeToMinutes(clock, requestUpdate),
+    // A background task ends right after its last write, before the next update.
+    context.link.subscribeToConnection(sendReport),
+  ];
   let lastDay: EpochDay | null = null;
   requestUpdate();
 
@@ -57,6 +62,10 @@ export function createScheduleRunner(context: ControllerContext): ScheduleRunner
     } catch (error) {
       context.reportError(error);
     }
+    sendReport();
+  }
+
+  function sendReport(): void {
     reportSyncStates(context).catch((error: unknown) => context.reportError(error));
   }
 

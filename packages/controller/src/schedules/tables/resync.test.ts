@@ -33,6 +33,13 @@ describe.each(STORING_TYPES)('%s', (type) => {
     expect(network.backend.records.schedules[id].syncState).toBe('synced');
   });
 
+  test('the sync state is reported when the radio is released right after the write', async () => {
+    const id = network.addSchedule();
+    const phone = await network.connectController();
+    await phone.dispose();
+    expect(network.backend.records.schedules[id].syncState).toBe('synced');
+  });
+
   test('a second connection on the same day writes nothing', async () => {
     network.addSchedule({ startKind: 'sunset' });
     await network.syncOnce();
@@ -121,6 +128,13 @@ describe('standard lights', () => {
     await network.syncOnce();
     network.setTime('2027-01-15T19:00');
     expect(['A', 'B', 'C'].map(network.getColor)).toEqual(['#ff0000', '#0000ff', '#ff0000']);
+  });
+
+  test('store the new state even if they acknowledge it before showing it', async () => {
+    const network = createScheduledNetwork({ A: 'colorWhite' }, { simulator: { latency: 'none' } });
+    network.addSchedule();
+    await network.syncOnce();
+    expect(network.getColorAt('A', '2027-01-15T19:00')).toBe('#ff0000');
   });
 
   test('return to their state after a Scene Store', async () => {

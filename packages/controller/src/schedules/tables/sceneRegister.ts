@@ -1,6 +1,7 @@
 import type { Device, LightState } from '@eavelight/api';
 import { computeDigest, getAppearanceKey } from '@eavelight/core';
 import {
+  delay,
   GenericLevelGet,
   GenericLevelStatus,
   GenericOnOffGet,
@@ -39,6 +40,8 @@ export interface StoredScene {
 
 const MAX_SCENE_NUMBER = 0xffff;
 const MAX_STORE_ATTEMPT_COUNT = 3;
+/** A light acknowledges a Set before its `delay` field has elapsed, and only then changes. */
+const SET_COMPLETION_MS = 100;
 
 /**
  * Returns the scene for each of `states`. Numbers derive from the state, so an entry means the same
@@ -102,6 +105,7 @@ async function storeScene(
     const displayed = context.status.getDisplayedState(device.id);
     await context.sendState([device], state);
     if (context.status.getHealth(device.id)?.state === 'offline') continue;
+    await delay(SET_COMPLETION_MS, write.signal);
     const { status } = await requestFromDevice(
       write,
       SceneStore.encode({ sceneNumber }),

@@ -91,3 +91,17 @@ test('saving an open-ended holiday does not start last year’s occurrence', asy
     false,
   ]);
 });
+
+test('resumeSchedule leaves a device without schedules alone', async () => {
+  const network = createScheduledNetwork(
+    { A: 'colorWhite', B: 'colorWhite' },
+    { groups: { Roofline: ['A'], Patio: ['B'] } },
+  );
+  network.addSchedule();
+  const phone = await network.connectController();
+  const target = { kind: 'network' };
+  await phone.setState(target, BLUE);
+  await advanceUntilSettled(phone.controller.executeCommand({ kind: 'resumeSchedule', target }));
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(['A', 'B'].map(network.getColor)).toEqual(['off', '#0000ff']);
+});

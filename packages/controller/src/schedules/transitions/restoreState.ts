@@ -46,8 +46,11 @@ export async function resumeSchedule(
     ({ timeline }: ScheduleSet) =>
       timeline.getSegmentAt(context.clock.getTime())?.occurrence.schedule.state,
   );
+  const scheduledDevices = getTargetDevices(records, target).filter(
+    ({ id }) => getDeviceSet(id).schedules.length > 0,
+  );
   const devicesByState = groupBy(
-    getTargetDevices(records, target),
+    scheduledDevices,
     ({ id }) => getEffectiveState(getDeviceSet(id)) ?? getDisplayedOffState(context, id),
   );
   for (const [state, devices] of devicesByState) await applyScheduledState(context, devices, state);
