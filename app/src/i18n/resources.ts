@@ -2,8 +2,10 @@ import { authStrings } from '../features/auth/strings';
 import { effectsStrings } from '../features/effects/strings';
 import { groupsStrings } from '../features/groups/strings';
 import { homeStrings } from '../features/home/strings';
+import { locationStrings } from '../features/location/strings';
 import { networksStrings } from '../features/networks/strings';
 import { scenesStrings } from '../features/scenes/strings';
+import { schedulesStrings } from '../features/schedules/strings';
 import { settingsStrings } from '../features/settings/strings';
 import { voiceStrings } from '../features/voice/strings';
 import { commonStrings } from './commonStrings';
@@ -17,8 +19,10 @@ export const englishResources = {
   effects: effectsStrings,
   groups: groupsStrings,
   home: homeStrings,
+  location: locationStrings,
   networks: networksStrings,
   scenes: scenesStrings,
+  schedules: schedulesStrings,
   settings: settingsStrings,
   voice: voiceStrings,
 };

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components';
 import { EffectsScreen } from '../features/effects/EffectsScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
+import { SchedulesScreen } from '../features/schedules/list/SchedulesScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useTheme } from '../theme';
 import type { TabParamList } from './paramLists';
@@ -57,6 +58,7 @@ export function NetworkTabs(): ReactElement {
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Effects" component={EffectsScreen} />
+      <Tab.Screen name="Schedules" component={SchedulesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

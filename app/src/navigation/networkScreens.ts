@@ -1,5 +1,7 @@
 import { effectsScreens } from '../features/effects/routes';
 import { groupsScreens } from '../features/groups/routes';
+import { locationScreens } from '../features/location/routes';
+import { schedulesScreens } from '../features/schedules/routes';
 import { NetworkTabs } from './NetworkTabs';
 
 /** The screens that need an open network. The first one is the initial route. */
@@ -7,4 +9,6 @@ export const networkScreens = {
   Tabs: NetworkTabs,
   ...effectsScreens,
   ...groupsScreens,
+  ...locationScreens,
+  ...schedulesScreens,
 };

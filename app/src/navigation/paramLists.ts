@@ -5,7 +5,9 @@ import type { ComponentType } from 'react';
 import type { AuthParamList } from '../features/auth/routes';
 import type { EffectsParamList } from '../features/effects/routes';
 import type { GroupsParamList } from '../features/groups/routes';
+import type { LocationParamList } from '../features/location/routes';
 import type { NetworksParamList } from '../features/networks/routes';
+import type { SchedulesParamList } from '../features/schedules/routes';
 import type { SettingsParamList } from '../features/settings/routes';
 
 export type TabParamList = {
@@ -25,7 +27,9 @@ export type AppParamList = NavigatorParamList &
   AuthParamList &
   EffectsParamList &
   GroupsParamList &
+  LocationParamList &
   NetworksParamList &
+  SchedulesParamList &
   SettingsParamList;
 
 export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, TitleHeader } from '../../components';
+import { LocationSection } from '../location/LocationSection';
 import { SyncIndicator } from '../networks/SyncIndicator';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
       }
     >
       <NetworkSection />
+      <LocationSection />
       <AppearanceSection />
       <AccountSection />
     </Screen>

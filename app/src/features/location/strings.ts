@@ -1,0 +1,48 @@
+export const locationStrings = {
+  title: 'Location',
+  coordinates: 'Coordinates',
+  notSet: 'Not set. Needed for sunset and sunrise.',
+  readOnly: 'Only an owner or an installer can change the location.',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  coordinatesHint: 'You can paste both from a maps app, such as 39.74, -104.99.',
+  degrees: {
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
+  },
+  timezone: 'Time zone',
+  timezoneHint: 'Schedules follow this time zone, wherever your phone is.',
+  timezoneSearch: 'Search cities and countries',
+  timezoneMismatch:
+    'That sunset looks wrong for this time zone. In the Americas, longitude needs a minus sign or a W.',
+  sunrise: 'Today’s sunrise',
+  sunset: 'Today’s sunset',
+  polarDay: 'The sun doesn’t set here today.',
+  sunPlaceholder: 'Today’s sunset appears here, so you can check it.',
+  usePhone: 'Use my location',
+  openSettings: 'Open settings',
+  save: 'Save location',
+  saved: 'Location saved',
+  prompt: {
+    title: 'Where are your lights?',
+    message: 'They need it once, to know when the sun sets.',
+    memberMessage: 'Sunset needs the location. Ask an owner or an installer to set it in Settings.',
+    type: 'Type coordinates',
+  },
+  positionErrors: {
+    permissionDenied:
+      'Eavelight isn’t allowed to see your location. Allow it, or type coordinates.',
+    servicesDisabled: 'Location is off on this phone. Turn it on, or type coordinates.',
+    unavailable: 'Your phone couldn’t find its position. Try again outside, or type coordinates.',
+  },
+  coordinateErrors: {
+    required: 'Enter a number, such as {{example}}.',
+    notANumber: 'Use a number, such as {{example}}.',
+    outOfRange: 'Latitude goes up to 90, and longitude up to 180.',
+    wrongAxis: 'Latitude is N or S. Longitude is E or W.',
+    conflictingSign: 'Use a minus sign or a direction, not both.',
+    ambiguous: 'This can be read two ways. Use dots for decimals.',
+  },
+} as const;

@@ -1,0 +1,66 @@
+import { getScheduleActivity, type ScheduleActivity } from '@eavelight/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Chip, Icon, Text } from '../../components';
+import { useHasManualChange, useLightCommands } from '../../control';
+import { i18n } from '../../i18n';
+import { formatStart, formatTime } from './text/formatDates';
+import { type ScheduleContext, useScheduleContext } from './useScheduleContext';
+
+const NETWORK_TARGET = { kind: 'network' } as const;
+
+function describeActivity(
+  { running, next }: ScheduleActivity,
+  isPaused: boolean,
+  context: ScheduleContext,
+): string {
+  const t = i18n.getFixedT(null, 'schedules', 'home');
+  if (isPaused) return t('manual');
+  if (running) {
+    const { name } = running.schedule;
+    return running.endsAt === null
+      ? t('running', { name })
+      : t('runningUntil', { name, time: formatTime(running.endsAt, context.timezone) });
+  }
+  if (!next) return t('none');
+  return t('next', { name: next.schedule.name, ...formatStart(next.startsAt, context) });
+}
+
+/** The running or next schedule, and "Resume schedule" after a manual change. */
+export function HomeScheduleRow(): ReactElement {
+  const { t } = useTranslation('schedules');
+  const navigation = useNavigation();
+  const commands = useLightCommands();
+  const context = useScheduleContext();
+  const activity = useMemo(
+    () => getScheduleActivity(context.records, NETWORK_TARGET, context.now),
+    [context],
+  );
+  const hasSchedule = activity.running !== null || activity.next !== null;
+  const isPaused = useHasManualChange(NETWORK_TARGET) && hasSchedule;
+  const scheduleIcon = activity.running ? 'moon' : 'time';
+  return (
+    <View className="flex-row items-center pr-2">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}
+        className="min-h-11 flex-1 flex-row items-center gap-2 py-1.5 pl-3 pr-1 active:opacity-60"
+      >
+        <Icon name={isPaused ? 'pause-circle' : scheduleIcon} size={18} color="link" />
+        <Text variant="secondary" className="flex-1">
+          {describeActivity(activity, isPaused, context)}
+        </Text>
+        {!isPaused && <Icon name="chevron-forward" size={18} color="muted" />}
+      </Pressable>
+      {isPaused && (
+        <Chip
+          label={t('home.resume')}
+          onPress={() => void commands.resumeSchedule(NETWORK_TARGET)}
+        />
+      )}
+    </View>
+  );
+}

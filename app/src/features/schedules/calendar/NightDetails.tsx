@@ -1,0 +1,110 @@
+import type { Group } from '@eavelight/api';
+import {
+  type EpochDay,
+  explainSegment,
+  getNights,
+  getSchedulePlan,
+  getTimelineRange,
+  type NightSegment,
+  type SegmentExplanation,
+} from '@eavelight/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider, EmptyState, IconButton, ListRow, Text } from '../../../components';
+import { i18n } from '../../../i18n';
+import { ActionSwatch } from '../ActionSwatch';
+import { describeAction, describeDates } from '../text/describeSchedule';
+import { formatTime } from '../text/formatDates';
+import { useScheduleContext } from '../useScheduleContext';
+import { NightTrack, TimelineAxis } from './Timeline';
+
+function describeHours({ startsAt, endsAt, occurrence }: NightSegment, timezone: string): string {
+  const start = formatTime(startsAt, timezone);
+  return occurrence.isOpenEnded && endsAt === occurrence.endsAt
+    ? i18n.t('schedules:calendar.from', { start })
+    : i18n.t('schedules:calendar.range', { start, end: formatTime(endsAt, timezone) });
+}
+
+function describeReasons({ isResumed, overrides }: SegmentExplanation): string {
+  const t = i18n.getFixedT(null, 'schedules');
+  const sentences: string[] = overrides.map(({ schedule, reason }) =>
+    t('calendar.overrides', { name: schedule.name, reason: t(`reasons.${reason}`) }),
+  );
+  if (isResumed) sentences.unshift(t('calendar.resumed'));
+  return sentences.length > 0 ? sentences.join(' ') : t('calendar.onlySchedule');
+}
+
+interface NightDetailsProps {
+  group: Group;
+  day: EpochDay;
+  onDayChange: (day: EpochDay) => void;
+  onEdit: (scheduleId: string) => void;
+}
+
+export function NightDetails({ group, day, onDayChange, onEdit }: NightDetailsProps): ReactElement {
+  const { t } = useTranslation('schedules', { keyPrefix: 'calendar' });
+  const { records, timezone, today } = useScheduleContext();
+  const nights = getNights(records, group.id, day, 1);
+  const [night] = nights;
+  const range = getTimelineRange(nights);
+  const { sunset } = getSchedulePlan(records).calendar.getSunTimes(day);
+  return (
+    <>
+      {night && night.segments.length > 0 ? (
+        <View>
+          <TimelineAxis range={range} />
+          <NightTrack night={night} range={range} />
+        </View>
+      ) : (
+        <EmptyState title={t('nothing')} message={t('nothingDetail')} />
+      )}
+      {night?.segments.map((segment) => (
+        <View key={segment.startsAt} className="gap-1">
+          <ListRow
+            leading={<ActionSwatch action={segment.schedule} size={44} />}
+            title={segment.schedule.name}
+            subtitle={`${describeAction(segment.schedule)} · ${describeDates(segment.schedule, day)}`}
+            onPress={() => onEdit(segment.schedule.id)}
+          />
+          <View className="pl-14">
+            <Text variant="secondary" weight="semibold">
+              {describeHours(segment, timezone)}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {describeReasons(explainSegment(records, group.id, segment))}
+            </Text>
+          </View>
+        </View>
+      ))}
+      <Divider />
+      {/* At the bottom, the arrows stay under the thumb when the sheet's height changes. */}
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          isOutlined
+          icon="chevron-back"
+          label={t('previous')}
+          isDisabled={day <= today}
+          onPress={() => onDayChange(day - 1)}
+        />
+        <View className="flex-1">
+          <Text variant="secondary" weight="semibold" numberOfLines={1} className="text-center">
+            {group.name}
+          </Text>
+          {sunset !== null && (
+            <Text variant="secondary" color="muted" className="text-center">
+              {t('sunset', { time: formatTime(sunset, timezone) })}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          isOutlined
+          icon="chevron-forward"
+          label={t('next')}
+          onPress={() => onDayChange(day + 1)}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { Group } from '@eavelight/api';
+import { getNights, getTimelineRange } from '@eavelight/core';
+import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, SectionCard, TargetPicker, Text } from '../../../components';
+import { formatDay } from '../text/formatDates';
+import { useScheduleContext } from '../useScheduleContext';
+import { useNightSheet } from './useNightSheet';
+import { PressableRows } from './PressableRows';
+import { NightTrack, TimelineAxis } from './Timeline';
+import type { CalendarGroupSelection } from './useCalendarGroup';
+
+const ROW_HEIGHT = 22;
+
+export function WeekCard({
+  groups,
+  group,
+  selectGroup,
+}: CalendarGroupSelection & { group: Group }): ReactElement {
+  const { t } = useTranslation('schedules', { keyPrefix: 'calendar' });
+  const navigation = useNavigation();
+  const { records, today } = useScheduleContext();
+  const { nightSheet, showNight } = useNightSheet(group);
+  const nights = useMemo(
+    () => getNights(records, group.id, today, daysInWeek),
+    [records, group.id, today],
+  );
+  const range = getTimelineRange(nights);
+  return (
+    <SectionCard
+      icon="calendar"
+      title={t('week')}
+      trailing={
+        <View className="-my-2 max-w-[55%]">
+          <TargetPicker
+            groups={groups}
+            groupId={group.id}
+            hasAllLightsOption={false}
+            onChange={selectGroup}
+          />
+        </View>
+      }
+    >
+      <View className="pt-1">
+        <View className="ml-14">
+          <TimelineAxis range={range} />
+        </View>
+        <PressableRows
+          label={t('weekLabel')}
+          rowHeight={ROW_HEIGHT}
+          onPress={(rowIndex) => showNight(today + rowIndex)}
+        >
+          {nights.map((night) => (
+            <View key={night.day} className="flex-row items-center">
+              <Text
+                variant="caption"
+                weight={night.day === today ? 'bold' : 'medium'}
+                color={night.day === today ? 'link' : 'muted'}
+                maxFontSizeMultiplier={1.2}
+                className="w-14"
+              >
+                {night.day === today ? t('today') : formatDay(night.day, 'EEE d')}
+              </Text>
+              <View className="flex-1">
+                <NightTrack night={night} range={range} />
+              </View>
+            </View>
+          ))}
+        </PressableRows>
+        <Button
+          variant="link"
+          icon="expand"
+          label={t('openYear')}
+          className="-mb-2.5"
+          onPress={() => navigation.navigate('ScheduleYear', { groupId: group.id })}
+        />
+        {nightSheet}
+      </View>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Group } from '@eavelight/api';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen, TargetPicker } from '../../../components';
+import type { ScreenProps } from '../../../navigation/paramLists';
+import { GroupUnavailableScreen } from '../../groups/GroupUnavailableScreen';
+import { useScheduleContext } from '../useScheduleContext';
+import { type CalendarMonth, getCalendarMonths } from './calendarMonths';
+import { MonthCard } from './MonthCard';
+import { useCalendarGroup } from './useCalendarGroup';
+import { useNightSheet } from './useNightSheet';
+import { YearOverview } from './YearOverview';
+
+function MonthList({ group }: { group: Group }): ReactElement {
+  const { records, today } = useScheduleContext();
+  const { nightSheet, showNight } = useNightSheet(group);
+  const listRef = useRef<FlashListRef<CalendarMonth>>(null);
+  const months = useMemo(
+    () => getCalendarMonths(records, group.id, today),
+    [records, group.id, today],
+  );
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={months}
+        keyExtractor={({ firstDay }) => String(firstDay)}
+        renderItem={({ item }) => <MonthCard month={item} today={today} onDayPress={showNight} />}
+        contentContainerStyle={{ ...LIST_CONTENT_STYLE, paddingBottom: 16 }}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={
+          <View className="pb-3">
+            <YearOverview
+              months={months}
+              onMonthPress={(index) =>
+                void listRef.current?.scrollToIndex({ index, animated: true })
+              }
+            />
+          </View>
+        }
+      />
+      {nightSheet}
+    </>
+  );
+}
+
+export function YearScreen({ route }: ScreenProps<'ScheduleYear'>): ReactElement {
+  const { t } = useTranslation('schedules');
+  const { records } = useScheduleContext();
+  const { groups, group, selectGroup } = useCalendarGroup(records, route.params.groupId);
+  if (!group) return <GroupUnavailableScreen reason="deleted" />;
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <BarHeader title={t('calendar.year')}>
+          <View className="pr-2.5">
+            <TargetPicker
+              groups={groups}
+              groupId={group.id}
+              hasAllLightsOption={false}
+              onChange={selectGroup}
+            />
+          </View>
+        </BarHeader>
+      }
+    >
+      <MonthList group={group} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Group } from '@eavelight/api';
+import type { EpochDay } from '@eavelight/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { Sheet, useSheet } from '../../../components';
+import { formatDay } from '../text/formatDates';
+import { NightDetails } from './NightDetails';
+
+interface NightSheetControls {
+  nightSheet: ReactNode;
+  showNight: (day: EpochDay) => void;
+}
+
+/** The sheet that says what runs on `group` in one night, and why. Render `nightSheet`. */
+export function useNightSheet(group: Group): NightSheetControls {
+  const navigation = useNavigation();
+  const { sheetProps, openSheet, closeSheet } = useSheet();
+  const [day, setDay] = useState<EpochDay | null>(null);
+  return {
+    nightSheet: day !== null && (
+      <Sheet {...sheetProps} title={formatDay(day, 'EEEE, MMMM d')}>
+        <NightDetails
+          group={group}
+          day={day}
+          onDayChange={setDay}
+          onEdit={(scheduleId) =>
+            closeSheet(() => navigation.navigate('ScheduleEditor', { scheduleId }))
+          }
+        />
+      </Sheet>
+    ),
+    showNight: (selectedDay) => {
+      setDay(selectedDay);
+      openSheet();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components';
+import { Footnote } from '../Footnote';
+import type { DraftNotice } from './draftPreview';
+
+export function DraftNotices({ notices }: { notices: readonly DraftNotice[] }): ReactElement {
+  return (
+    <>
+      {notices.map(({ level, ...content }, index) =>
+        level === 'footnote' ? (
+          <Footnote key={index} {...content} />
+        ) : (
+          <Banner key={index} tone={level} {...content} />
+        ),
+      )}
+    </>
+  );
+}

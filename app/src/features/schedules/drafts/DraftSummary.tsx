@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon, Sheet, Text, useSheet } from '../../../components';
+import { DraftNotices } from './DraftNotices';
+import type { DraftPreview } from './draftPreview';
+
+/** Sits above the save button, so that notices below the fold are seen before saving. */
+export function DraftSummary({ preview }: { preview: DraftPreview }): ReactElement {
+  const { t } = useTranslation('schedules');
+  const { sheetProps, openSheet } = useSheet();
+  const firstRun = (
+    <Text aria-live="polite" variant="secondary" color="muted" className="text-center">
+      {preview.firstRun}
+    </Text>
+  );
+  if (preview.summary === '') return firstRun;
+  return (
+    <View className="-my-1">
+      <Pressable
+        role="button"
+        onPress={openSheet}
+        className="min-h-11 justify-center gap-0.5 active:opacity-60"
+      >
+        {firstRun}
+        <View className="flex-row items-center justify-center gap-0.5">
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="warning"
+            className="shrink text-center"
+          >
+            {preview.summary}
+          </Text>
+          <Icon name="chevron-forward" size={14} color="warning" />
+        </View>
+      </Pressable>
+      <Sheet {...sheetProps} title={t('notices.title')}>
+        <DraftNotices notices={preview.notices} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ScheduleWrite } from '@eavelight/api';
+import {
+  applyScheduleDrafts,
+  findOverlaps,
+  getNextRun,
+  getStoragePreview,
+  type ScheduleOverlap,
+  type StoragePreview,
+} from '@eavelight/core';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
+
+import type { IconName } from '../../../components';
+import { i18n } from '../../../i18n';
+import { getNameListValues } from '../../effects/formatNames';
+import { describeNextRun } from '../text/describeSchedule';
+import { describeValidity } from '../text/describeValidity';
+import { formatDate } from '../text/formatDates';
+import type { ScheduleContext } from '../useScheduleContext';
+
+const MAX_DETAILED_OVERLAP_COUNT = 3;
+
+const t = i18n.getFixedT(null, 'schedules');
+
+export interface DraftNotice {
+  level: 'warning' | 'info' | 'footnote';
+  icon: IconName;
+  message: string;
+}
+
+/** What the user is told before saving. */
+export interface DraftPreview {
+  firstRun: string;
+  /** A few words on the important notices, or an empty string. */
+  summary: string;
+  notices: DraftNotice[];
+}
+
+function getOverlapNotices(overlaps: ScheduleOverlap[], { today }: ScheduleContext): DraftNotice[] {
+  const messages: string[] = overlaps.slice(0, MAX_DETAILED_OVERLAP_COUNT).map((overlap) =>
+    t(overlap.isWinner ? 'notices.overlapWins' : 'notices.overlapLoses', {
+      name: overlap.other.name,
+      group: overlap.group.name,
+      date: formatDate(overlap.day, today),
+      reason: t(`reasons.${overlap.reason}`),
+    }),
+  );
+  const others = overlaps.slice(MAX_DETAILED_OVERLAP_COUNT).map(({ other }) => other);
+  if (others.length > 0) messages.push(t('notices.moreOverlaps', getNameListValues(others)));
+  return messages.map((message) => ({ level: 'warning', icon: 'layers', message }));
+}
+
+function getStorageNotices(storage: StoragePreview, context: ScheduleContext): DraftNotice[] {
+  return compact<DraftNotice | false>([
+    storage.needsGateway && {
+      level: 'warning',
+      icon: 'hardware-chip',
+      message: t('notices.needsGateway', { count: storage.gatewayDeviceCount }),
+    },
+    storage.willFlash && { level: 'info', icon: 'flash', message: t('notices.willFlash') },
+    storage.validUntil !== null && {
+      level: 'footnote',
+      icon: 'hourglass-outline',
+      message: describeValidity(storage.validUntil, context),
+    },
+    storage.sunRoundingMinutes !== null && {
+      level: 'footnote',
+      icon: 'partly-sunny-outline',
+      message: t('storage.roundedSun', { minutes: storage.sunRoundingMinutes }),
+    },
+  ]);
+}
+
+/** Evaluates `drafts` with the saved schedules. Overlaps among the drafts are intended. */
+export function getDraftPreview(
+  drafts: readonly ScheduleWrite[],
+  context: ScheduleContext,
+): DraftPreview {
+  const { records, now } = context;
+  const draftIds = drafts.map(({ id }) => id);
+  const draftRecords = applyScheduleDrafts(records, drafts);
+  const [firstRun] = sortBy(
+    draftIds.map((id) => getNextRun(draftRecords, id, now)),
+    [({ running, next }) => (running ?? next)?.startsAt ?? Infinity],
+  );
+  const allOverlaps = drafts
+    .filter(({ enabled }) => enabled)
+    .flatMap(({ id }) => findOverlaps(draftRecords, id, now))
+    .filter(({ other }) => !draftIds.includes(other.id));
+  const overlaps = uniqBy(sortBy(allOverlaps, ['startsAt']), ({ other }) => other.id);
+  const storage = getStoragePreview(records, draftRecords, draftIds, now);
+  return {
+    firstRun: firstRun
+      ? describeNextRun(firstRun, context, 'firstRun')
+      : t('firstRun.nothingChosen'),
+    summary: compact([
+      storage.needsGateway && t('badges.needsGateway'),
+      overlaps.length > 0 && t('notices.overlapSummary', { count: overlaps.length }),
+      storage.willFlash && t('notices.willFlashSummary'),
+    ]).join(' · '),
+    notices: [...getOverlapNotices(overlaps, context), ...getStorageNotices(storage, context)],
+  };
+}

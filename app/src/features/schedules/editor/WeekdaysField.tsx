@@ -1,0 +1,48 @@
+import { hasWeekday, toggleWeekday } from '@eavelight/core';
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { FieldError, Text } from '../../../components';
+import { formatWeekday } from '../text/formatDates';
+import { WEEKDAY_DISPLAY_ORDER } from '../upcomingDates';
+import { useScheduleField } from './useScheduleField';
+
+export function WeekdaysField(): ReactElement {
+  const { value, error, onChange } = useScheduleField('weekdays');
+  return (
+    <>
+      <View className="-mx-1 flex-row justify-between">
+        {WEEKDAY_DISPLAY_ORDER.map((weekdayIndex) => {
+          const isChecked = hasWeekday(value, weekdayIndex);
+          return (
+            <Pressable
+              key={weekdayIndex}
+              role="checkbox"
+              aria-label={formatWeekday(weekdayIndex, 'EEEE')}
+              aria-checked={isChecked}
+              onPress={() => {
+                void selectionAsync();
+                onChange(toggleWeekday(value, weekdayIndex));
+              }}
+              className="h-11 w-11 shrink p-[3px] active:opacity-70"
+            >
+              <View
+                className={`flex-1 items-center justify-center rounded-full ${isChecked ? 'bg-primary' : 'bg-inset'}`}
+              >
+                <Text
+                  variant="secondary"
+                  weight="semibold"
+                  color={isChecked ? 'on-solid' : 'muted'}
+                >
+                  {formatWeekday(weekdayIndex, 'EEEEE')}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+      <FieldError message={error} />
+    </>
+  );
+}

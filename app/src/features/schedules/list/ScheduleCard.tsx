@@ -1,0 +1,65 @@
+import type { Schedule } from '@eavelight/api';
+import { getNextRun, isScheduleActive, resolveAction } from '@eavelight/core';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Badge, Card, runWithErrorToast, Switch, Text } from '../../../components';
+import { ActionSwatch } from '../ActionSwatch';
+import { describeNextRun, describeTiming } from '../text/describeSchedule';
+import type { ScheduleContext } from '../useScheduleContext';
+import { useScheduleEdits } from '../useScheduleEdits';
+import { useStatusDisplay } from './useStatusDisplay';
+
+interface ScheduleCardProps {
+  schedule: Schedule;
+  context: ScheduleContext;
+  onPress: () => void;
+}
+
+export function ScheduleCard({ schedule, context, onPress }: ScheduleCardProps): ReactElement {
+  const { t } = useTranslation('schedules');
+  const { records, now, today } = context;
+  const { updateSchedule } = useScheduleEdits();
+  const { badge } = useStatusDisplay(schedule, now);
+  const nextRun = useMemo(() => getNextRun(records, schedule.id, now), [records, schedule.id, now]);
+  const idleColor = nextRun.next ? 'foreground' : 'muted';
+  return (
+    <Card isPadded={false} hasError={badge.tone === 'danger'}>
+      <Pressable role="button" onPress={onPress} className="gap-2.5 p-3 active:opacity-60">
+        <View className="flex-row gap-3 pr-14">
+          <View className={isScheduleActive(schedule) ? 'opacity-100' : 'opacity-40'}>
+            <ActionSwatch action={resolveAction(records, schedule.action)} size={44} />
+          </View>
+          <View className="flex-1 justify-center">
+            <Text variant="subheading" numberOfLines={2}>
+              {schedule.name}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {describeTiming(schedule, today)}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-1.5">
+          <Text variant="secondary" color={nextRun.running ? 'link' : idleColor}>
+            {schedule.isRemovalPending ? t('run.removing') : describeNextRun(nextRun, context)}
+          </Text>
+          <Badge {...badge} />
+        </View>
+      </Pressable>
+      {/* A sibling of the button, because a screen reader cannot reach a nested control. */}
+      {!schedule.isRemovalPending && (
+        <View className="absolute right-3 top-3">
+          <Switch
+            key={schedule.id}
+            label={schedule.name}
+            isChecked={schedule.enabled}
+            onChange={(enabled) =>
+              runWithErrorToast(() => updateSchedule(schedule.id, { enabled }))
+            }
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,111 @@
+import type { Schedule } from '@eavelight/api';
+import { getNextRun, resolveAction } from '@eavelight/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  LedRow,
+  ListRow,
+  runWithErrorToast,
+  Sheet,
+  type useSheet,
+} from '../../../components';
+import {
+  describeAction,
+  describeGroups,
+  describeNextRun,
+  describeTiming,
+} from '../text/describeSchedule';
+import { useScheduleContext } from '../useScheduleContext';
+import { useScheduleEdits } from '../useScheduleEdits';
+import { RetryBanner } from './RetryBanner';
+import { StorageFootnotes } from './StorageFootnotes';
+import { useStatusDisplay } from './useStatusDisplay';
+import { useStorageSummary } from './useStorageSummary';
+
+function ScheduleDetails({ schedule }: { schedule: Schedule }): ReactElement {
+  const { t } = useTranslation('schedules');
+  const context = useScheduleContext();
+  const { records, now, today } = context;
+  const { badge, explanation } = useStatusDisplay(schedule, now);
+  const storage = useStorageSummary([schedule], now);
+  const action = resolveAction(records, schedule.action);
+  const priority = t('details.priority', { priority: schedule.priority });
+  return (
+    <>
+      <LedRow state={action.state} effect={action.effect} />
+      <RetryBanner schedules={[schedule]} now={now} />
+      {!schedule.isRemovalPending && (
+        <>
+          <ListRow
+            icon="color-palette"
+            title={describeAction(action)}
+            subtitle={`${describeGroups(records.groups, schedule.groupIds)} · ${priority}`}
+          />
+          <ListRow
+            icon="time"
+            title={describeNextRun(getNextRun(records, schedule.id, now), context)}
+            subtitle={describeTiming(schedule, today)}
+          />
+        </>
+      )}
+      <ListRow icon={badge.icon} title={badge.label} subtitle={explanation} />
+      <StorageFootnotes {...storage} />
+    </>
+  );
+}
+
+interface ScheduleSheetProps {
+  schedule: Schedule;
+  sheet: ReturnType<typeof useSheet>;
+}
+
+/** What a schedule does, whether the lights have it, and its Edit, Duplicate and Delete buttons. */
+export function ScheduleSheet({
+  schedule,
+  sheet: { sheetProps, closeSheet },
+}: ScheduleSheetProps): ReactElement {
+  const { t } = useTranslation(['schedules', 'common']);
+  const navigation = useNavigation();
+  const { deleteSchedule } = useScheduleEdits();
+  const buttons = (
+    <>
+      <Button
+        label={t('details.edit')}
+        onPress={() =>
+          closeSheet(() => navigation.navigate('ScheduleEditor', { scheduleId: schedule.id }))
+        }
+      />
+      <View className="flex-row gap-2.5">
+        <Button
+          isCompact
+          variant="secondary"
+          icon="copy-outline"
+          label={t('details.duplicate')}
+          className="flex-1"
+          onPress={() =>
+            closeSheet(() =>
+              navigation.navigate('ScheduleEditor', { sourceScheduleId: schedule.id }),
+            )
+          }
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          icon="trash-outline"
+          label={t('common:delete')}
+          className="flex-1"
+          onPress={() => closeSheet(() => runWithErrorToast(() => deleteSchedule(schedule)))}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} title={schedule.name} footer={!schedule.isRemovalPending && buttons}>
+      <ScheduleDetails schedule={schedule} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Schedule } from '@eavelight/api';
+import {
+  type EpochDay,
+  formatMonthDay,
+  getNextHolidayDay,
+  isInSeason,
+  sortByName,
+} from '@eavelight/core';
+import { sortBy } from 'es-toolkit';
+
+/** Sunday to Saturday, as the weekday indexes of `Schedule.weekdays`. */
+export const WEEKDAY_DISPLAY_ORDER = [6, 0, 1, 2, 3, 4, 5];
+
+/** The longest interval between two leap days. */
+const MAX_MONTH_DAY_INTERVAL = 8 * 366;
+
+export interface DayRange {
+  firstDay: EpochDay;
+  lastDay: EpochDay;
+}
+
+/** The first date from `today` whose "MM-DD" is `monthDay`. */
+export function getNextMonthDay(monthDay: string, today: EpochDay): EpochDay {
+  let day = today;
+  while (formatMonthDay(day) !== monthDay && day < today + MAX_MONTH_DAY_INTERVAL) day++;
+  return day;
+}
+
+/** The current or next dates around a holiday, or null if it has no known date. */
+export function getHolidayRange(
+  holidayCode: string | null,
+  { daysBefore, daysAfter }: Pick<Schedule, 'daysBefore' | 'daysAfter'>,
+  today: EpochDay,
+): DayRange | null {
+  const day = holidayCode === null ? null : getNextHolidayDay(holidayCode, today - daysAfter);
+  return day === null ? null : { firstDay: day - daysBefore, lastDay: day + daysAfter };
+}
+
+function getSortDay(schedule: Schedule, today: EpochDay): number {
+  if (schedule.repeat === 'daily') return -Infinity;
+  if (isInSeason(schedule, today)) return today;
+  if (schedule.dateFrom) return getNextMonthDay(schedule.dateFrom, today);
+  return getHolidayRange(schedule.holidayCode, schedule, today)?.firstDay ?? Infinity;
+}
+
+/** Daily schedules, then the others as their dates come up. Disabling one does not move it. */
+export function sortByUpcomingDate(schedules: readonly Schedule[], today: EpochDay): Schedule[] {
+  const entries = sortByName(schedules).map((schedule) => ({
+    schedule,
+    sortDay: getSortDay(schedule, today),
+  }));
+  return sortBy(entries, ['sortDay']).map(({ schedule }) => schedule);
+}
