@@ -20,6 +20,9 @@ class MailSink:
         self.port = 0
         self.messages: deque[dict[str, str]] = deque(maxlen=MAX_MESSAGE_COUNT)  # Newest first.
 
+    def find_messages(self, recipient: str) -> list[dict[str, str]]:
+        return [message for message in self.messages.copy() if message["to"] == recipient]
+
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
         """The hook that aiosmtpd calls for each message."""
         content = envelope.original_content or b""

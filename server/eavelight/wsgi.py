@@ -1,7 +1,4 @@
-"""The web entry point: `gunicorn -k gevent --worker-connections 4000 eavelight.wsgi:app`.
-
-Do not pass --preload: psycopg yields to gevent only if it is imported after gevent's patching.
-"""
+"""The web entry point: run `gunicorn` in the directory of gunicorn.conf.py."""
 
 from eavelight.production import create_production_app
 from eavelight.realtime.sockets import start_message_queue_listener

@@ -104,6 +104,11 @@ class NetworkClient(Client):
         self.put("/schedules", {"schedules": [schedule]})
         return schedule["id"]
 
+    def add_failed_schedule(self):
+        states = [{"id": self.add_schedule(self.add_group()), "syncState": "failed"}]
+        self.post("/schedules/sync-states", {"states": states, "removedIds": []})
+        return states[0]["id"]
+
     def create_invite_code(self, **fields):
         return self.post("/invites", build_invite(**fields))["inviteCode"]
 

@@ -13,9 +13,9 @@ from eavelight.database.session import commit, db
 from eavelight.rate_limits import limiter
 from eavelight.realtime.sockets import socketio
 from mail_sink import run_mail_sink
+from polling import wait_until
 from tests.builders import create_id
 from tests.clients import Client
-from tests.polling import wait_until
 
 
 @pytest.fixture(scope="session")

@@ -7,7 +7,6 @@ import pytest
 from tests.builders import (
     build_configuration,
     build_device,
-    build_group,
     build_health,
     build_scene,
     build_schedule,
@@ -227,14 +226,23 @@ def test_foreign_reference_in_a_body_is_unknown(network, foreign_ids):
         ("PATCH", "/devices", {"devices": renames}),
         ("POST", "/devices/bulk-edit", {"newGroups": [], "devices": renames}),
         ("POST", "/devices/remove", {"deviceIds": device_ids, "isForced": True}),
-        ("POST", "/groups", build_group(deviceIds=device_ids)),
-        ("POST", "/groups", build_group(kind="zone", groupIds=[foreign_ids["group_id"]])),
-        ("PATCH", f"/groups/{group_id}", {"addDeviceIds": device_ids}),
         ("POST", "/key-refresh/skip", {"deviceIds": device_ids}),
         ("PUT", "/schedules", {"schedules": [build_schedule(foreign_ids["group_id"])]}),
         ("PUT", "/schedules", {"schedules": [build_schedule(group_id, action=scene_action)]}),
     ]:
         network.request(method, path, body, error="not_found")
+
+
+def test_foreign_members_are_left_out_of_groups(network, foreign_ids):
+    device_ids = [foreign_ids["device_id"]]
+
+    group_id = network.add_group(deviceIds=device_ids)
+    network.patch(f"/groups/{group_id}", {"addDeviceIds": device_ids})
+    network.add_group(kind="zone", groupIds=[foreign_ids["group_id"]])
+    network.add_devices(1, groupIds=[foreign_ids["group_id"]])
+
+    groups = network.get_records("groups").values()
+    assert [group["deviceIds"] + group["groupIds"] for group in groups] == [[], []]
 
 
 def test_reports_and_upserts_with_foreign_ids_stay_in_the_callers_network(network, foreign_ids):

@@ -1,5 +1,7 @@
 """Re-encodes an upload as a small, upright JPEG without metadata."""
 
+import struct
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -12,7 +14,7 @@ ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 MAX_OUTPUT_SIZE = (1600, 1600)
 JPEG_QUALITY = 82
 # Pillow's decoders raise any of these for a damaged file.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError)
+DECODING_ERRORS = (LookupError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 
 def encode_photo(upload: bytes) -> bytes:
@@ -20,7 +22,7 @@ def encode_photo(upload: bytes) -> bytes:
         message = f"A photo can be up to {MAX_PHOTO_BYTES // 2**20} MB."
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
     try:
-        image = decode_photo(upload)
+        return encode_jpeg(decode_photo(upload))
     except Image.DecompressionBombError as error:
         message = f"A photo can have up to {MAX_PHOTO_MEGAPIXELS} megapixels."
         raise ApiError(ErrorCode.INVALID_PHOTO, message) from error
@@ -28,6 +30,8 @@ def encode_photo(upload: bytes) -> bytes:
         message = "That file is damaged, or isn't a JPEG, PNG or WebP photo."
         raise ApiError(ErrorCode.INVALID_PHOTO, message) from error
 
+
+def encode_jpeg(image: Image.Image) -> bytes:
     # A new image has none of the upload's metadata, and gives transparent pixels a background.
     output_image = Image.new("RGB", image.size, "white")
     output_image.paste(image, mask=image)
@@ -45,4 +49,6 @@ def decode_photo(upload: bytes) -> Image.Image:
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256).convert("L")  # `convert` alone clips.
     image.thumbnail(MAX_OUTPUT_SIZE)
-    return ImageOps.exif_transpose(image).convert("RGBA")
+    with suppress(*DECODING_ERRORS):  # A photo with damaged EXIF data is still usable.
+        ImageOps.exif_transpose(image, in_place=True)
+    return image.convert("RGBA")
