@@ -19,7 +19,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   ...jest.requireActual('react-native-reanimated'),
-  useReducedMotion: () => true,
+  useReducedMotion: jest.fn(() => true),
 }));
 
 jest.mock('expo-font', () => ({

@@ -1,9 +1,12 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+
+/** The input extends under its label, so that a press anywhere in the frame focuses it. */
+const LABEL_CLEARANCE = 22;
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -14,12 +17,15 @@ export function TextField({
   error,
   hint,
   className,
+  style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const fontClass = inputProps.value ? 'font-semibold' : 'font-medium';
   return (
     <FieldFrame error={error} hint={hint} isFocused={isFocused} className={className}>
       <Text
@@ -45,7 +51,8 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className="relative min-h-[50px] px-3 pb-1.5 pt-[22px] font-semibold text-[15px] text-foreground outline-none"
+        className={`relative min-h-[50px] px-3 pb-1.5 text-[15px] text-foreground outline-none ${fontClass}`}
+        style={[{ paddingTop: LABEL_CLEARANCE * Math.min(fontScale, 1.5) }, style]}
         {...inputProps}
       />
     </FieldFrame>

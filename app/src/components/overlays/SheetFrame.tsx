@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
@@ -9,6 +9,8 @@ import { IsOnSurfaceContext } from '../layout/Card';
 import { Text } from '../Text';
 
 const LIST_HEIGHT_RATIO = 0.6;
+// ActionSheet repositions only when its content resizes, so the padding follows the window's height.
+const BOTTOM_PADDING_RATIO = 0.02;
 
 export interface SheetProps {
   title: string;
@@ -41,7 +43,7 @@ export function SheetFrame({
 }: SheetProps & { overlay?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const { height: windowHeight } = useWindowDimensions();
+  const [windowHeight, setWindowHeight] = useState(useWindowDimensions().height);
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
@@ -68,7 +70,15 @@ export function SheetFrame({
       disableElevation
       defaultOverlayOpacity={0.6}
       backdropProps={{ accessible: false }}
-      ExtraOverlayComponent={overlay}
+      ExtraOverlayComponent={
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-0"
+          onLayout={({ nativeEvent }) => setWindowHeight(nativeEvent.layout.height)}
+        >
+          {overlay}
+        </View>
+      }
       indicatorStyle={{ width: 36, height: 4, marginTop: 8, backgroundColor: colors.muted }}
       containerStyle={{
         backgroundColor: colors.surface,
@@ -79,10 +89,10 @@ export function SheetFrame({
         borderTopRightRadius: 20,
       }}
     >
-      <ThemeScope colorScheme={colorScheme} className="shrink pb-4" onAccessibilityEscape={onClose}>
+      <ThemeScope colorScheme={colorScheme} className="shrink" onAccessibilityEscape={onClose}>
         <IsOnSurfaceContext value>
           <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-            <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+            <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 py-1.5">
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
@@ -101,6 +111,7 @@ export function SheetFrame({
           )}
           {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
         </IsOnSurfaceContext>
+        <View style={{ height: windowHeight * BOTTOM_PADDING_RATIO }} />
       </ThemeScope>
     </ActionSheet>
   );

@@ -57,7 +57,16 @@ export const useOverlayStore = create<OverlayState>(() => ({
 
 let nextDialogId = 0;
 
+/** A repeat of a queued request comes from a double tap, and is answered as canceled. */
 function enqueueDialog(request: DialogRequest): void {
+  const isRepeat = useOverlayStore
+    .getState()
+    .dialogs.some(({ kind, title }) => kind === request.kind && title === request.title);
+  if (isRepeat) {
+    if (request.kind === 'confirm') request.resolve(false);
+    if (request.kind === 'name') request.resolve(null);
+    return;
+  }
   const dialog = { ...request, id: nextDialogId++ };
   useOverlayStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, dialog] }));
 }

@@ -28,7 +28,7 @@ export function House({ state, effect = null, isAnimated }: LightPreviewProps): 
           unlitColor={WALL_COLOR}
         />
       </View>
-      <HouseScene />
+      <HouseScene isLit={state.on} />
       {state.on && <HouseGlow color={getLightStatePalette(state, effect)[0]} />}
     </View>
   );

@@ -2,11 +2,10 @@ import { memo, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { BULB_POSITIONS, VIEW_BOX, WINDOW_PANES_PATH } from './houseGeometry';
+import { BULB_DOTS_PATH, VIEW_BOX, WINDOW_PANES_PATH } from './houseGeometry';
 
 const LAMP_COLOR = '#f3c882';
 const PATH_LIGHT_XS = [62, 112, 162, 238];
-const BULB_CORES_PATH = BULB_POSITIONS.map(({ x, y }) => `M${x} ${y}h.1`).join('');
 
 /** What a lit house adds to the scene: scattered light in `color`, windows and path lights. */
 export const HouseGlow = memo(function HouseGlow({ color }: { color: string | undefined }) {
@@ -33,7 +32,7 @@ export const HouseGlow = memo(function HouseGlow({ color }: { color: string | un
       <Ellipse cx={200} cy={96} rx={200} ry={82} fill={`url(#${id}ambient)`} />
       <Path d={WINDOW_PANES_PATH} fill={LAMP_COLOR} fillOpacity={0.82} />
       <Path
-        d={BULB_CORES_PATH}
+        d={BULB_DOTS_PATH}
         stroke="white"
         strokeOpacity={0.6}
         strokeWidth={1.8}

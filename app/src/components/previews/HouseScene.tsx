@@ -13,6 +13,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import {
+  BULB_DOTS_PATH,
   BULB_PITCH,
   BULB_POSITIONS,
   GROUND_Y,
@@ -77,8 +78,8 @@ function Building(): ReactElement {
   );
 }
 
-/** The house at night, with a hole for each bulb and its beam. It never renders again. */
-export const HouseScene = memo(function HouseScene() {
+/** The house at night, with a hole for each bulb and its beam while `isLit` is true. */
+export const HouseScene = memo(function HouseScene({ isLit }: { isLit: boolean }) {
   const id = useId();
   return (
     <Svg
@@ -114,10 +115,11 @@ export const HouseScene = memo(function HouseScene() {
           ))}
         </Mask>
       </Defs>
-      <G mask={`url(#${id}holes)`}>
+      <G key={String(isLit)} mask={isLit ? `url(#${id}holes)` : undefined}>
         <Rect width={SCENE_WIDTH} height={SCENE_HEIGHT} fill={`url(#${id}sky)`} />
         <Backdrop />
         <Building />
+        <Path d={BULB_DOTS_PATH} stroke="#5b6780" strokeWidth={3.6} strokeLinecap="round" />
         <Rect y={GROUND_Y} width={SCENE_WIDTH} height={SCENE_HEIGHT - GROUND_Y} fill="#0a0f1f" />
         <Path d="M188 156h24l12 24h-48zM282 156h66l26 24h-88z" fill="#141c31" />
       </G>

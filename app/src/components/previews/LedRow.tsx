@@ -9,10 +9,10 @@ const BULB_COUNT = 18;
 const BULB_PITCH = 18;
 const ROW_WIDTH = BULB_COUNT * BULB_PITCH;
 const ROW_HEIGHT = 34;
-const UNLIT_COLOR = { r: 24, g: 30, b: 48 };
+const UNLIT_COLOR = { r: 38, g: 46, b: 68 };
 
 /** Opaque except around each bulb, where the pixel's column shows through as a glow. */
-const BulbOverlay = memo(function BulbOverlay() {
+const BulbOverlay = memo(function BulbOverlay({ isLit }: { isLit: boolean }) {
   const id = useId();
   const { colors } = useTheme();
   return (
@@ -25,10 +25,10 @@ const BulbOverlay = memo(function BulbOverlay() {
     >
       <Defs>
         <RadialGradient id={id}>
-          <Stop offset={0} stopColor="#ffffff" stopOpacity={0.55} />
-          <Stop offset={0.2} stopColor="#ffffff" stopOpacity={0} />
+          <Stop offset={0} stopColor="#ffffff" stopOpacity={isLit ? 0.85 : 0.3} />
+          <Stop offset={0.22} stopColor="#ffffff" stopOpacity={0} />
           <Stop offset={0.36} stopColor={colors.preview} stopOpacity={0} />
-          <Stop offset={0.46} stopColor={colors.preview} stopOpacity={0.55} />
+          <Stop offset={0.42} stopColor={colors.preview} stopOpacity={0.55} />
           <Stop offset={0.72} stopColor={colors.preview} stopOpacity={0.83} />
           <Stop offset={1} stopColor={colors.preview} />
         </RadialGradient>
@@ -56,7 +56,7 @@ export function LedRow(props: LightPreviewProps): ReactElement {
         <View className="px-px" style={{ aspectRatio: BULB_COUNT }}>
           <PixelColumns {...props} pixelCount={BULB_COUNT} unlitColor={UNLIT_COLOR} />
         </View>
-        <BulbOverlay />
+        <BulbOverlay isLit={props.state.on} />
       </View>
     </View>
   );

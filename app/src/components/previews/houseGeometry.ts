@@ -18,6 +18,9 @@ export const BULB_POSITIONS = Array.from({ length: BULB_COUNT }, (_, index) => {
   return { x: PEAK.x + offset, y: Math.min(eaveY, PEAK.y + Math.abs(offset) * GABLE_SLOPE) };
 });
 
+/** Stroked with round caps, this path draws a dot at each bulb. */
+export const BULB_DOTS_PATH = BULB_POSITIONS.map(({ x, y }) => `M${x} ${y}h.1`).join('');
+
 const PANE = { width: 10, height: 11, gap: 1.6 };
 const WINDOW_CENTERS = [
   { x: 68, y: 126 },

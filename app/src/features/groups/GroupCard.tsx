@@ -1,16 +1,14 @@
 import type { CommandTarget, Group } from '@eavelight/api';
-import { getGroupScenes } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card, Icon, LedRow, Text } from '../../components';
 import { useOfflineDeviceCount } from '../../control';
-import { useRecords } from '../../sync';
-import { describeGroup } from './describeGroup';
 import { TargetPowerButton, TargetSlider } from './TargetControls';
 import { useGroupContents } from './useGroupContents';
+import { useGroupDescription } from './useGroupDescription';
 import { useLightPreview } from './useLightPreview';
 
 interface GroupCardProps {
@@ -27,9 +25,7 @@ export const GroupCard = memo(function GroupCard({ group, isVisible }: GroupCard
   const contents = useGroupContents(groupId);
   const preview = useLightPreview(target);
   const offlineCount = useOfflineDeviceCount(target);
-  const sceneTable = useRecords((records) => records.scenes);
-  const scenes = useMemo(() => getGroupScenes(sceneTable, groupId), [sceneTable, groupId]);
-  const description = describeGroup(contents, preview, scenes);
+  const description = useGroupDescription(groupId);
 
   return (
     <Card>

@@ -78,6 +78,8 @@ test('a fan switches without the lights of its group', async () => {
 
   await waitFor(() => expect(lights.getOutput('Fan').isOn).toBe(true));
   expect(lights.getOutput('Eave').isOn).toBe(false);
+  await pressButton('Back');
+  expect(await screen.findByText('Fan on · 1 light, 1 fan')).toBeOnTheScreen();
 });
 
 test('a member cannot edit the group', async () => {

@@ -1,6 +1,7 @@
 import type { Device, Group, GroupKind } from '@eavelight/api';
 import { getDeviceGroups, getTargetDevices, sortByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ interface MemberChecklistProps {
   onChange: (selectedIds: string[]) => void;
 }
 
+/** The members that are selected at first come first, and keep their position when unchecked. */
 export function MemberChecklist({
   kind,
   selectedIds,
@@ -44,7 +46,11 @@ export function MemberChecklist({
       ),
     [kind, tables],
   );
-  const matches = useMemo(() => filterByName(candidates, query), [candidates, query]);
+  const [initialIdSet] = useState(() => new Set(selectedIds));
+  const matches = useMemo(
+    () => partition(filterByName(candidates, query), ({ id }) => initialIdSet.has(id)).flat(),
+    [candidates, query, initialIdSet],
+  );
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   const areAllSelected = matches.every(({ id }) => selectedIdSet.has(id));
 

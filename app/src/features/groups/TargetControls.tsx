@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { PowerButton, SliderRow } from '../../components';
 import { useLightCommands, useLightState } from '../../control';
 
-const SLIDER_ICONS = { brightness: 'sunny', fanSpeed: 'aperture' } as const;
+const SLIDERS = {
+  brightness: { icon: 'sunny', deviceKind: 'light' },
+  fanSpeed: { icon: 'aperture', deviceKind: 'fan' },
+} as const;
 
 interface TargetControlProps {
   target: CommandTarget;
@@ -35,13 +38,14 @@ export function TargetSlider({
   target,
   name,
   field,
-}: TargetControlProps & { field: keyof typeof SLIDER_ICONS }): ReactElement {
+}: TargetControlProps & { field: keyof typeof SLIDERS }): ReactElement {
   const { t } = useTranslation('groups');
   const commands = useLightCommands();
-  const state = useLightState(target);
+  const { icon, deviceKind } = SLIDERS[field];
+  const state = useLightState(target, deviceKind);
   return (
     <SliderRow
-      icon={SLIDER_ICONS[field]}
+      icon={icon}
       label={t(field, { name })}
       value={state[field]}
       isMuted={!state.on}

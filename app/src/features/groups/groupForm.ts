@@ -1,4 +1,5 @@
 import type { Group, GroupKind, GroupUpdate } from '@eavelight/api';
+import { difference, union } from 'es-toolkit';
 
 export interface GroupFormValues {
   name: string;
@@ -11,11 +12,6 @@ export function getGroupFormValues(group: Group | undefined): GroupFormValues {
   return { name: group.name, memberIds: group.kind === 'zone' ? group.groupIds : group.deviceIds };
 }
 
-function subtractIds(ids: readonly string[], excludedIds: readonly string[]): string[] {
-  const excludedIdSet = new Set(excludedIds);
-  return ids.filter((id) => !excludedIdSet.has(id));
-}
-
 /** Contains only what the user changed, so that another phone's concurrent edit is kept. */
 export function getGroupUpdate(
   kind: GroupKind,
@@ -23,8 +19,8 @@ export function getGroupUpdate(
   values: GroupFormValues,
 ): GroupUpdate {
   const name = values.name.trim();
-  const addedIds = subtractIds(values.memberIds, initialValues.memberIds);
-  const removedIds = subtractIds(initialValues.memberIds, values.memberIds);
+  const addedIds = difference(values.memberIds, initialValues.memberIds);
+  const removedIds = difference(initialValues.memberIds, values.memberIds);
   const update: GroupUpdate = {};
   if (name !== initialValues.name) update.name = name;
   if (addedIds.length > 0) update[kind === 'zone' ? 'addGroupIds' : 'addDeviceIds'] = addedIds;
@@ -38,5 +34,5 @@ export function setIdsSelected(
   ids: readonly string[],
   isSelected: boolean,
 ): string[] {
-  return isSelected ? [...new Set([...selectedIds, ...ids])] : subtractIds(selectedIds, ids);
+  return isSelected ? union(selectedIds, ids) : difference(selectedIds, ids);
 }

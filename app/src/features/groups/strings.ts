@@ -1,6 +1,7 @@
 export const groupsStrings = {
   off: 'Off',
   on: 'On',
+  fanOn: 'Fan on',
   customColor: 'Custom color',
   open: 'Open {{name}}',
   power: '{{name}} power',
@@ -66,7 +67,7 @@ export const groupsStrings = {
     editTitle: 'Edit group',
     rename: 'Rename group',
     nameLabel: 'Group name',
-    namePlaceholder: 'Roofline',
+    namePlaceholder: 'For example, Roofline',
     editMembers: 'Add or remove devices',
     search: 'Search devices',
     noCandidates:
@@ -83,7 +84,7 @@ export const groupsStrings = {
     editTitle: 'Edit zone',
     rename: 'Rename zone',
     nameLabel: 'Zone name',
-    namePlaceholder: 'Front Yard',
+    namePlaceholder: 'For example, Front Yard',
     editMembers: 'Add or remove groups',
     search: 'Search groups',
     noCandidates: 'This network has no groups yet. You can create the zone now and fill it later.',

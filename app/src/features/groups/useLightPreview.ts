@@ -10,7 +10,7 @@ export interface LightPreview {
 
 /** The displayed state of the lights of `target`, with the effect that it names. */
 export function useLightPreview(target: CommandTarget): LightPreview {
-  const state = useLightState(target);
+  const state = useLightState(target, 'light');
   const effect = useStateEffect(state);
   return { state, effect };
 }

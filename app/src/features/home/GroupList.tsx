@@ -1,6 +1,7 @@
 import type { Group } from '@eavelight/api';
 import { LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
 import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
 import { openURL } from 'expo-linking';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,13 +30,10 @@ const HOUSE_HIDDEN_OFFSET = 340;
 /** Zones, then groups, each sorted by name. */
 function useSortedGroups(): readonly Group[] {
   const groupTable = useRecords((records) => records.groups);
-  return useMemo(() => {
-    const groups = sortByName(Object.values(groupTable));
-    return [
-      ...groups.filter(({ kind }) => kind === 'zone'),
-      ...groups.filter(({ kind }) => kind === 'group'),
-    ];
-  }, [groupTable]);
+  return useMemo(
+    () => partition(sortByName(Object.values(groupTable)), ({ kind }) => kind === 'zone').flat(),
+    [groupTable],
+  );
 }
 
 function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactElement {

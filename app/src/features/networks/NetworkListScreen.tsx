@@ -106,7 +106,7 @@ export function NetworkListScreen({ navigation }: ScreenProps<'Networks'>): Reac
     });
     if (name === null) return;
     const timezone = getCalendars()[0].timeZone ?? 'UTC';
-    navigation.navigate('Network', { networkId: await engine.createNetwork({ name, timezone }) });
+    await engine.createNetwork({ name, timezone });
   }
 
   return (

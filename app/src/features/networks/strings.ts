@@ -7,7 +7,7 @@ export const networksStrings = {
   createTitle: 'New network',
   createSubmit: 'Create',
   nameLabel: 'Network name',
-  namePlaceholder: 'Front House',
+  namePlaceholder: 'For example, Front House',
   nameHint: 'A network holds all the lights at one address.',
   empty: {
     title: 'Welcome to Eavelight',

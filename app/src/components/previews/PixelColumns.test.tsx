@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import { buildEffect, buildLightState } from '../../../../test/factories';
+import { PixelColumns } from './PixelColumns';
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.useFakeTimers();
+
+/** The distinct colors that the first pixel of a red and blue chase shows within two seconds. */
+function collectFirstPixelColors({ isFocused = true, isMotionReduced = false, isAnimated = true }) {
+  jest.mocked(useIsFocused).mockReturnValue(isFocused);
+  jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+  render(
+    <PixelColumns
+      state={buildLightState({ mode: 'effect' })}
+      effect={buildEffect()}
+      isAnimated={isAnimated}
+      pixelCount={4}
+      unlitColor={{ r: 0, g: 0, b: 0 }}
+    />,
+  );
+  const [, column] = screen.UNSAFE_getAllByType('View');
+  const colors = new Set();
+  for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
+    act(() => jest.advanceTimersByTime(100));
+    const style = column.props.jestAnimatedStyle
+      ? getAnimatedStyle(column)
+      : StyleSheet.flatten(column.props.style);
+    colors.add(style.backgroundColor);
+  }
+  return [...colors];
+}
+
+test('a visible effect animates', () => {
+  expect(collectFirstPixelColors({})).toEqual(expect.arrayContaining(['#ff0000', '#0000ff']));
+});
+
+test.each([{ isFocused: false }, { isMotionReduced: true }, { isAnimated: false }])(
+  'an effect keeps its first frame with %j',
+  (conditions) => {
+    expect(collectFirstPixelColors(conditions)).toEqual(['#ff0000']);
+  },
+);

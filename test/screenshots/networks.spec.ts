@@ -1,0 +1,52 @@
+import { addMember } from '../../dev/seed/accounts';
+import { CABIN_PLAN, planDistrict } from '../../dev/seed/networkPlans';
+import { seedHouse } from '../../dev/seed/seedHouse';
+import { seedNetwork } from '../../dev/seed/seedNetwork';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
+import { createEmail, expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './captureScreen';
+
+test('sign-in', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await expect(getTopButton(phone, 'Send me a code')).toBeVisible();
+  await captureScreen(phone, 'sign-in');
+  await phone.getByRole('textbox', { name: 'E-mail' }).fill(createEmail());
+  await getTopButton(phone, 'Send me a code').click();
+  await phone.getByRole('textbox', { name: 'Code' }).fill('1234 5678');
+  await captureScreen(phone, 'sign-in-code');
+});
+
+test('a new account', async ({ openPhone }) => {
+  const phone = await openPhone({ email: createEmail() });
+  await captureScreen(phone, 'networks-empty');
+  await getTopButton(phone, 'Create a network').click();
+  await captureScreen(phone, 'networks-create');
+  await phone.getByRole('textbox', { name: 'Network name' }).fill('Front House');
+  await getTopButton(phone, 'Create').click();
+  await getTopButton(phone, /Front House/).click();
+  await captureScreen(phone, 'home-empty');
+});
+
+test('several networks, one of them large', async ({
+  owner,
+  createAccount,
+  simulator,
+  openPhone,
+}) => {
+  const cabinOwner = await createAccount('Robin Lee');
+  const cabin = await seedNetwork(cabinOwner.api, simulator, CABIN_PLAN);
+  await addMember(cabinOwner, cabin.id, owner, 'member');
+  await seedHouse(owner.api, simulator);
+  const name = 'Riverside District and the Old Harbor Waterfront Promenade';
+  await seedNetwork(owner.api, simulator, { ...planDistrict(520), name });
+  const phone = await openPhone({ email: owner.user.email });
+  await captureScreen(phone, 'networks');
+  await openConnectedNetwork(phone, name);
+  await captureScreen(phone, 'home-large');
+  await getTopButton(phone, /^Switch network/).click();
+  await captureScreen(phone, 'home-switcher');
+  await getTopButton(phone, 'Close').click();
+  await getTopButton(phone, 'Open Alder Street, Block 1').click();
+  await getTopButton(phone, 'Show all 20').click();
+  await captureScreen(phone, 'group-all-devices');
+});
