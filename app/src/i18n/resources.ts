@@ -1,4 +1,6 @@
 import { authStrings } from '../features/auth/strings';
+import { commissioningStrings } from '../features/commissioning/strings';
+import { devicesStrings } from '../features/devices/strings';
 import { effectsStrings } from '../features/effects/strings';
 import { groupsStrings } from '../features/groups/strings';
 import { homeStrings } from '../features/home/strings';
@@ -16,6 +18,8 @@ export const englishResources = {
   common: commonStrings,
   errors: errorStrings,
   auth: authStrings,
+  commissioning: commissioningStrings,
+  devices: devicesStrings,
   effects: effectsStrings,
   groups: groupsStrings,
   home: homeStrings,

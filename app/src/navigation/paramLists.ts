@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { AuthParamList } from '../features/auth/routes';
+import type { CommissioningParamList } from '../features/commissioning/routes';
+import type { DevicesParamList } from '../features/devices/routes';
 import type { EffectsParamList } from '../features/effects/routes';
 import type { GroupsParamList } from '../features/groups/routes';
 import type { LocationParamList } from '../features/location/routes';
@@ -25,6 +27,8 @@ type NavigatorParamList = {
 /** The routes of every stack. An action bubbles up to the stack that has its route. */
 export type AppParamList = NavigatorParamList &
   AuthParamList &
+  CommissioningParamList &
+  DevicesParamList &
   EffectsParamList &
   GroupsParamList &
   LocationParamList &

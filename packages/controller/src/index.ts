@@ -2,6 +2,7 @@ export { waitAtMost, waitUntil } from './async';
 export { getIds } from './collections';
 export { type ControlledKind, splitByKind } from './commands/addressing';
 export { CommandError } from './commands/commandError';
+export { BLINK_SECONDS } from './commands/commandExecutor';
 export { CommandQueue, isIntermediateCommand } from './commands/commandQueue';
 export { getAffectedKinds, planStateChange } from './commands/planStateChange';
 export { getRestoreCommands } from './commands/restoreCommands';

@@ -4,17 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, SectionCard, StatusDot } from '../../components';
-import { useGetDeviceState } from '../../control';
+import { isOnlineStatus, STATUS_TONES, useGetDeviceStatus } from '../devices/deviceStatus';
 import { EditMembersButton } from './EditMembersButton';
 import { TruncatedList } from './TruncatedList';
-
-const STATE_TONES = {
-  unprovisioned: 'neutral',
-  provisioning: 'warning',
-  online: 'success',
-  offline: 'neutral',
-  failed: 'danger',
-} as const;
 
 export function DevicesCard({
   group,
@@ -23,22 +15,22 @@ export function DevicesCard({
   group: Group;
   devices: readonly Device[];
 }): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'devices']);
   const navigation = useNavigation();
-  const getDeviceState = useGetDeviceState();
-  const onlineCount = devices.filter((device) => getDeviceState(device) === 'online').length;
+  const getDeviceStatus = useGetDeviceStatus();
+  const onlineCount = devices.filter((device) => isOnlineStatus(getDeviceStatus(device))).length;
   const detail =
     onlineCount === devices.length
       ? t('onlineCount', { count: onlineCount })
       : t('partlyOnline', { onlineCount, totalCount: devices.length });
 
   function renderDevice(device: Device, onPress: () => void): ReactElement {
-    const state = getDeviceState(device);
+    const status = getDeviceStatus(device);
     return (
       <ListRow
         icon={device.kind === 'fan' ? 'aperture' : 'bulb'}
         title={device.name}
-        trailing={<StatusDot tone={STATE_TONES[state]} label={t(`deviceStates.${state}`)} />}
+        trailing={<StatusDot tone={STATUS_TONES[status]} label={t(`devices:statuses.${status}`)} />}
         onPress={onPress}
       />
     );

@@ -1,4 +1,3 @@
-import { LIMITS } from '@eavelight/core';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,20 +11,20 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../components';
-import { getErrorMessage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/paramLists';
-import { AllocationError, useNetworkSync, usePermission, useRecords } from '../../sync';
+import { useNetworkSync, usePermission, useRecords } from '../../sync';
 import { getGroupFormValues, getGroupUpdate, type GroupFormValues } from './groupForm';
 import { GroupUnavailableScreen } from './GroupUnavailableScreen';
 import { MemberChecklist } from './MemberChecklist';
+import { getGroupErrorMessage, useCreateGroup } from './useCreateGroup';
 
 export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEditor'>): ReactElement {
   const { kind, groupId } = route.params;
   const { t } = useTranslation('groups');
   const networkSync = useNetworkSync();
+  const createGroup = useCreateGroup();
   const canCommission = usePermission('commission');
-  const groups = useRecords((records) => records.groups);
-  const group = groupId ? groups[groupId] : undefined;
+  const group = useRecords((records) => (groupId ? records.groups[groupId] : undefined));
   const isDeleted = groupId !== undefined && !group;
 
   const [initialValues] = useState(() => getGroupFormValues(group));
@@ -43,13 +42,9 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEdito
   const hasChanges = Object.keys(changes).length > 0;
   const disableGuard = useDiscardGuard(hasChanges && canCommission && !isDeleted);
 
-  async function createGroup({ name, memberIds }: GroupFormValues): Promise<void> {
-    if (Object.keys(groups).length >= LIMITS.groupCount) {
-      setError('root', { message: t('limitReached', { count: LIMITS.groupCount }) });
-      return;
-    }
+  async function saveNewGroup({ name, memberIds }: GroupFormValues): Promise<void> {
     const members = kind === 'zone' ? { groupIds: memberIds } : { deviceIds: memberIds };
-    const createdId = await networkSync.createGroup({ name: name.trim(), kind, ...members });
+    const createdId = await createGroup({ name, kind, ...members });
     disableGuard();
     navigation.replace('GroupDetail', { groupId: createdId });
   }
@@ -62,11 +57,9 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEdito
 
   const submitForm = handleSubmit(async (values) => {
     try {
-      await (groupId ? updateGroup(groupId) : createGroup(values));
+      await (groupId ? updateGroup(groupId) : saveNewGroup(values));
     } catch (error) {
-      setError('root', {
-        message: error instanceof AllocationError ? t('noAddress') : getErrorMessage(error),
-      });
+      setError('root', { message: getGroupErrorMessage(error) });
     }
   });
 

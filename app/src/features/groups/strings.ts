@@ -25,13 +25,6 @@ export const groupsStrings = {
   groups: 'Groups',
   showAll: 'Show all {{count, number}}',
   addLights: 'Add new lights',
-  deviceStates: {
-    unprovisioned: 'Not set up',
-    provisioning: 'Setting up…',
-    online: 'Online',
-    offline: 'Offline',
-    failed: 'Setup failed',
-  },
   subscriptionFull_one:
     '{{names}} is in too many groups to join this one. Remove it from another group or zone.',
   subscriptionFull_other:

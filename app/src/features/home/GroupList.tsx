@@ -19,6 +19,7 @@ import {
 } from '../../components';
 import { useServices } from '../../services';
 import { useRecords } from '../../sync';
+import { DeviceAttentionBanner } from '../devices/DeviceAttentionBanner';
 import { GroupCard } from '../groups/GroupCard';
 import { ConnectionBanner } from './ConnectionBanner';
 import { NoGroups, NoLights } from './EmptyStates';
@@ -44,6 +45,7 @@ function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactEleme
   return (
     <View className="gap-3 pb-3">
       <ConnectionBanner />
+      <DeviceAttentionBanner />
       {deviceCount > LARGE_NETWORK_DEVICE_COUNT && (
         <Banner
           tone="info"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, promptForName, runWithErrorToast, SectionCard } from '../../components';
 import { useServices } from '../../services';
 import { useNetwork, useNetworkSync, usePermission } from '../../sync';
+import { DevicesRow } from '../devices/DevicesRow';
 
 export function NetworkSection(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -36,6 +37,7 @@ export function NetworkSection(): ReactElement {
         subtitle={network.name}
         onPress={canManage ? () => runWithErrorToast(renameNetwork) : undefined}
       />
+      <DevicesRow />
       {network.deviceCount > LARGE_NETWORK_DEVICE_COUNT && (
         <ListRow
           icon="desktop"

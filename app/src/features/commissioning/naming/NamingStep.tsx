@@ -1,0 +1,121 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BarHeader, Button, Card, CardGap, promptForName, Screen, Text } from '../../../components';
+import type { CommissioningActions } from '../../../control';
+import { useRecords } from '../../../sync';
+import { GroupField } from '../../devices/GroupField';
+import { useBackOverride } from '../../devices/useBackOverride';
+import type { GroupForm } from '../../devices/useGroupForm';
+import { KeepAwake } from '../KeepAwake';
+import type { Candidate } from '../scan/useCandidates';
+import { SetupCodeSheet } from '../SetupCodeSheet';
+import {
+  createDeviceDrafts,
+  type DeviceDraft,
+  type DeviceInput,
+  type DeviceInputs,
+} from './deviceDrafts';
+import { DraftCard } from './DraftCard';
+
+interface NamingStepProps {
+  candidates: readonly Candidate[];
+  groupForm: GroupForm;
+  inputsByUuid: DeviceInputs;
+  onInput: (uuid: string, input: DeviceInput) => void;
+  onBlink: CommissioningActions['blink'];
+  onBack: () => void;
+  onSubmit: (drafts: readonly DeviceDraft[]) => Promise<void>;
+}
+
+export function NamingStep({
+  candidates,
+  groupForm,
+  inputsByUuid,
+  onInput,
+  onBlink,
+  onBack,
+  onSubmit,
+}: NamingStepProps): ReactElement {
+  const { t } = useTranslation('commissioning');
+  const listRef = useRef<FlashListRef<DeviceDraft>>(null);
+  const devices = useRecords((records) => records.devices);
+  const existingNames = useMemo(() => Object.values(devices).map(({ name }) => name), [devices]);
+  const [codeDraft, setCodeDraft] = useState<DeviceDraft | null>(null);
+  const drafts = createDeviceDrafts(
+    candidates,
+    inputsByUuid,
+    groupForm.groupName || t('defaultBaseName'),
+    existingNames,
+  );
+  useBackOverride(true, onBack);
+
+  async function renameDraft(draft: DeviceDraft): Promise<void> {
+    const name = await promptForName({ title: t('naming.renameTitle'), initialName: draft.name });
+    if (name !== null && name !== draft.name) onInput(draft.uuid, { name });
+  }
+
+  function submitDrafts(): void {
+    // Any error appears under the group field, at the top of the list.
+    listRef.current?.scrollToTop({ animated: true });
+    groupForm.submitForm(() => onSubmit(drafts));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<BarHeader title={t('naming.title')} />}
+      footer={
+        <Button
+          label={t('naming.submit', { count: drafts.length })}
+          isLoading={groupForm.isSubmitting}
+          onPress={submitDrafts}
+        />
+      }
+    >
+      <KeepAwake />
+      <FlashList
+        ref={listRef}
+        data={drafts}
+        keyExtractor={({ uuid }) => uuid}
+        renderItem={({ item }) => (
+          <DraftCard
+            draft={item}
+            onRename={() => void renameDraft(item)}
+            onEnterCode={() => setCodeDraft(item)}
+            onBlink={onBlink}
+          />
+        )}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={
+          <>
+            <Card>
+              <GroupField {...groupForm.fieldProps} />
+            </Card>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5 pt-4">
+              <Text role="heading" variant="subheading">
+                {t('naming.names')}
+              </Text>
+              <Text variant="secondary" color="muted">
+                {t('naming.namesHint')}
+              </Text>
+            </View>
+          </>
+        }
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {codeDraft && (
+        <SetupCodeSheet
+          device={codeDraft}
+          onBlink={onBlink}
+          onSubmit={(setupCode) => onInput(codeDraft.uuid, { setupCode })}
+          onHidden={() => setCodeDraft(null)}
+        />
+      )}
+    </Screen>
+  );
+}

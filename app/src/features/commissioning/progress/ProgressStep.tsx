@@ -1,0 +1,110 @@
+import type { CommissioningJob } from '@eavelight/controller';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, BarHeader, CardGap, confirmAction, Screen } from '../../../components';
+import { useBackOverride } from '../../devices/useBackOverride';
+import { KeepAwake } from '../KeepAwake';
+import { SetupCodeSheet } from '../SetupCodeSheet';
+import type { Blocker } from '../useBlocker';
+import { BatchActions, type BatchActionsProps } from './BatchActions';
+import { BatchProgress, BatchSuccess } from './BatchSummary';
+import { JobCard } from './JobCard';
+import { isJobActive, isJobDone } from './jobs';
+
+interface ProgressStepProps extends BatchActionsProps {
+  title: string;
+  /** Replaces `title` once every job is done. */
+  finishedTitle: string;
+  blocker: Blocker | null;
+  /** Shown below the jobs once every job is done. */
+  finishedNotice?: ReactElement;
+}
+
+export function ProgressStep({
+  title,
+  finishedTitle,
+  blocker,
+  finishedNotice,
+  ...actionProps
+}: ProgressStepProps): ReactElement {
+  const { t } = useTranslation('commissioning', { keyPrefix: 'progress' });
+  const { jobs, isRunning, blink, retry } = actionProps.commissioning;
+  const listRef = useRef<FlashListRef<CommissioningJob>>(null);
+  const hasUserScrolledRef = useRef(false);
+  const [codeJob, setCodeJob] = useState<CommissioningJob | null>(null);
+  const isComplete = jobs.every(isJobDone);
+
+  // The list follows the active job, and ends on the first job that needs the user.
+  const focusedIndex = jobs.findIndex(isRunning ? isJobActive : (job) => !isJobDone(job));
+  useEffect(() => {
+    if (isComplete) listRef.current?.scrollToTop();
+    else if (focusedIndex >= 0 && !(isRunning && hasUserScrolledRef.current)) {
+      void listRef.current?.scrollToIndex({ index: Math.max(0, focusedIndex - 1), animated: true });
+    }
+  }, [focusedIndex, isComplete, isRunning]);
+
+  useEffect(() => {
+    if (isRunning) return;
+    void notificationAsync(
+      isComplete ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
+    );
+  }, [isComplete, isRunning]);
+
+  useBackOverride(isRunning, (leaveScreen) => {
+    void confirmAction({
+      title: t('leaveTitle'),
+      message: t('leaveMessage'),
+      confirmLabel: t('leaveConfirm'),
+      cancelLabel: t('leaveCancel'),
+    }).then((isConfirmed) => {
+      if (isConfirmed) leaveScreen();
+    });
+  });
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<BarHeader title={isComplete ? finishedTitle : title} />}
+      footer={<BatchActions {...actionProps} />}
+    >
+      {isRunning && <KeepAwake />}
+      {!isComplete && (
+        <View className="gap-3 px-4 pb-3">
+          {blocker && (
+            <Banner icon={blocker.icon} message={blocker.title} action={blocker.action} />
+          )}
+          <BatchProgress jobs={jobs} isRunning={isRunning} />
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        data={jobs}
+        keyExtractor={({ uuid }) => uuid}
+        renderItem={({ item }) => (
+          <JobCard job={item} onBlink={blink} onRetry={retry} onEnterCode={setCodeJob} />
+        )}
+        ItemSeparatorComponent={CardGap}
+        ListHeaderComponent={isComplete ? <BatchSuccess deviceCount={jobs.length} /> : null}
+        ListFooterComponent={isComplete ? finishedNotice : null}
+        ListFooterComponentStyle={{ paddingTop: 12 }}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScrollBeginDrag={() => {
+          hasUserScrolledRef.current = true;
+        }}
+      />
+      {codeJob && (
+        <SetupCodeSheet
+          device={codeJob}
+          onBlink={blink}
+          onSubmit={(setupCode) => retry(codeJob.uuid, setupCode)}
+          onHidden={() => setCodeJob(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { union, xor } from 'es-toolkit';
+import { selectionAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BarHeader, Button, CardGap, ListRow, Screen } from '../../../components';
+import type { CommissioningActions } from '../../../control';
+import { SelectionBar } from '../../devices/SelectionBar';
+import { KeepAwake } from '../KeepAwake';
+import { CandidateCard } from './CandidateCard';
+import { EmptyScan } from './EmptyScan';
+import { ScanIndicator } from './ScanIndicator';
+import type { Candidate, CandidateSelection } from './useCandidates';
+
+interface ScanStepProps {
+  title: string;
+  /** Shown until a device is found. */
+  scanMessage: string;
+  /** Shown above the devices. */
+  hint: string;
+  submitLabel: string;
+  isMultiple: boolean;
+  selection: CandidateSelection;
+  onBlink: CommissioningActions['blink'];
+  onSubmit: () => void;
+}
+
+export function ScanStep({
+  title,
+  scanMessage,
+  hint,
+  submitLabel,
+  isMultiple,
+  selection: { candidates, selected, setSelected },
+  onBlink,
+  onSubmit,
+}: ScanStepProps): ReactElement {
+  const { t } = useTranslation('commissioning');
+  const header = <BarHeader title={title} />;
+
+  function toggleCandidate(candidate: Candidate): void {
+    void selectionAsync();
+    setSelected(isMultiple ? xor(selected, [candidate]) : [candidate]);
+  }
+
+  if (candidates.length === 0) {
+    return (
+      <Screen header={header}>
+        <KeepAwake />
+        <EmptyScan message={scanMessage} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<Button label={submitLabel} isDisabled={selected.length === 0} onPress={onSubmit} />}
+    >
+      <KeepAwake />
+      <View className={`px-4 ${isMultiple ? 'pb-1' : 'pb-3'}`}>
+        <ListRow
+          leading={<ScanIndicator size={60} />}
+          title={t('scan.found', { count: candidates.length })}
+          subtitle={hint}
+        />
+      </View>
+      {isMultiple && (
+        <SelectionBar
+          selectedCount={selected.length}
+          selectableCount={candidates.length}
+          areAllSelected={selected.length === candidates.length}
+          onChange={(areAllSelected) =>
+            setSelected(areAllSelected ? union(selected, candidates) : [])
+          }
+        />
+      )}
+      <FlashList
+        data={candidates}
+        keyExtractor={({ uuid }) => uuid}
+        renderItem={({ item }) => (
+          <CandidateCard
+            candidate={item}
+            isMultiple={isMultiple}
+            selectionIndex={selected.indexOf(item)}
+            onPress={() => toggleCandidate(item)}
+            onBlink={onBlink}
+          />
+        )}
+        ItemSeparatorComponent={CardGap}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Device } from '@eavelight/api';
+import { isPixelLight } from '@eavelight/controller';
+import { LIMITS } from '@eavelight/core';
+import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
+
+import { i18n } from '../../../i18n';
+import type { devicesStrings } from '../strings';
+
+function getTypeKey(device: Device): keyof typeof devicesStrings.types {
+  const { kind, capabilities } = device;
+  if (kind !== 'light') return kind;
+  if (isPixelLight(device)) return 'pixel';
+  if (capabilities.includes('rgb')) return capabilities.includes('cct') ? 'colorWhite' : 'color';
+  if (capabilities.includes('cct')) return 'white';
+  return capabilities.includes('dim') ? 'dimmable' : 'light';
+}
+
+export function describeDeviceType(device: Device): string {
+  return i18n.t(`devices:types.${getTypeKey(device)}`);
+}
+
+/** Health is stamped with the system time, so `Clock` does not apply. */
+export function describeLastSeen(lastSeenAt: string | null, currentTime = Date.now()): string {
+  if (lastSeenAt === null) return i18n.t('devices:detail.neverSeen');
+  if (differenceInMinutes(currentTime, lastSeenAt) < 1) return i18n.t('devices:detail.justSeen');
+  return i18n.t('devices:detail.lastSeen', {
+    distance: formatDistanceStrict(lastSeenAt, currentTime),
+  });
+}
+
+/** Returns null unless `text` is a whole number from 1 to the limit, such as "150" or "1,000". */
+export function parsePixelCount(text: string): number | null {
+  const digits = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[, ](?=\d{3}$)/, '');
+  const pixelCount = Number(digits);
+  return /^\d+$/.test(digits) && pixelCount >= 1 && pixelCount <= LIMITS.pixelCount
+    ? pixelCount
+    : null;
+}

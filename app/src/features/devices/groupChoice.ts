@@ -1,0 +1,36 @@
+import type { Group } from '@eavelight/api';
+import { compareNames, sortByName } from '@eavelight/core';
+import { useMemo } from 'react';
+
+import { getNameError } from '../../components';
+import { i18n } from '../../i18n';
+import { useRecords } from '../../sync';
+
+/** An existing group, or the name of a group to create. */
+export interface GroupChoice {
+  /** As typed. */
+  name: string;
+  /** Distinguishes groups that share a name. */
+  groupId?: string;
+}
+
+/** The groups that devices can join, which excludes zones, sorted by name. */
+export function useAssignableGroups(): readonly Group[] {
+  const groups = useRecords((records) => records.groups);
+  return useMemo(
+    () => sortByName(Object.values(groups).filter(({ kind }) => kind === 'group')),
+    [groups],
+  );
+}
+
+/** Returns undefined if `choice` names a new group. Case and surrounding spaces are ignored. */
+export function findChosenGroup(groups: readonly Group[], choice: GroupChoice): Group | undefined {
+  return (
+    groups.find(({ id }) => id === choice.groupId) ??
+    groups.find(({ name }) => compareNames(name, choice.name.trim()) === 0)
+  );
+}
+
+export function getGroupChoiceError({ name }: GroupChoice): string | undefined {
+  return name.trim() === '' ? i18n.t('devices:groupField.required') : getNameError(name);
+}

@@ -1,0 +1,75 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, runWithErrorToast, Sheet, showToast, SwitchRow } from '../../../components';
+import { type RecordEdit, useNetworkSync } from '../../../sync';
+import { useCreateGroup } from '../../groups/useCreateGroup';
+import { GroupField } from '../GroupField';
+import { useGroupForm } from '../useGroupForm';
+import { planAddition, planRemovals } from './planMove';
+
+interface MoveSheetProps extends Pick<
+  ComponentProps<typeof Sheet>,
+  'isOpen' | 'onClose' | 'onHidden'
+> {
+  deviceIds: string[];
+  onMoved: () => void;
+}
+
+export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps): ReactElement {
+  const { t } = useTranslation('devices', { keyPrefix: 'move' });
+  const networkSync = useNetworkSync();
+  const createGroup = useCreateGroup();
+  const { fieldProps, existingGroup, groupName, isSubmitting, submitForm } = useGroupForm({
+    name: '',
+  });
+  const [keepsGroups, setKeepsGroups] = useState(false);
+
+  function submitEdits(edits: readonly RecordEdit[]): Promise<unknown> {
+    return Promise.all(edits.map((edit) => networkSync.submitEdit(edit)));
+  }
+
+  // The addition precedes the removals, so that an interruption leaves no device without a group.
+  async function moveDevices(): Promise<void> {
+    const sourceGroups = keepsGroups
+      ? []
+      : fieldProps.groups.filter((group) => group !== existingGroup);
+    const createdId = existingGroup ? null : await createGroup({ name: groupName, deviceIds });
+    const steps = [
+      ...(existingGroup ? planAddition(existingGroup, deviceIds) : []),
+      ...planRemovals(sourceGroups, deviceIds),
+    ];
+    await submitEdits(steps.map(({ edit }) => edit));
+
+    const undoEdits = steps.map(({ undoEdit }) => undoEdit).reverse();
+    if (createdId) undoEdits.push({ kind: 'deleteGroup', groupId: createdId });
+    showToast({
+      message: t('done', { count: deviceIds.length, name: groupName }),
+      action: { label: t('undo'), onPress: () => runWithErrorToast(() => submitEdits(undoEdits)) },
+    });
+    onMoved();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('title', { count: deviceIds.length })}
+      isDraggable={false}
+      footer={
+        <Button
+          label={t(keepsGroups ? 'submitKeeping' : 'submit')}
+          isLoading={isSubmitting}
+          onPress={() => submitForm(moveDevices)}
+        />
+      }
+    >
+      <GroupField {...fieldProps} />
+      <SwitchRow
+        title={t('keepGroups')}
+        subtitle={t('keepGroupsDetail')}
+        isChecked={keepsGroups}
+        onChange={setKeepsGroups}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ScreenMap } from '../../navigation/paramLists';
+import { DeviceDetailScreen } from './detail/DeviceDetailScreen';
+import type { DeviceFilter } from './list/deviceFilter';
+import { DevicesScreen } from './list/DevicesScreen';
+
+export type DevicesParamList = {
+  Devices: Partial<DeviceFilter> | undefined;
+  DeviceDetail: { deviceId: string };
+};
+
+export const devicesScreens: ScreenMap<DevicesParamList> = {
+  Devices: DevicesScreen,
+  DeviceDetail: DeviceDetailScreen,
+};

@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * While `isEnabled`, the back button, the back swipe and Android's back key call `onBack` instead
+ * of leaving the screen. `onBack` can still leave with `leaveScreen`.
+ */
+export function useBackOverride(
+  isEnabled: boolean,
+  onBack: (leaveScreen: () => void) => void,
+): void {
+  const navigation = useNavigation();
+  usePreventRemove(isEnabled, ({ data: { action } }) => {
+    const leaveScreen = (): void => navigation.dispatch(action);
+    if (BACK_ACTION_TYPES.includes(action.type)) onBack(leaveScreen);
+    else leaveScreen();
+  });
+}
