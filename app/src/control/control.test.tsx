@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContext } from '@react-navigation/native';
-import { act, cleanup, configure, renderHook, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, renderHook, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { seedSession, startApiServer } from '../../../test/api-server';
@@ -16,6 +16,7 @@ import {
   useBluetooth,
   useCommissioning,
   useControlPath,
+  useHasManualChange,
   useLightCommands,
   useLightState,
   useNetworkPath,
@@ -80,7 +81,7 @@ function renderControlHook(useHook, { sibling = null, openNetworkId = networkId 
 }
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await acquireSyncEngine(services).release();
 }
 
@@ -132,17 +133,29 @@ describe('light state', () => {
     expect(app.result.current.value).toEqual([false, true]);
   });
 
+  it('counts as a manual change only where it overrides a schedule', async () => {
+    await createSite({
+      getSchedules: () => [buildSchedule({ groupIds: [lights.getGroup('Porch').id] })],
+    });
+    const app = renderControlHook(() => [
+      useHasManualChange(lights.getTarget('Porch')),
+      useHasManualChange(lights.getTarget('Patio')),
+    ]);
+    await app.waitForPath('local');
+    for (const groupName of ['Porch', 'Patio']) await app.setState(groupName, { on: true });
+    expect(app.result.current.value).toEqual([true, false]);
+  });
+
   it('that changed offline is shown after a restart, and uploaded later', async () => {
     await createSite();
     const app = renderControlHook(usePorchState);
     await app.waitForPath('local');
     server.setFaultInjector(() => 'dropRequest');
     await app.setState('Porch', { brightness: 37 });
-    await waitFor(async () =>
-      expect(await AsyncStorage.getAllKeys()).toContainEqual(
-        expect.stringContaining('pendingStatus'),
-      ),
-    );
+    await waitFor(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(entries.flat()).toContainEqual(expect.stringContaining('"brightness":37'));
+    });
     await closeApp();
 
     const { result } = renderControlHook(usePorchState);

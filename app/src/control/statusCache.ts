@@ -4,7 +4,9 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { debounce, groupBy, throttle } from 'es-toolkit';
 import { z } from 'zod';
 
-import { lightStateSchema, type NetworkSync, parseValue, serializeValue } from '../sync';
+import type { NetworkSync } from '../sync';
+import { SCHEMAS_BY_TABLE } from '../sync/cache/recordSchemas';
+import { parseValue, serializeValue } from '../sync/storage/storedValue';
 
 const LIGHT_STATE_SAVE_DELAY_MS = 300;
 const HEALTH_SAVE_INTERVAL_MS = 10_000;
@@ -14,7 +16,7 @@ const deviceIdsSchema = z.array(z.string());
 const lightStatesSchema = z.array(
   z.object({
     deviceIds: deviceIdsSchema,
-    state: lightStateSchema,
+    state: SCHEMAS_BY_TABLE.scenes.shape.state,
     changedAt: z.iso.datetime(),
     isManual: z.boolean(),
   }),
@@ -78,8 +80,8 @@ export function startStatusCache(
   }
 
   const saveLightStates = debounce(() => {
-    saveValue('lightStates', () => status.getStatus(getDeviceIds(), []).lightStates);
     saveValue('pendingStatus', upload.getPendingDeviceIds);
+    saveValue('lightStates', () => status.getStatus(getDeviceIds(), []).lightStates);
   }, LIGHT_STATE_SAVE_DELAY_MS);
   const saveHealth = throttle(
     () => {

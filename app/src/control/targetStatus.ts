@@ -17,6 +17,7 @@ import {
   applyLightStateChange,
   areLightStatesEqual,
   deriveGroupState,
+  getSchedulePlan,
   getTargetDevices,
   getTargetKey,
 } from '@eavelight/core';
@@ -75,8 +76,13 @@ export class TargetStatus {
     return state;
   }
 
+  /** Whether a command overrides the schedules of any device. */
   hasManualChange(target: CommandTarget): boolean {
-    return this.getDevices(target).some(({ id }) => this.status.getDisplayedState(id)?.isManual);
+    const plan = getSchedulePlan(this.host.getRecords());
+    return this.getDevices(target).some(
+      ({ id }) =>
+        this.status.getDisplayedState(id)?.isManual && plan.getDeviceSet(id).schedules.length > 0,
+    );
   }
 
   getOfflineDeviceCount(target: CommandTarget): number {

@@ -76,7 +76,10 @@ export function useNetworkPath({ id: networkId, deviceCount, gateway }: Network)
         // After a failed request, a change of `isOnline` starts the next attempt.
         if (!isMeshError(error, 'aborted') && !(error instanceof ApiError)) console.error(error);
       });
-    return () => abortController.abort();
+    return () => {
+      abortController.abort();
+      scanner.stopIdleScan();
+    };
   }, [loadKeys, scanner, shouldScan, isOnline]);
 
   return isOpen

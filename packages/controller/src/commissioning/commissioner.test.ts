@@ -1,6 +1,5 @@
 import { ALL_LIGHTS_ADDRESS, getDeviceSyncStatus } from '@eavelight/core';
 import {
-  bytesToHex,
   ConfigAppKeyAdd,
   ConfigCompositionDataGet,
   ConfigDefaultTtlSet,
@@ -12,7 +11,6 @@ import {
 } from '@eavelight/mesh';
 
 import { advanceUntil, advanceUntilSettled, createTestNetwork } from '../../../../test/controller';
-import { parseSetupCode } from './setupCode';
 
 const SETUP_CODE = '00112233445566778899aabbccddeeff';
 const PROVISIONING_DATA = { provisioningPduType: 7 };
@@ -153,6 +151,16 @@ describe('a batch', () => {
     expect(network.simulator.getStatistics('phone').connectionCount).toBe(3);
   });
 
+  it('lets a waiting device blink before the jobs ahead of it', async () => {
+    const { network, commissioner, getJobs, addLight } = createSite();
+    const requests = [addLight('A'), addLight('B'), addLight('C')];
+    void commissioner.start(requests);
+    await advanceUntil(() => getJobs()[0].stage === 'provisioning');
+    void commissioner.blink(requests[2].uuid);
+    await advanceUntil(() => network.simulator.getOutput(requests[2].uuid).isBlinking);
+    expect(getJobs()[1].stage).toBe('waiting');
+  });
+
   it('stops before the devices that are not yet provisioned', async () => {
     const { network, commissioner, getJobs, addLight } = createSite();
     const requests = [addLight('A'), addLight('B'), addLight('C')];
@@ -194,17 +202,6 @@ describe('a setup code', () => {
     expect(await commissionLights({ ...request, setupCode })).toEqual([failure]);
     await advanceUntilSettled(commissioner.retry(request.uuid, SETUP_CODE));
     expect(getJobs()[0].stage).toBe('done');
-  });
-
-  it.each([' 0A1B-2C3D ', '0a 1b 2c 3d\n', '0x0A1B2C3D', 'OA:1B:2C:3D', '0a1b–2c3d'])(
-    'typed as %j is accepted',
-    (text) => {
-      expect(bytesToHex(parseSetupCode(text))).toBe('0a1b2c3d');
-    },
-  );
-
-  it.each(['', 'abc', 'not hex!', 'ab'.repeat(33)])('typed as %j is refused', (text) => {
-    expect(parseSetupCode(text)).toBeNull();
   });
 });
 

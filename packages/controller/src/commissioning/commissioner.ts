@@ -37,7 +37,8 @@ export class Commissioner {
     isRunning: false,
   }));
   private readonly discovery: Discovery;
-  /** Provisioning and blinking share one connection at a time. */
+  private readonly jobQueue = new SerialQueue();
+  /** Shared by blinks and the job whose turn it is, so a blink waits for one job at most. */
   private readonly connectionQueue = new SerialQueue();
   private readonly abortControllers = new Map<string, AbortController>();
   private readonly nodesByUuid = new Map<string, NewNode>();
@@ -70,7 +71,7 @@ export class Commissioner {
   readonly start = async (requests: readonly CommissioningRequest[]): Promise<void> => {
     this.blinkAbortController?.abort();
     const stopDiscovery = this.discovery.start();
-    void this.connectionQueue.run(() => this.waitForBeacon());
+    void this.jobQueue.run(() => this.waitForBeacon());
     await Promise.all(requests.map((request) => this.runJob(request)));
     stopDiscovery();
   };
@@ -171,10 +172,7 @@ export class Commissioner {
   ): Promise<Pick<CommissioningJob, 'stage' | 'failure'>> {
     for (let attemptCount = 1; ; attemptCount++) {
       try {
-        const node = await this.connectionQueue.run(
-          () => this.ensureProvisioned(request, signal),
-          signal,
-        );
+        const node = await this.jobQueue.run(() => this.ensureProvisioned(request, signal), signal);
         await configureNode(this.dependencies, node, signal);
         return { stage: 'done', failure: null };
       } catch (error) {
@@ -215,22 +213,30 @@ export class Commissioner {
       this.store.getState().jobs.filter(({ stage }) => stage === 'configuring').length <
       MAX_CONFIGURING_COUNT;
     await waitUntil(this.store.subscribe, hasCapacity, { signal });
-    let node = await this.findJoinedNode(uuid, signal);
+    const node =
+      (await this.findJoinedNode(uuid, signal)) ??
+      (await this.connectionQueue.run(() => this.provisionDevice(request, signal), signal));
     throwIfAborted(signal);
-    if (!node) {
-      this.updateJob(uuid, { stage: 'provisioning' });
-      const peripheralId = await this.discovery.findPeripheralId(uuid, signal);
-      node = { deviceId: this.dependencies.commissioningHost.createId(), peripheralId };
-      this.nodesByUuid.set(uuid, node);
-      await provisionNode(this.dependencies, request, node, signal).catch((error: unknown) => {
-        if (isMeshError(error, 'staticOobRequired'))
-          this.discovery.uuidsRequiringSetupCode.add(uuid);
-        throw error;
-      });
-      throwIfAborted(signal);
-    }
     this.discovery.removeDevice(uuid);
     this.updateJob(uuid, { stage: 'configuring' });
     return node;
+  }
+
+  private async provisionDevice(
+    request: CommissioningRequest,
+    signal: AbortSignal,
+  ): Promise<NewNode> {
+    const { uuid } = request;
+    this.updateJob(uuid, { stage: 'provisioning' });
+    const peripheralId = await this.discovery.findPeripheralId(uuid, signal);
+    const node = { deviceId: this.dependencies.commissioningHost.createId(), peripheralId };
+    this.nodesByUuid.set(uuid, node);
+    try {
+      await provisionNode(this.dependencies, request, node, signal);
+      return node;
+    } catch (error) {
+      if (isMeshError(error, 'staticOobRequired')) this.discovery.uuidsRequiringSetupCode.add(uuid);
+      throw error;
+    }
   }
 }

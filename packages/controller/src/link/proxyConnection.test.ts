@@ -1,4 +1,4 @@
-import { createTestNetwork, LEASE_SIZE } from '../../../../test/controller';
+import { advanceUntilSettled, createTestNetwork, LEASE_SIZE } from '../../../../test/controller';
 
 const LAYOUT = {
   devices: {
@@ -58,6 +58,17 @@ describe('the proxy', () => {
     expect(network.getNode('Near').connectionCount).toBe(0);
     phone.controller.start();
     await phone.waitForConnection();
+    await expectControl(network, phone, 40);
+  });
+
+  it('is found after more restarts than Android allows scans in 30 s', async () => {
+    const network = createTestNetwork(LAYOUT);
+    const phone = await network.connectController({ central: { isAndroid: true } });
+    for (let index = 0; index < 6; index++) {
+      await advanceUntilSettled(phone.controller.stop());
+      phone.controller.start();
+      await phone.waitForConnection();
+    }
     await expectControl(network, phone, 40);
   });
 

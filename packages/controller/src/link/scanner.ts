@@ -12,7 +12,9 @@ import { createStore } from 'zustand/vanilla';
 import { waitForValue, type WaitOptions } from '../async';
 
 /** Android silently ignores the sixth scan start within 30 s. */
-const MIN_SCAN_START_INTERVAL_MS = 6_500;
+const MAX_SCAN_START_COUNT = 5;
+const SCAN_START_WINDOW_MS = 31_000;
+const COOLDOWN_MS = SCAN_START_WINDOW_MS / MAX_SCAN_START_COUNT;
 
 /** Android demotes a long-running scan to one that gets few or no results. */
 const MAX_SCAN_DURATION_MS = 5 * 60_000;
@@ -36,6 +38,7 @@ export class Scanner {
   readonly subscribePassively = this.results.subscribe.bind(this.results);
   private readonly unsubscribeFromState: () => void;
   private subscriberCount = 0;
+  private startTimes: number[] = [];
   private stopPlatformScan: (() => void) | null = null;
   private restartTimer: ReturnType<typeof setTimeout> | undefined;
   private cooldownTimer: ReturnType<typeof setTimeout> | undefined;
@@ -103,6 +106,10 @@ export class Scanner {
 
   /** The scan is neither stopped nor restarted until the cooldown ends. */
   private startScan(): void {
+    const oldestStartTime = this.startTimes.at(-MAX_SCAN_START_COUNT) ?? -Infinity;
+    const waitMs = oldestStartTime + SCAN_START_WINDOW_MS - performance.now();
+    if (waitMs > 0) return this.startCooldown(Math.ceil(waitMs));
+    this.startTimes = [...this.startTimes, performance.now()].slice(-MAX_SCAN_START_COUNT);
     this.startCooldown();
     clearTimeout(this.restartTimer);
     this.restartTimer = setTimeout(() => {
@@ -124,12 +131,12 @@ export class Scanner {
     if (!hasFailed) this.stopPlatformScan = stopPlatformScan;
   }
 
-  private startCooldown(): void {
+  private startCooldown(durationMs = COOLDOWN_MS): void {
     clearTimeout(this.cooldownTimer);
     this.cooldownTimer = setTimeout(() => {
       this.cooldownTimer = undefined;
       this.updateScan();
-    }, MIN_SCAN_START_INTERVAL_MS);
+    }, durationMs);
   }
 
   private stopScan(): void {
