@@ -54,8 +54,14 @@ function CardSlice({ row, children }: { row: EffectRow; children: ReactNode }): 
   const topClass = row.type === 'heading' ? 'rounded-t-card border-t-2' : 'px-3 pb-3';
   const bottomClass = row.isLast ? 'mb-3 rounded-b-card border-b-2' : '';
   return (
-    <View className={`border-x-2 border-outline bg-surface ${topClass} ${bottomClass}`}>
-      {children}
+    <View>
+      {/* Covers the seam that rounding can leave between two rows. */}
+      {!row.isLast && (
+        <View className="absolute inset-x-0 -bottom-px h-0.5 border-x-2 border-outline bg-surface" />
+      )}
+      <View className={`border-x-2 border-outline bg-surface ${topClass} ${bottomClass}`}>
+        {children}
+      </View>
     </View>
   );
 }

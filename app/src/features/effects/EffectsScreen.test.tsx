@@ -100,7 +100,7 @@ it('names the schedule that uses an effect before deleting it', async () => {
   });
   await showOptions('Pool Party');
   await pressButton('Delete');
-  expect(await screen.findByText(/used by “Summer”/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The schedule “Summer”/)).toBeOnTheScreen();
   await pressButton('Delete effect');
 
   await waitFor(() => expect(app.getRecords().effects).toEqual({}));

@@ -1,5 +1,5 @@
 import type { Effect } from '@eavelight/api';
-import { EFFECT_IDS_BY_HOLIDAY } from '@eavelight/core';
+import { getEffectKeywords } from '@eavelight/core';
 import { chunk } from 'es-toolkit';
 
 import { filterByName } from '../../components';
@@ -8,25 +8,19 @@ import type { ListedSection } from './useEffectSections';
 
 export const TILES_PER_ROW = 4;
 
-const HOLIDAYS_BY_EFFECT_ID = new Map(
-  Object.entries(EFFECT_IDS_BY_HOLIDAY).map(([holidayCode, effectId]) => [effectId, holidayCode]),
-);
-
 /** A horizontal slice of a section's card. */
 export type EffectRow = { key: string; isLast: boolean } & (
   | { type: 'heading'; sectionId: ListedSection['id']; effectCount: number }
   | { type: 'tiles'; effects: readonly Effect[] }
 );
 
-/** An effect also matches by its holiday, its pattern and its section. */
+/** An effect also matches by its keywords, its pattern and its section. */
 function searchSection({ id, effects }: ListedSection, query: string): readonly Effect[] {
   if (id === 'favorites') return [];
   const sectionTitle = i18n.t(`effects:sections.${id}`);
   const entries = effects.map((effect) => ({
     effect,
-    name: [effect.name, effect.pattern, sectionTitle, HOLIDAYS_BY_EFFECT_ID.get(effect.id)].join(
-      ' ',
-    ),
+    name: [effect.name, effect.pattern, sectionTitle, getEffectKeywords(effect.id)].join(' '),
   }));
   return filterByName(entries, query).map(({ effect }) => effect);
 }

@@ -4,14 +4,20 @@ import { i18n } from '../../i18n';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-/** Such as "“Evenings”, “Christmas”, “Easter” and 2 more". */
-export function formatNameList(records: readonly { name: string }[]): string {
+/** The values of a message about `records`. `names` reads like "“A”, “B”, “C” and 2 more". */
+export function getNameListValues(records: readonly { name: string }[]): {
+  count: number;
+  names: string;
+} {
   const names = records
     .slice(0, MAX_LISTED_NAME_COUNT)
     .map(({ name }) => `“${name}”`)
     .join(', ');
-  const count = records.length - MAX_LISTED_NAME_COUNT;
-  return count > 0 ? i18n.t('effects:moreNames', { names, count }) : names;
+  const omittedCount = records.length - MAX_LISTED_NAME_COUNT;
+  return {
+    count: records.length,
+    names: omittedCount > 0 ? i18n.t('effects:moreNames', { names, count: omittedCount }) : names,
+  };
 }
 
 /** Shortens `name` where the suffix would exceed the name limit. */

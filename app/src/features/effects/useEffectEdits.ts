@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showToast } from '../../components';
 import { useNetworkSync, useRecords, useSyncEngine } from '../../sync';
-import { formatNameList } from './formatNames';
+import { getNameListValues } from './formatNames';
 import type { NamedEffect } from './unsavedEffects';
 
 interface EffectEdits {
@@ -48,7 +48,7 @@ export function useEffectEdits(): EffectEdits {
     if (schedules.length === 0) return true;
     return confirmAction({
       title: t('editor.scheduledTitle'),
-      message: t('editor.scheduledMessage', { names: formatNameList(schedules) }),
+      message: t('editor.scheduledMessage', getNameListValues(schedules)),
       confirmLabel: t('editor.saveChanges'),
       isDestructive: false,
     });
@@ -66,15 +66,16 @@ export function useEffectEdits(): EffectEdits {
   }
 
   async function deleteEffect({ id, name }: Effect): Promise<boolean> {
-    const dependents = [
-      ...findSchedulesUsingEffect(records, id),
-      ...findScenesUsingEffect(records, id),
+    const schedules = findSchedulesUsingEffect(records, id);
+    const scenes = findScenesUsingEffect(records, id);
+    const sentences = [
+      t('deletion.message'),
+      schedules.length > 0 && t('deletion.scheduleUsage', getNameListValues(schedules)),
+      scenes.length > 0 && t('deletion.sceneUsage', getNameListValues(scenes)),
     ];
-    const usage =
-      dependents.length > 0 ? t('deletion.usage', { names: formatNameList(dependents) }) : '';
     const isConfirmed = await confirmAction({
       title: t('deletion.title', { name }),
-      message: `${t('deletion.message')} ${usage}`.trim(),
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('deletion.label'),
     });
     if (isConfirmed) await networkSync.submitEdit({ kind: 'deleteEffect', effectId: id });

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useOverlayStore } from '../../components/overlays/overlayStore';
+import { hideToast, useOverlayStore } from '../../components/overlays/overlayStore';
 import { type SyncNotice, useNetwork, useSyncState } from '../../sync';
 
 interface NoticePrompt {
@@ -28,6 +28,11 @@ export function useNoticePrompt(code: SyncNotice['code']): NoticePrompt {
     ),
   );
   if (nextNotice && nextNotice.id !== notice?.id && isScreenClear) setNotice(nextNotice);
+
+  // The toast that confirmed the rejected edit may still be visible.
+  useEffect(() => {
+    if (notice) hideToast();
+  }, [notice]);
 
   return {
     notice,

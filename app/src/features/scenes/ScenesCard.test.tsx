@@ -110,7 +110,7 @@ it('names the schedule that uses a scene before replacing it', async () => {
   await pressButton('Scene 2');
   await screen.findByRole('button', { name: 'Scene 2', selected: true });
   await selectOption('Scene 1', 'Replace with the current look');
-  await screen.findByText(/used by “Evenings”/);
+  await screen.findByText(/The schedule “Evenings”/);
   await pressButton('Replace scene');
   await waitFor(() =>
     expect(app.getScenes()[0]).toMatchObject({ name: 'Scene 1', state: { kelvin: 3100 } }),
@@ -120,7 +120,7 @@ it('names the schedule that uses a scene before replacing it', async () => {
 it('names the schedule that uses a scene before deleting it', async () => {
   const app = await openGroup(1);
   await selectOption('Scene 1', 'Delete');
-  await screen.findByText(/used by “Evenings”/);
+  await screen.findByText(/The schedule “Evenings”/);
   await pressButton('Delete scene');
   await waitFor(() => expect(app.getScenes()).toEqual([]));
   expect(Object.values(app.getRecords().schedules)[0].action.kelvin).toBe(3000);

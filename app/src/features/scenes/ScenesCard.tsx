@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AddTile,
+  Button,
   runWithErrorToast,
   SectionCard,
   showOptionsMenu,
@@ -30,6 +31,11 @@ export function ScenesCard({ groupId }: { groupId: string }): ReactElement {
   const preview = useLightPreview(target);
   const scenes = useRecords((records) => getGroupScenes(records.scenes, groupId));
   const activeScene = findActiveScene(scenes, preview.state);
+  const isFull = scenes.length >= MAX_SCENES_PER_GROUP;
+
+  function saveCurrentState(): void {
+    openSheet(createSceneDraft(groupId, preview));
+  }
 
   function moveScene(sourceIndex: number, targetIndex: number): void {
     const sceneIds = moveItem(scenes, sourceIndex, targetIndex).map(({ id }) => id);
@@ -84,11 +90,17 @@ export function ScenesCard({ groupId }: { groupId: string }): ReactElement {
             onLongPress={() => showSceneOptions(scene, index)}
           />
         ))}
-        <AddTile
-          label={t('saveAs')}
-          onPress={() => openSheet(createSceneDraft(groupId, preview))}
-        />
+        {!isFull && <AddTile label={t('saveAs')} onPress={saveCurrentState} />}
       </TileGrid>
+      {isFull && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="add"
+          label={t('saveAs')}
+          onPress={saveCurrentState}
+        />
+      )}
       <Text variant="secondary" color="muted">
         {t(scenes.length > 0 ? 'hint' : 'emptyHint')}
       </Text>

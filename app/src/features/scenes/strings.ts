@@ -18,13 +18,15 @@ export const scenesStrings = {
   replacement: {
     title: 'Replace “{{name}}”?',
     message: 'Its saved look will be lost.',
-    usage: 'It’s used by {{names}}, which will show the new look.',
+    usage_one: 'The schedule {{names}} will show the new look.',
+    usage_other: 'The schedules {{names}} will show the new look.',
     confirm: 'Replace scene',
   },
   deletion: {
     title: 'Delete “{{name}}”?',
     message: 'It’s removed for everyone who shares these lights.',
-    usage: 'It’s used by {{names}}, which will keep showing this look.',
+    usage_one: 'The schedule {{names}} will keep showing this look.',
+    usage_other: 'The schedules {{names}} will keep showing this look.',
     confirm: 'Delete scene',
   },
 } as const;

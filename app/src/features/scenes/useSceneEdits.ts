@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { confirmAction, promptForName, showToast } from '../../components';
 import { useControlPath, useLightCommands } from '../../control';
 import { useNetworkSync, useRecords, useSyncEngine } from '../../sync';
-import { formatNameList } from '../effects/formatNames';
+import { getNameListValues } from '../effects/formatNames';
 import { useEffectEdits } from '../effects/useEffectEdits';
 import type { SceneDraft } from './sceneDraft';
 
@@ -38,8 +38,7 @@ export function useSceneEdits(): SceneEdits {
     { id, name }: Scene,
   ): Promise<boolean> {
     const schedules = findSchedulesUsingScene(records, id);
-    const usage =
-      schedules.length > 0 ? t(`${change}.usage`, { names: formatNameList(schedules) }) : '';
+    const usage = schedules.length > 0 ? t(`${change}.usage`, getNameListValues(schedules)) : '';
     return confirmAction({
       title: t(`${change}.title`, { name }),
       message: `${t(`${change}.message`)} ${usage}`.trim(),

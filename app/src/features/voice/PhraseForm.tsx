@@ -10,9 +10,10 @@ const EXAMPLES = ['turnOn', 'random', 'white', 'effect'] as const;
 interface PhraseFormProps {
   /** Returns whether the phrase was understood. Other text stays in the field for correction. */
   onSubmit: (phrase: string) => boolean;
+  onFocus: () => void;
 }
 
-export function PhraseForm({ onSubmit }: PhraseFormProps): ReactElement {
+export function PhraseForm({ onSubmit, onFocus }: PhraseFormProps): ReactElement {
   const { t } = useTranslation('voice');
   const [text, setText] = useState('');
   const groupName = useRecords(({ groups }) => Object.values(groups)[0]?.name);
@@ -35,6 +36,7 @@ export function PhraseForm({ onSubmit }: PhraseFormProps): ReactElement {
           submitBehavior="submit"
           value={text}
           onChangeText={setText}
+          onFocus={onFocus}
           onSubmitEditing={submitText}
           className="flex-1"
         />

@@ -58,7 +58,7 @@ export function VoiceButton(): ReactElement {
           </Text>
         )}
         {result && <VoiceResultCard result={result} onUndo={undoResult} />}
-        <PhraseForm onSubmit={executeTypedPhrase} />
+        <PhraseForm onSubmit={executeTypedPhrase} onFocus={speech.cancelListening} />
       </Sheet>
     </>
   );

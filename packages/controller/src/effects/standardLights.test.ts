@@ -6,7 +6,12 @@ import {
 } from '@eavelight/mesh';
 
 import { buildRooflineLayout, createTestNetwork } from '../../../../test/controller';
-import { buildEffect, buildGateway, buildLightState } from '../../../../test/factories';
+import {
+  buildEffect,
+  buildGateway,
+  buildLightState,
+  buildSchedule,
+} from '../../../../test/factories';
 
 const PALETTE = ['#ff0000', '#00ff00', '#0000ff'];
 const LIGHT_NAMES = ['Light 1', 'Light 2', 'Light 3'];
@@ -171,4 +176,63 @@ it('resumes after the phone returns into range', async () => {
   network.simulator.updateCentral('phone', { isInRange: true });
   await phone.waitForConnection();
   expect((await recordKeyframes(15_000)).length).toBeGreaterThan(10);
+});
+
+it('lights a group of 200 at once, and leaves none dark when the app closes', async () => {
+  const layout = buildRooflineLayout(200, 'rgb');
+  const getGroupColors = () =>
+    new Set(layout.groups.Roofline.map((name) => network.getOutput(name).color));
+  await connectPhone(layout);
+  await playPattern('strobe');
+  expect(getGroupColors().size).toBe(1);
+  await phone.dispose();
+  await jest.advanceTimersByTimeAsync(2_000);
+  expect(getGroupColors()).toEqual(new Set(PALETTE));
+});
+
+describe('a schedule for 23:00', () => {
+  async function saveSchedule(action) {
+    const schedule = buildSchedule({
+      action,
+      groupIds: [network.getGroup('Roofline').id],
+      startKind: 'time',
+      startTime: '23:00',
+      endTime: '23:30',
+    });
+    network.backend.applyEdit({ kind: 'saveSchedules', schedules: [schedule] });
+    await phone.reconcile();
+  }
+
+  async function reachStartTime() {
+    network.simulator.setTime(Date.UTC(2027, 0, 15, 22, 59, 50));
+    await jest.advanceTimersByTimeAsync(20_000);
+  }
+
+  beforeEach(() => connectPhone({ ...buildRooflineLayout(3), network: { timezone: 'UTC' } }));
+
+  it('is stored without a keyframe, and the stream then resumes', async () => {
+    await playPattern('chase');
+    await saveSchedule(
+      buildLightState({ on: true, mode: 'color', r: 255, g: 255, b: 0, brightness: 100 }),
+    );
+    expect(getUniqueValues(await recordKeyframes(15_000), 'destination')).toHaveLength(3);
+    await phone.dispose();
+    await reachStartTime();
+    expect(new Set(getColors())).toEqual(new Set(['#ffff00']));
+  });
+
+  it('replaces a running stream', async () => {
+    await saveSchedule(
+      buildLightState({ on: true, mode: 'color', r: 255, g: 255, b: 0, brightness: 100 }),
+    );
+    await playPattern('strobe');
+    await reachStartTime();
+    expect(new Set(getColors())).toEqual(new Set(['#ffff00']));
+  });
+
+  it('is animated by the open app when it plays an effect', async () => {
+    await saveSchedule(buildLightState({ on: true, mode: 'effect', effectId: 'builtin-confetti' }));
+    await reachStartTime();
+    expect((await recordKeyframes(10_000)).length).toBeGreaterThan(10);
+  });
 });

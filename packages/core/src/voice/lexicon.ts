@@ -24,7 +24,7 @@ const WORDS_BY_CATEGORY = {
   clause: 'because since so as im its',
   /** Negations, exceptions and times, which an immediate command would contradict. */
   unsupported:
-    'dont not never except but unless if when until till after before tomorrow pm oclock noon midnight morning second seconds minute minutes hour hours schedule timer minus',
+    'dont not never stop except but unless if when until till after before tomorrow pm oclock noon midnight morning second seconds minute minutes hour hours schedule timer minus',
   filler: `please pls plz kindly thanks thank hey hi hello ok okay yes eavelight alexa siri google olly computer
     assistant system app robot bot pda cortana buddy dude
     can could would will may should must shall you i id we me us it them they is are be do ask mind help able possible

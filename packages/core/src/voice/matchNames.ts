@@ -5,8 +5,9 @@ import { findWordCategory, LEVEL_WORDS } from './lexicon';
 import { splitWords } from './splitWords';
 import type { NamedRecord } from './voiceCommand';
 
-/** Ranks a partial name below every exact or near-miss match of the same words. */
-const PARTIAL_MATCH_COST = 10;
+/** Costs between an exact name (0) and a near miss, which costs its edit distance. */
+const PLURAL_MATCH_COST = 0.25;
+const PARTIAL_MATCH_COST = 0.5;
 
 export interface NameMatch {
   startIndex: number;
@@ -52,7 +53,7 @@ function getMaxEditDistance(length: number): number {
 }
 
 function getNearMissCost(spoken: Span, name: Span): number | null {
-  if (spoken.key === `${name.key}s` || name.key === `${spoken.key}s`) return 1;
+  if (spoken.key === `${name.key}s` || name.key === `${spoken.key}s`) return PLURAL_MATCH_COST;
   const maxDistance = getMaxEditDistance(Math.max(spoken.key.length, name.key.length));
   if (Math.abs(spoken.key.length - name.key.length) > maxDistance || spoken.digits !== name.digits)
     return null;

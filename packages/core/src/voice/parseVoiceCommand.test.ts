@@ -86,6 +86,7 @@ describe('targets', () => {
     ['turn off the rooflin', ['Roofline']],
     ['turn off the lights on the patio', ['Patio']],
     ['turn off tree two', ['Tree 2']],
+    ['turn off the front', ['Front Porch']],
     ['cafe off', ['Café Lights']],
     ['turn off the patio, the front porch and the roofline', ['Patio', 'Front Porch', 'Roofline']],
   ])('resolves %j', (phrase, groupIds) => {
@@ -99,6 +100,9 @@ describe('targets', () => {
     ['turn off the patio lights and garage', 'garage'],
     ['turn off the side patio lights', 'side patio'],
     ['turn off the south wall', 'south wall'],
+    ['turn off the patio house', 'patio house'],
+    ['turn on the lower patio', 'lower patio'],
+    ['turn on the frosty', 'frosty'],
     ['turn off tree 3', 'tree 3'],
     ['dim the lights because the baby sleeps', 'baby sleeps'],
     ['movie night on the roofline', 'movie night'],
@@ -108,6 +112,11 @@ describe('targets', () => {
       errorCode: 'unknown_name',
       name,
     });
+  });
+
+  it('ignores a group named "Lights" beside another name', () => {
+    const groups = [...NAMES.groups, { id: 'Lights', name: 'Lights' }];
+    expect(parseVoiceCommand('patio lights off', { ...NAMES, groups }).groupIds).toEqual(['Patio']);
   });
 
   it('reports a name that matches two groups', () => {

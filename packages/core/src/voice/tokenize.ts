@@ -1,7 +1,7 @@
 import { clampKelvin, type Rgb } from '../color';
 import { findColor, findKelvin } from './colorWords';
 import { findWordCategory, LEVEL_WORDS, rewriteIdioms, type WordCategory } from './lexicon';
-import { findNameMatches, isPartialMatch, selectMatches } from './matchNames';
+import { findNameMatches, isPartialMatch, type NameMatch, selectMatches } from './matchNames';
 import type { NamedRecord, VoiceNames } from './voiceCommand';
 
 const MAX_COLOR_WORD_COUNT = 3;
@@ -91,16 +91,51 @@ function readTokens(spokenWords: readonly string[], isPhraseStart: boolean): Tok
   return tokens;
 }
 
+/** One misspelled word needs a cue: "turn on the front" must not play Frost on all lights. */
+function isPresetMatch(match: NameMatch, words: readonly string[]): boolean {
+  if (isPartialMatch(match)) return false;
+  if (match.cost === 0 || match.endIndex - match.startIndex > 1) return true;
+  return words
+    .map(findWordCategory)
+    .some((category) => category === 'scene' || category === 'effect');
+}
+
+/** A known word is part of a name in "the pool house" and "the lower deck". */
+function markNameWords(tokens: readonly Token[]): Token[] {
+  return tokens.map((token, index) => {
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    const isCompound =
+      token.type === 'filler' &&
+      token.words[0] === 'house' &&
+      isTokenType(previous, 'group', 'color', 'unknown');
+    const isAdjective =
+      isTokenType(token, 'increase', 'decrease') &&
+      previous?.words[0] === 'the' &&
+      isTokenType(next, 'group', 'light', 'unknown');
+    return isCompound || isAdjective ? { type: 'unknown', words: token.words } : token;
+  });
+}
+
+/** A group named "Lights" is not meant by "the patio lights". */
+function findGroupMatches(words: readonly string[], groups: VoiceNames['groups']): NameMatch[] {
+  const matches = findNameMatches(words, groups);
+  const specificMatches = matches.filter(
+    ({ startIndex, endIndex }) =>
+      findWordCategory(words.slice(startIndex, endIndex).join(' ')) !== 'light',
+  );
+  return specificMatches.length > 0 ? specificMatches : matches;
+}
+
 /** Matches names first, so that a name may contain any word, and classifies the remaining words. */
 export function tokenizeWords(
   words: readonly string[],
   { groups, scenes, effects }: VoiceNames,
 ): Token[] {
-  const presetMatches = findNameMatches(words, [...scenes, ...effects]).filter(
-    (match) => !isPartialMatch(match),
+  const presetMatches = findNameMatches(words, [...scenes, ...effects]).filter((match) =>
+    isPresetMatch(match, words),
   );
   const matches = selectMatches([
-    ...findNameMatches(words, groups).map((match) => ({ ...match, type: 'group' as const })),
+    ...findGroupMatches(words, groups).map((match) => ({ ...match, type: 'group' as const })),
     ...presetMatches.map((match) => ({ ...match, type: 'preset' as const })),
   ]);
   const tokens: Token[] = [];
@@ -110,5 +145,5 @@ export function tokenizeWords(
     tokens.push({ type, records, words: words.slice(startIndex, endIndex) });
     index = endIndex;
   }
-  return [...tokens, ...readTokens(words.slice(index), index === 0)];
+  return markNameWords([...tokens, ...readTokens(words.slice(index), index === 0)]);
 }

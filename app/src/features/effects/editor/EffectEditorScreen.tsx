@@ -111,6 +111,7 @@ export function EffectEditorScreen({
             <TextField
               ref={field.ref}
               label={t('common:name')}
+              placeholder={t('editor.namePlaceholder')}
               autoCapitalize="words"
               enterKeyHint="done"
               value={field.value}
