@@ -33,7 +33,13 @@ export function PickerField<Value extends string | number>({
   const pickerProps = {
     accessibilityLabel: label,
     selectedValue: value,
-    onValueChange: (selectedValue: Value) => onChange(selectedValue),
+    // The picker may report a numeric value as a string.
+    onValueChange: (selectedValue: Value) => {
+      const selectedOption = options.find(
+        (option) => String(option.value) === String(selectedValue),
+      );
+      if (selectedOption) onChange(selectedOption.value);
+    },
   };
 
   if (Platform.OS === 'ios') {

@@ -1,8 +1,8 @@
 import { memo, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { BULB_DOTS_PATH, VIEW_BOX, WINDOW_PANES_PATH } from './houseGeometry';
+import { BULB_DOTS_PATH, WINDOW_PANES_PATH } from './houseGeometry';
+import { HouseLayer } from './HouseLayer';
 
 const LAMP_COLOR = '#f3c882';
 const PATH_LIGHT_XS = [62, 112, 162, 238];
@@ -11,13 +11,7 @@ const PATH_LIGHT_XS = [62, 112, 162, 238];
 export const HouseGlow = memo(function HouseGlow({ color }: { color: string | undefined }) {
   const id = useId();
   return (
-    <Svg
-      style={StyleSheet.absoluteFill}
-      width="100%"
-      height="100%"
-      viewBox={VIEW_BOX}
-      preserveAspectRatio="none"
-    >
+    <HouseLayer>
       <Defs>
         <RadialGradient id={`${id}ambient`}>
           <Stop offset={0} stopColor={color} stopOpacity={0.17} />
@@ -45,6 +39,6 @@ export const HouseGlow = memo(function HouseGlow({ color }: { color: string | un
           <Circle cx={x} cy={162} r={1.5} fill="#ffe9c2" />
         </G>
       ))}
-    </Svg>
+    </HouseLayer>
   );
 });

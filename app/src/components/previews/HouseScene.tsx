@@ -1,6 +1,5 @@
 import { memo, type ReactElement, useId } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, {
+import {
   Circle,
   Defs,
   G,
@@ -19,9 +18,9 @@ import {
   GROUND_Y,
   SCENE_HEIGHT,
   SCENE_WIDTH,
-  VIEW_BOX,
   WINDOW_PANES_PATH,
 } from './houseGeometry';
+import { HouseLayer } from './HouseLayer';
 
 const BEAM_SHAPE = `h-1.5l-5 34v18h${BULB_PITCH}v-18l-5 -34z`;
 const BRIGHT_STARS = 'M28 30h.1M92 14h.1M141 33h.1M251 15h.1M297 44h.1M381 62h.1';
@@ -82,13 +81,7 @@ function Building(): ReactElement {
 export const HouseScene = memo(function HouseScene({ isLit }: { isLit: boolean }) {
   const id = useId();
   return (
-    <Svg
-      style={StyleSheet.absoluteFill}
-      width="100%"
-      height="100%"
-      viewBox={VIEW_BOX}
-      preserveAspectRatio="none"
-    >
+    <HouseLayer>
       <Defs>
         <LinearGradient id={`${id}sky`} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor="#0a0f1f" />
@@ -123,6 +116,6 @@ export const HouseScene = memo(function HouseScene({ isLit }: { isLit: boolean }
         <Rect y={GROUND_Y} width={SCENE_WIDTH} height={SCENE_HEIGHT - GROUND_Y} fill="#0a0f1f" />
         <Path d="M188 156h24l12 24h-48zM282 156h66l26 24h-88z" fill="#141c31" />
       </G>
-    </Svg>
+    </HouseLayer>
   );
 });

@@ -2,12 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { buildEffect, buildLightState } from '../../../../test/factories';
 import { PixelColumns } from './PixelColumns';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.useFakeTimers();
+
+beforeAll(async () => {
+  // Importing Reanimated queues its frame callback setup on real timers.
+  await new Promise((resolve) => scheduleOnUI(resolve));
+  jest.useFakeTimers();
+});
 
 /** The distinct colors that the first pixel of a red and blue chase shows within two seconds. */
 function collectFirstPixelColors({ isFocused = true, isMotionReduced = false, isAnimated = true }) {

@@ -1,6 +1,5 @@
 export const SCENE_WIDTH = 400;
 export const SCENE_HEIGHT = 180;
-export const VIEW_BOX = `0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`;
 export const GROUND_Y = 156;
 
 export const BULB_COUNT = 25;
