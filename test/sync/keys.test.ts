@@ -33,6 +33,15 @@ test('keys are available after an offline restart', async () => {
   expect(phone.networkState.keys).toEqual(await phone.engine.api.getKeys(NETWORK_ID));
 });
 
+test("a closed network's key generations can be read", async () => {
+  const phone = await fixture.startSyncedPhone();
+  const { generations } = phone.networkState.keys;
+  phone.closeNetwork();
+  await phone.restart();
+
+  expect(await phone.engine.loadKeyGenerations(NETWORK_ID)).toEqual(generations);
+});
+
 test('a damaged chunk of device keys is fetched again', async () => {
   const phone = await fixture.startSyncedPhone();
   const chunkKey = [...phone.storage.values.keys()].find((key) =>

@@ -110,6 +110,17 @@ test("another phone's edit arrives unasked and keeps the identity of other recor
   expect(phone.records.configurations).toBe(previousRecords.configurations);
 });
 
+test('a server that was restored from a backup is downloaded again', async () => {
+  fixture.server.applyEdit(NETWORK_ID, { kind: 'updateNetwork', changes: { name: 'Cabin' } });
+  const phone = await fixture.startSyncedPhone();
+
+  fixture.seedNetwork({ devices: [buildDevice()] });
+  await fixture.reconnect(phone);
+
+  expect(phone.records).toEqual(fixture.serverRecords);
+  expect(phone.state.networks).toMatchObject([{ name: 'Front House' }]);
+});
+
 test('the gateway status reaches the open network and the list', async () => {
   const phone = await fixture.startSyncedPhone();
   const gateway = buildGateway();

@@ -128,6 +128,25 @@ test('deleting the account leaves nothing on the phone', async () => {
   expect([...phone.storage.values.keys(), ...phone.secureStorage.values.keys()]).toEqual([]);
 });
 
+test('signing out of all phones is not reported as an expired session', async () => {
+  const [phone, otherPhone] = [await fixture.startSyncedPhone(), await fixture.startSyncedPhone()];
+
+  await phone.engine.signOutAll();
+
+  expect(phone.state).toMatchObject({ sessionStatus: 'signedOut', expiredEmail: null });
+  await waitUntil(() => expect(otherPhone.state.expiredEmail).toBe(fixture.owner.user.email));
+});
+
+test('leaving a network uploads its queued edits first', async () => {
+  const phone = await fixture.startSyncedPhone(fixture.addMember('installer'));
+  await phone.network.submitEdit(renameEdit);
+
+  await phone.engine.leaveNetwork(NETWORK_ID);
+
+  expect(fixture.serverRecords.groups[group.id].name).toBe('Porch');
+  expect(phone.state).toMatchObject({ networks: [], notices: [] });
+});
+
 test('a profile edit shows offline and merges with a change from another phone', async () => {
   const phone = await fixture.startPhone(fixture.owner, { isConnected: false });
   await phone.engine.updateUser({ notificationSettings: { email: false } });

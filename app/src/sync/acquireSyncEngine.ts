@@ -17,7 +17,12 @@ interface SharedEngine {
 const connectivity: Connectivity = {
   subscribe(listener) {
     let isConnected = true;
+    let connection: string | null = null;
     const unsubscribeFromNetInfo = NetInfo.addEventListener((state) => {
+      // NetInfo also reports changes of signal strength, which need no sync.
+      const previousConnection = connection;
+      connection = `${state.type} ${state.isConnected} ${state.isInternetReachable}`;
+      if (connection === previousConnection) return;
       isConnected = state.isConnected !== false;
       listener(isConnected);
     });

@@ -215,6 +215,8 @@ export class SyncEngine {
   private endSession(token: string | null, expiredEmail: string | null = null): Promise<void> {
     return this.transitions.run(async () => {
       const { account } = this;
+      // The 401 that follows a voluntary sign-out can arrive before that request's own response.
+      if (!account && !expiredEmail) this.store.setState({ expiredEmail: null });
       if (!account || account.token !== token) return;
       this.account = null;
       this.store.setState({ ...SIGNED_OUT_STATE, expiredEmail });

@@ -1,6 +1,6 @@
 import type { ApiClient, Network } from '@eavelight/api';
 import { SerialQueue } from '@eavelight/mesh';
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { networkSchema } from '../cache/recordSchemas';
@@ -36,21 +36,28 @@ export class NetworkList {
     return this.value.networks.find(({ id }) => id === networkId);
   }
 
-  /** Discards a response that may predate joining or leaving a network on this phone. */
   async fetchNetworks(api: ApiClient): Promise<void> {
     const initialChangeCount = this.membershipChangeCount;
+    const initialNetworks = this.value.networks;
     const { networks } = await api.listNetworks();
+    // The response may predate a network that was joined, left or pulled during the request.
     if (initialChangeCount !== this.membershipChangeCount) return this.fetchNetworks(api);
-    await this.saveChanges({
-      networks: networks.map((network) => this.selectNewer(network)),
-      isFetched: true,
-    });
+    const pulledNetworks = difference(this.value.networks, initialNetworks);
+    const selectNewer = (network: Network): Network =>
+      pulledNetworks.find(({ id, revision }) => id === network.id && revision > network.revision) ??
+      network;
+    await this.saveChanges({ networks: networks.map(selectNewer), isFetched: true });
   }
 
   saveNetwork(network: Network): Promise<void> {
-    if (!this.findNetwork(network.id)) this.membershipChangeCount += 1;
-    const others = this.value.networks.filter(({ id }) => id !== network.id);
-    return this.saveChanges({ networks: [...others, this.selectNewer(network)] });
+    const { networks } = this.value;
+    if (this.findNetwork(network.id)) {
+      return this.saveChanges({
+        networks: networks.map((other) => (other.id === network.id ? network : other)),
+      });
+    }
+    this.membershipChangeCount += 1;
+    return this.saveChanges({ networks: [...networks, network] });
   }
 
   removeNetwork(networkId: string): Promise<void> {
@@ -64,11 +71,6 @@ export class NetworkList {
 
   waitUntilIdle(): Promise<void> {
     return this.writes.run(() => Promise.resolve());
-  }
-
-  private selectNewer(network: Network): Network {
-    const cachedNetwork = this.findNetwork(network.id);
-    return cachedNetwork && cachedNetwork.revision > network.revision ? cachedNetwork : network;
   }
 
   private async saveChanges(changes: Partial<StoredList>): Promise<void> {

@@ -12,6 +12,7 @@ import { difference } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../dependencies';
+import { clearStorage } from '../storage/scopedStorage';
 import { parseValue, serializeValue } from '../storage/storedValue';
 import { decodeChunk, type StoredRecord } from './chunkCodec';
 import { type ChunkEntry, planChunkWrites } from './chunkLayout';
@@ -73,6 +74,11 @@ export class RecordCache {
     this.records = null;
     this.manifest = null;
     this.chunksByTable.clear();
+  }
+
+  async clear(): Promise<void> {
+    await clearStorage(this.storage);
+    this.unload();
   }
 
   /** Changes the network in memory, for live fields that have no revision. */

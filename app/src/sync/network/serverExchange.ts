@@ -121,11 +121,10 @@ export class ServerExchange {
   }
 
   private async pullRecords(): Promise<void> {
-    const { api, networkList, queue } = this.context;
+    const { networkList, queue } = this.context;
     const { cache, keyStore, networkId } = this.replica;
     const acknowledgedEntries = queue.getAcknowledgedEntries(networkId);
-    const onPage = (page: ChangePage): Promise<void> => this.savePage(page);
-    await pullChanges(api, { networkId, cursor: cache.cursor, onPage });
+    await this.readChangeFeed();
     if (!cache.records) return;
 
     const { effects, network } = cache.records;
@@ -134,6 +133,19 @@ export class ServerExchange {
     const releasedIds = acknowledgedEntries.flatMap(({ edit }) => getReleasedDeviceIds(edit));
     await keyStore.removeLocalDeviceKeys(releasedIds);
     await queue.removeEntries(acknowledgedEntries);
+  }
+
+  /** A revision decreases when the server is restored from a backup, which invalidates the cursor. */
+  private async readChangeFeed(): Promise<void> {
+    const { cache, networkId } = this.replica;
+    const cachedRevision = cache.records?.network.revision ?? 0;
+    await pullChanges(this.context.api, {
+      networkId,
+      cursor: cache.cursor,
+      onPage: (page) =>
+        page.network.revision < cachedRevision ? cache.clear() : this.savePage(page),
+    });
+    if (!cache.records) await this.readChangeFeed();
   }
 
   /** Saves the keys first, so that the records never name a key that this phone lacks. */

@@ -1,8 +1,15 @@
 import type { Network, User, UserUpdate } from '@eavelight/api';
 
 import { getNetworkKeysName } from '../../storage/accountStorage';
-import type { QueuedEdit } from '../edit';
+import type { Edit, QueuedEdit } from '../edit';
 import { mergeChanges } from './recordsDraft';
+
+const LIST_EDIT_KINDS: readonly Edit['kind'][] = [
+  'createNetwork',
+  'updateNetwork',
+  'createDevice',
+  'removeDevices',
+];
 
 export function applyUserUpdate(
   user: User,
@@ -53,7 +60,7 @@ export function applyNetworkListEdits(
   const networksById = new Map(networks.map((network) => [network.id, network]));
   for (const entry of entries) {
     const { networkId: id, edit, createdAt } = entry;
-    if (id === null) continue;
+    if (id === null || !LIST_EDIT_KINDS.includes(edit.kind)) continue;
     const network = networksById.get(id);
     if (network) {
       const deviceCount = Math.max(0, network.deviceCount + getDeviceCountChange(entry));
