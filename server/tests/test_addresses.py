@@ -69,10 +69,12 @@ def test_address_released_by_sign_out_is_reassigned_above_its_lease(owner, join_
 
 
 def test_reassigned_address_never_returns_to_an_earlier_iv_index(owner, network, join_network):
+    member = join_network("member")
     request_lease(network, CREATOR_ID, iv_index=2)
+
     owner.post("/auth/sign-out")
 
-    assert request_lease(join_network("member")) == (0x7FFF, 2, LEASE_SIZE, 2 * LEASE_SIZE)
+    assert request_lease(member) == (0x7FFF, 2, LEASE_SIZE, 2 * LEASE_SIZE)
 
 
 def test_twelve_reinstalls_fit_a_replay_list_of_ten(network, sign_in):
