@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 interface Column {
   label: string;
-  unit: 'month' | 'date' | 'hours' | 'minutes';
+  unit: 'year' | 'month' | 'date' | 'hours' | 'minutes';
   pattern: string;
   firstValue: number;
   valueCount: number;
@@ -23,6 +23,7 @@ function getColumns({ mode, value }: DateTimePickerProps): Column[] {
     : [
         { label: 'Month', unit: 'month', pattern: 'MMMM', firstValue: 0, valueCount: 12, selectedValue: value.getMonth() },
         { label: 'Day', unit: 'date', pattern: 'd', firstValue: 1, valueCount: getDaysInMonth(value), selectedValue: value.getDate() },
+        { label: 'Year', unit: 'year', pattern: 'yyyy', firstValue: value.getFullYear() - 1, valueCount: 6, selectedValue: value.getFullYear() },
       ];
 }
 
