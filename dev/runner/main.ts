@@ -60,6 +60,21 @@ function startApp(): Promise<RunningProcess> {
   });
 }
 
+function startConsole(): Promise<RunningProcess> {
+  return startProcess({
+    command: process.execPath,
+    args: [
+      join(require.resolve('vite/package.json'), '../bin/vite.js'),
+      `--host=${HOST}`,
+      `--port=${PORTS.console}`,
+    ],
+    directory: 'web',
+    environment: { API_URL },
+    readyPattern: /Local:|Network:/,
+    onOutput: createLogger('console'),
+  });
+}
+
 function printSummary(): void {
   const emails = Object.values(TEST_LOGINS).map(({ email }) => email);
   console.log(`
@@ -87,6 +102,7 @@ async function main(): Promise<void> {
     startApiProcess([`--port=${PORTS.api}`], createLogger('server')),
     startSimulator(),
     startApp(),
+    startConsole(),
   ]);
   await seedSampleData(API_URL, createSimulatorControl(SIMULATOR_URL), STATE_DIRECTORY);
   printSummary();

@@ -1,0 +1,13 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/console/',
+  plugins: [react()],
+  clearScreen: false,
+  server: {
+    strictPort: true,
+    // The console calls the API on its own origin, as it does when the server serves it.
+    proxy: { '^/(?!console|$)': { target: process.env.API_URL, ws: true } },
+  },
+});
