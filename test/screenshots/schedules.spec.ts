@@ -40,6 +40,7 @@ test('schedule list and calendar', async ({ openPhone, owner, simulator }) => {
   await owner.api.saveSchedules(house.id, { schedules: [nightGlow] });
   const page = await openPhone({ email: owner.user.email });
   await openConnectedNetwork(page, house.name);
+  await expect(page.getByRole('switch', { name: /Front Path/ })).toBeChecked();
   await captureScreen(page, 'schedules-home');
   await page.getByRole('switch', { name: /Front Path/ }).click();
   await getTopButton(page, 'Resume schedule').scrollIntoViewIfNeeded();

@@ -20,7 +20,6 @@ import { useNetwork, useNetworkSync } from '../../sync';
 import {
   convertFormValuesToLocation,
   convertLocationToFormValues,
-  COORDINATE_EXAMPLES,
   getCoordinateError,
   type LocationFormValues,
 } from './locationForm';
@@ -85,7 +84,6 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactEl
                 <TextField
                   ref={field.ref}
                   label={t(axis)}
-                  placeholder={COORDINATE_EXAMPLES[axis]}
                   keyboardType="numbers-and-punctuation"
                   autoCapitalize="characters"
                   autoCorrect={false}

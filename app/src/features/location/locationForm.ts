@@ -9,7 +9,7 @@ import {
 
 import { i18n } from '../../i18n';
 
-export const COORDINATE_EXAMPLES = { latitude: '39.74', longitude: '-104.99' };
+const COORDINATE_EXAMPLES = { latitude: '39.74', longitude: '-104.99' };
 
 /** Solar noon is within these wall-clock hours everywhere; western China is the latest. */
 const SOLAR_NOON_HOURS = { earliest: 10, latest: 15 };

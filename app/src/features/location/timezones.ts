@@ -1,6 +1,6 @@
 import { isValidTimezone } from '@eavelight/core';
 import { rawTimeZones } from '@vvo/tzdb';
-import { once } from 'es-toolkit';
+import { once, uniq } from 'es-toolkit';
 
 export interface TimezoneOption {
   /** The IANA identifier. */
@@ -9,6 +9,7 @@ export interface TimezoneOption {
   name: string;
   title: string;
   subtitle?: string;
+  countryCode?: string;
 }
 
 /** Such as "Mountain Time (Denver)". An alias takes the name of its canonical zone. */
@@ -23,19 +24,22 @@ export function formatTimezone(timezone: string): string {
 const getSupportedOptions = once((): TimezoneOption[] =>
   rawTimeZones
     .filter(({ name }) => isValidTimezone(name))
-    .map(({ name: id, group, countryName, mainCities }) => {
+    .map(({ name: id, group, countryCode, countryName, mainCities }) => {
       const title = formatTimezone(id);
       const subtitle = [countryName, mainCities.join(', ')].filter(Boolean).join(' · ');
-      return { id, title, subtitle, name: [title, subtitle, ...group].join(' ') };
+      return { id, title, subtitle, countryCode, name: [title, subtitle, ...group].join(' ') };
     }),
 );
 
-/** Every supported zone from west to east, preceded by `firstTimezone`. */
-export function getTimezoneOptions(firstTimezone: string): TimezoneOption[] {
+/** Every supported zone: `selectedTimezone`, the rest of its country, then west to east. */
+export function getTimezoneOptions(selectedTimezone: string): TimezoneOption[] {
   const options = getSupportedOptions();
-  const title = formatTimezone(firstTimezone);
-  return [
-    options.find(({ id }) => id === firstTimezone) ?? { id: firstTimezone, title, name: title },
-    ...options.filter(({ id }) => id !== firstTimezone),
-  ];
+  const title = formatTimezone(selectedTimezone);
+  const selected = options.find(({ id }) => id === selectedTimezone) ?? {
+    id: selectedTimezone,
+    title,
+    name: title,
+  };
+  const countryOptions = options.filter(({ countryCode }) => countryCode === selected.countryCode);
+  return uniq([selected, ...countryOptions, ...options]);
 }

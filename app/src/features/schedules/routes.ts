@@ -5,8 +5,16 @@ import { EveryEveningScreen } from './shortcuts/EveryEveningScreen';
 import { HolidaysScreen } from './shortcuts/HolidaysScreen';
 
 export type SchedulesParamList = {
-  /** Edits `scheduleId`, copies `sourceScheduleId`, or starts a new schedule for `groupId`. */
-  ScheduleEditor: { scheduleId?: string; sourceScheduleId?: string; groupId?: string };
+  ScheduleEditor: {
+    /** The schedule to edit. */
+    scheduleId?: string;
+    /** The schedule to copy. */
+    sourceScheduleId?: string;
+    /** The group of a new schedule. */
+    groupId?: string;
+    /** The "MM-DD" on which a new schedule repeats. Without it, the schedule is daily. */
+    yearlyDate?: string;
+  };
   ScheduleYear: { groupId: string };
   EveryEvening: undefined;
   Holidays: undefined;

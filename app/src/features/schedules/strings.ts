@@ -67,9 +67,11 @@ export const schedulesStrings = {
   storage: {
     headline: 'Set on your lights until {{date}}',
     validUntil:
-      'Your lights are set until {{date}}. Open Eavelight near them before then to extend it.',
-    validUntilWithGateway: 'Your lights are set until {{date}}. Your gateway keeps extending that.',
-    expired: 'Your lights were set until {{date}}. Open Eavelight near them to refresh them.',
+      'On their own, your lights know every date until {{date}}, then keep their usual evenings. Opening Eavelight near them extends that.',
+    validUntilWithGateway:
+      'On their own, your lights know every date until {{date}}. Your gateway keeps extending that.',
+    expired:
+      'Your lights only knew their dates until {{date}}. Open Eavelight near them to refresh them.',
     approximateSun:
       'Some lights use approximate sunset and sunrise times. A phone or a gateway nearby keeps them exact.',
     roundedSun:
@@ -116,7 +118,7 @@ export const schedulesStrings = {
     overviewLabel: 'Year at a glance. Go to the months',
     litNights_one: '{{count}} night lit',
     litNights_other: '{{count}} nights lit',
-    specialNights: '{{count}} for special dates',
+    specialNights: '{{count}} special',
     dayLabel: '{{date}}: {{names}}',
     today: 'Today',
     nothing: 'Nothing scheduled',
@@ -128,7 +130,8 @@ export const schedulesStrings = {
     range: '{{start}} – {{end}}',
     onlySchedule: 'Nothing else is scheduled at this time.',
     resumed: 'Takes over when the schedule before it ends.',
-    overrides: 'Runs instead of “{{name}}”: {{reason}}.',
+    overrides: 'Runs instead of {{names}}: {{reason}}.',
+    addForDate: 'Add a schedule for this date',
   },
   reasons: {
     higherPriority: 'it has the higher priority',
@@ -147,8 +150,7 @@ export const schedulesStrings = {
       '{{count}} of these lights can’t store this schedule. It needs a gateway to follow it.',
     needsGateway_other:
       '{{count, number}} of these lights can’t store this schedule. They need a gateway to follow it.',
-    willFlash:
-      'Some lights will flash briefly while they store this, then go back to how they were.',
+    willFlash: 'Some lights will flash briefly as they store this. That’s normal.',
     willFlashSummary: 'Lights will flash',
   },
   firstRun: {

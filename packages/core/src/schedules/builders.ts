@@ -7,7 +7,6 @@ import {
   convertFormValuesToSchedule,
   DEFAULT_PRIORITY,
   getDefaultScheduleFormValues,
-  getEditableFields,
   MAX_PRIORITY,
   type ScheduleFormValues,
 } from './form';
@@ -16,14 +15,11 @@ import { getSchedulePlan, type ScheduleRecords } from './plan';
 /** Below the editor's default, so that any schedule added later overrides "Every evening". */
 const EVERYDAY_PRIORITY = 3;
 
-export interface NewScheduleOptions {
+export interface ShortcutOptions {
+  groupIds: readonly string[];
   createId: () => string;
   /** `createdAt` in milliseconds. */
   now: number;
-}
-
-export interface ShortcutOptions extends NewScheduleOptions {
-  groupIds: readonly string[];
 }
 
 function buildSunsetSchedule(
@@ -105,18 +101,4 @@ export function buildHolidaySchedules(
         },
       ),
     );
-}
-
-/** A copy named `name`, which is shortened to the name limit. */
-export function duplicateSchedule(
-  schedule: ScheduleWrite,
-  name: string,
-  { createId, now }: NewScheduleOptions,
-): ScheduleWrite {
-  return {
-    ...getEditableFields(schedule),
-    id: createId(),
-    createdAt: new Date(now).toISOString(),
-    name: Array.from(name).slice(0, LIMITS.nameLength).join('').trim(),
-  };
 }

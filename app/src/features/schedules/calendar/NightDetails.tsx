@@ -2,19 +2,24 @@ import type { Group } from '@eavelight/api';
 import {
   type EpochDay,
   explainSegment,
+  formatMonthDay,
   getNights,
   getSchedulePlan,
   getTimelineRange,
   type NightSegment,
   type SegmentExplanation,
+  sortByName,
 } from '@eavelight/core';
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, EmptyState, IconButton, ListRow, Text } from '../../../components';
+import { Button, Divider, EmptyState, IconButton, ListRow, Text } from '../../../components';
 import { i18n } from '../../../i18n';
+import { getNameListValues } from '../../effects/formatNames';
 import { ActionSwatch } from '../ActionSwatch';
+import type { SchedulesParamList } from '../routes';
 import { describeAction, describeDates } from '../text/describeSchedule';
 import { formatTime } from '../text/formatDates';
 import { useScheduleContext } from '../useScheduleContext';
@@ -29,9 +34,13 @@ function describeHours({ startsAt, endsAt, occurrence }: NightSegment, timezone:
 
 function describeReasons({ isResumed, overrides }: SegmentExplanation): string {
   const t = i18n.getFixedT(null, 'schedules');
-  const sentences: string[] = overrides.map(({ schedule, reason }) =>
-    t('calendar.overrides', { name: schedule.name, reason: t(`reasons.${reason}`) }),
-  );
+  const sentences: string[] = uniq(overrides.map(({ reason }) => reason)).map((reason) => {
+    const schedules = overrides
+      .filter((override) => override.reason === reason)
+      .map(({ schedule }) => schedule);
+    const { names } = getNameListValues(sortByName(schedules));
+    return t('calendar.overrides', { names, reason: t(`reasons.${reason}`) });
+  });
   if (isResumed) sentences.unshift(t('calendar.resumed'));
   return sentences.length > 0 ? sentences.join(' ') : t('calendar.onlySchedule');
 }
@@ -40,10 +49,15 @@ interface NightDetailsProps {
   group: Group;
   day: EpochDay;
   onDayChange: (day: EpochDay) => void;
-  onEdit: (scheduleId: string) => void;
+  onOpenEditor: (params: SchedulesParamList['ScheduleEditor']) => void;
 }
 
-export function NightDetails({ group, day, onDayChange, onEdit }: NightDetailsProps): ReactElement {
+export function NightDetails({
+  group,
+  day,
+  onDayChange,
+  onOpenEditor,
+}: NightDetailsProps): ReactElement {
   const { t } = useTranslation('schedules', { keyPrefix: 'calendar' });
   const { records, timezone, today } = useScheduleContext();
   const nights = getNights(records, group.id, day, 1);
@@ -53,7 +67,7 @@ export function NightDetails({ group, day, onDayChange, onEdit }: NightDetailsPr
   return (
     <>
       {night && night.segments.length > 0 ? (
-        <View>
+        <View className="pb-1.5">
           <TimelineAxis range={range} />
           <NightTrack night={night} range={range} />
         </View>
@@ -66,7 +80,7 @@ export function NightDetails({ group, day, onDayChange, onEdit }: NightDetailsPr
             leading={<ActionSwatch action={segment.schedule} size={44} />}
             title={segment.schedule.name}
             subtitle={`${describeAction(segment.schedule)} · ${describeDates(segment.schedule, day)}`}
-            onPress={() => onEdit(segment.schedule.id)}
+            onPress={() => onOpenEditor({ scheduleId: segment.schedule.id })}
           />
           <View className="pl-14">
             <Text variant="secondary" weight="semibold">
@@ -78,6 +92,13 @@ export function NightDetails({ group, day, onDayChange, onEdit }: NightDetailsPr
           </View>
         </View>
       ))}
+      <Button
+        variant="link"
+        icon="add"
+        label={t('addForDate')}
+        className="-my-2"
+        onPress={() => onOpenEditor({ groupId: group.id, yearlyDate: formatMonthDay(day) })}
+      />
       <Divider />
       {/* At the bottom, the arrows stay under the thumb when the sheet's height changes. */}
       <View className="flex-row items-center gap-2">

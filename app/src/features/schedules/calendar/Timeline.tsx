@@ -53,7 +53,9 @@ export function TimelineAxis({
 /** One night's segments in their colors. A lower brightness is drawn dimmer. */
 export function NightTrack({ night, range }: { night: Night; range: MinuteRange }): ReactElement {
   return (
-    <View className="h-4 overflow-hidden rounded-full bg-preview px-px">
+    <View
+      className={`h-4 overflow-hidden rounded-full px-px ${night.segments.length > 0 ? 'bg-preview' : 'bg-inset'}`}
+    >
       <View className="flex-1">
         {night.segments.map((segment) => {
           const { left, width } = getSegmentExtent(segment, range);

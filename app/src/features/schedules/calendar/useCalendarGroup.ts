@@ -1,7 +1,9 @@
 import type { Group, NetworkRecords } from '@eavelight/api';
 import { getSchedulePlan, sortByName } from '@eavelight/core';
-import { orderBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+
+import { getDefaultGroups } from '../getDefaultGroups';
 
 export interface CalendarGroupSelection {
   groups: Group[];
@@ -10,23 +12,21 @@ export interface CalendarGroupSelection {
   selectGroup: (groupId: string | null) => void;
 }
 
-/** Until the user selects a group, it is the one with the most schedules, then the most devices. */
+/** Until the user selects a group, it is the one with the most schedules. */
 export function useCalendarGroup(
   records: NetworkRecords,
   initialGroupId: string | null = null,
 ): CalendarGroupSelection {
   const [selectedGroupId, selectGroup] = useState(initialGroupId);
   const groups = useMemo(() => sortByName(Object.values(records.groups)), [records.groups]);
-  const { getGroupSet } = getSchedulePlan(records);
   const group = useMemo(
     () =>
       groups.find(({ id }) => id === selectedGroupId) ??
-      orderBy(
-        groups,
-        [({ id }) => getGroupSet(id).schedules.length, ({ deviceIds }) => deviceIds.length],
-        ['desc', 'desc'],
-      )[0],
-    [groups, selectedGroupId, getGroupSet],
+      maxBy(
+        [...getDefaultGroups(records), ...groups],
+        ({ id }) => getSchedulePlan(records).getGroupSet(id).schedules.length,
+      ),
+    [records, groups, selectedGroupId],
   );
   return { groups, group, selectGroup };
 }

@@ -24,9 +24,7 @@ export function useNightSheet(group: Group): NightSheetControls {
           group={group}
           day={day}
           onDayChange={setDay}
-          onEdit={(scheduleId) =>
-            closeSheet(() => navigation.navigate('ScheduleEditor', { scheduleId }))
-          }
+          onOpenEditor={(params) => closeSheet(() => navigation.navigate('ScheduleEditor', params))}
         />
       </Sheet>
     ),

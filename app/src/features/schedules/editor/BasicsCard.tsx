@@ -52,11 +52,11 @@ export function BasicsCard({ draft }: { draft: ScheduleWrite }): ReactElement {
         error={name.error}
         onChangeText={name.onChange}
       />
-      <View className="flex-row gap-2.5">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-3">
+        <View className="min-w-[156px] flex-1">
           <GroupsField groupIds={groupIds.value} onChange={groupIds.onChange} />
         </View>
-        <View className="flex-1">
+        <View className="min-w-[156px] flex-1">
           <ButtonField
             label={t('editor.show')}
             value={missingSelection?.prompt ?? describeAction(action)}

@@ -12,11 +12,14 @@ import type { SchedulesParamList } from '../routes';
 
 export function getInitialValues(
   records: NetworkRecords,
-  { scheduleId, sourceScheduleId, groupId }: SchedulesParamList['ScheduleEditor'],
+  { scheduleId, sourceScheduleId, groupId, yearlyDate }: SchedulesParamList['ScheduleEditor'],
 ): ScheduleFormValues {
   const sourceId = scheduleId ?? sourceScheduleId;
   const source = sourceId === undefined ? undefined : records.schedules[sourceId];
-  if (!source) return getDefaultScheduleFormValues(records.network, compact([groupId]));
+  if (!source) {
+    const defaults = getDefaultScheduleFormValues(records.network, compact([groupId]));
+    return yearlyDate ? { ...defaults, repeat: 'yearly', dateFrom: yearlyDate } : defaults;
+  }
   const values = convertScheduleToFormValues(records, source);
   return scheduleId ? values : { ...values, name: formatCopyName(source.name), enabled: true };
 }

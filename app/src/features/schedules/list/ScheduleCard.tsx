@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { Badge, Card, runWithErrorToast, Switch, Text } from '../../../components';
 import { ActionSwatch } from '../ActionSwatch';
-import { describeNextRun, describeTiming } from '../text/describeSchedule';
+import { describeGroups, describeNextRun, describeTiming } from '../text/describeSchedule';
 import type { ScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';
 import { useStatusDisplay } from './useStatusDisplay';
@@ -23,6 +23,7 @@ export function ScheduleCard({ schedule, context, onPress }: ScheduleCardProps):
   const { updateSchedule } = useScheduleEdits();
   const { badge } = useStatusDisplay(schedule, now);
   const nextRun = useMemo(() => getNextRun(records, schedule.id, now), [records, schedule.id, now]);
+  const hasSeveralGroups = Object.keys(records.groups).length > 1;
   const idleColor = nextRun.next ? 'foreground' : 'muted';
   return (
     <Card isPadded={false} hasError={badge.tone === 'danger'}>
@@ -38,6 +39,11 @@ export function ScheduleCard({ schedule, context, onPress }: ScheduleCardProps):
             <Text variant="secondary" color="muted">
               {describeTiming(schedule, today)}
             </Text>
+            {hasSeveralGroups && (
+              <Text variant="secondary" color="muted" numberOfLines={1}>
+                {describeGroups(records.groups, schedule.groupIds)}
+              </Text>
+            )}
           </View>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-1.5">

@@ -24,7 +24,6 @@ interface HolidayChecklistProps {
   selectedCodes: readonly string[];
   /** Holidays that the groups already have, and that cannot be selected again. */
   scheduledCodes: readonly string[];
-  /** Newly selected codes are last. */
   onChange: (selectedCodes: string[]) => void;
 }
 

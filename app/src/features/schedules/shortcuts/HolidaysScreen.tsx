@@ -6,7 +6,7 @@ import {
   getSchedulePlan,
   HOLIDAYS,
 } from '@eavelight/core';
-import { difference, partition } from 'es-toolkit';
+import { difference, partition, xor } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,11 +24,13 @@ const [POPULAR_HOLIDAYS, OTHER_HOLIDAYS] = partition(
   ({ isPreselected }) => isPreselected,
 );
 
+const INITIAL_CODES = POPULAR_HOLIDAYS.map(({ code }) => code);
+
 export function HolidaysScreen(): ReactElement {
   const { t } = useTranslation('schedules');
   const { records, today } = useScheduleContext();
   const { options, setGroupIds } = useShortcutOptions(records);
-  const [selectedCodes, setSelectedCodes] = useState(POPULAR_HOLIDAYS.map(({ code }) => code));
+  const [selectedCodes, setSelectedCodes] = useState(INITIAL_CODES);
   const [isEveningSelected, setIsEveningSelected] = useState(false);
   const scheduledCodes = getScheduledHolidayCodes(records, options.groupIds);
   const hasDailySchedule = options.groupIds
@@ -52,6 +54,7 @@ export function HolidaysScreen(): ReactElement {
         count: difference(selectedCodes, scheduledCodes).length,
       })}
       drafts={drafts}
+      hasChanges={xor(selectedCodes, INITIAL_CODES).length > 0}
     >
       <Card isPadded={false}>
         <House state={EFFECT_PREVIEW_STATE} effect={getHolidayEffect('independence_day')} />

@@ -3,7 +3,7 @@ import { hasCoordinates } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
-import { BarHeader, Button, runWithErrorToast, Screen } from '../../../components';
+import { BarHeader, Button, runWithErrorToast, Screen, useDiscardGuard } from '../../../components';
 import { LocationPrompt } from '../../location/LocationPrompt';
 import { DraftNotices } from '../drafts/DraftNotices';
 import { getDraftPreview } from '../drafts/draftPreview';
@@ -15,6 +15,8 @@ interface ShortcutScreenProps {
   title: string;
   saveLabel: string;
   drafts: ScheduleWrite[];
+  /** Whether leaving would discard the user's choices. */
+  hasChanges?: boolean;
   children: ReactNode;
 }
 
@@ -23,12 +25,14 @@ export function ShortcutScreen({
   title,
   saveLabel,
   drafts,
+  hasChanges = false,
   children,
 }: ShortcutScreenProps): ReactElement {
   const navigation = useNavigation();
   const context = useScheduleContext();
   const { createSchedules } = useScheduleEdits();
   const [isSaving, setIsSaving] = useState(false);
+  const disableGuard = useDiscardGuard(hasChanges);
   const deferredDrafts = useDeferredValue(drafts);
   const preview = useMemo(
     () => getDraftPreview(deferredDrafts, context),
@@ -40,7 +44,9 @@ export function ShortcutScreen({
   async function saveAndClose(): Promise<void> {
     setIsSaving(true);
     const isSaved = await createSchedules(drafts).finally(() => setIsSaving(false));
-    if (isSaved) navigation.goBack();
+    if (!isSaved) return;
+    disableGuard();
+    navigation.goBack();
   }
 
   return (

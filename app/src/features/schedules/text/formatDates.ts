@@ -25,9 +25,12 @@ export function convertTimeOfDayToDate(timeOfDay: string): Date {
   return new Date(2024, 0, 1, 0, parseTimeOfDay(timeOfDay));
 }
 
-/** Converts "23:00" to "11 PM" and "18:30" to "6:30 PM". */
+/** Converts "23:00" to "11 PM" and "18:30" to "6:30 PM", with a no-break space. */
 export function formatShortTime(timeOfDay: string): string {
-  return format(convertTimeOfDayToDate(timeOfDay), timeOfDay.endsWith(':00') ? 'h a' : 'h:mm a');
+  return format(
+    convertTimeOfDayToDate(timeOfDay),
+    timeOfDay.endsWith(':00') ? 'h\u00a0a' : 'h:mm\u00a0a',
+  );
 }
 
 export function formatDay(day: EpochDay, pattern = 'MMM d'): string {

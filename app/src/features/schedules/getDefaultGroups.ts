@@ -1,0 +1,24 @@
+import type { Group, NetworkRecords } from '@eavelight/api';
+import { getGroupCapabilities, getGroupDevices, sortByName } from '@eavelight/core';
+import { orderBy, sumBy } from 'es-toolkit';
+
+/**
+ * The groups that a new schedule proposes, most bulbs first. Unless no group would remain, it omits
+ * those with a fan, which would start too, and those that need a missing gateway.
+ */
+export function getDefaultGroups(records: NetworkRecords): Group[] {
+  const hasGateway = records.network.gatewayId !== null;
+  const groups = orderBy(
+    sortByName(Object.values(records.groups)).filter(({ kind }) => kind === 'group'),
+    [({ id }) => sumBy(getGroupDevices(records, id), ({ pixelCount }) => pixelCount ?? 1)],
+    ['desc'],
+  );
+  const suitableGroups = groups.filter(({ id }) => {
+    const devices = getGroupDevices(records, id);
+    const canRunSchedules = devices.some(
+      ({ scheduleSupport }) => hasGateway || scheduleSupport !== 'none',
+    );
+    return canRunSchedules && !getGroupCapabilities(devices).speed;
+  });
+  return suitableGroups.length > 0 ? suitableGroups : groups;
+}
