@@ -1,3 +1,6 @@
+export { filterByName } from '@eavelight/core';
+export { getNameError } from '@eavelight/core/text';
+
 export * from './color/ColorPicker';
 export * from './color/ColorSwatch';
 export * from './color/KelvinSlider';
@@ -15,8 +18,6 @@ export * from './feedback/ScreenStates';
 export type { Tone } from './feedback/tones';
 export { ButtonField } from './fields/ButtonField';
 export { FieldError } from './fields/FieldFrame';
-export * from './fields/filterByName';
-export * from './fields/getNameError';
 export * from './fields/PickerField';
 export * from './fields/SearchField';
 export * from './fields/TargetPicker';

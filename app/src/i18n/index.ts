@@ -1,2 +1,16 @@
-export * from './getErrorMessage';
-export * from './i18n';
+import { i18n } from '@eavelight/core/text';
+import { setI18n } from 'react-i18next';
+
+import { englishResources } from './resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof englishResources;
+  }
+}
+
+for (const [namespace, strings] of Object.entries(englishResources))
+  i18n.addResourceBundle('en', namespace, strings);
+setI18n(i18n);
+
+export { getErrorMessage, i18n } from '@eavelight/core/text';

@@ -1,4 +1,3 @@
-import { authStrings } from '../features/auth/strings';
 import { commissioningStrings } from '../features/commissioning/strings';
 import { devicesStrings } from '../features/devices/strings';
 import { effectsStrings } from '../features/effects/strings';
@@ -10,14 +9,9 @@ import { scenesStrings } from '../features/scenes/strings';
 import { schedulesStrings } from '../features/schedules/strings';
 import { settingsStrings } from '../features/settings/strings';
 import { voiceStrings } from '../features/voice/strings';
-import { commonStrings } from './commonStrings';
-import { errorStrings } from './errorStrings';
 
-/** One namespace per feature. */
+/** One namespace per feature, besides those in `@eavelight/core/text`. */
 export const englishResources = {
-  common: commonStrings,
-  errors: errorStrings,
-  auth: authStrings,
   commissioning: commissioningStrings,
   devices: devicesStrings,
   effects: effectsStrings,

@@ -1,8 +1,8 @@
+import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../controls/Button';
-import { getNameError } from '../fields/getNameError';
 import { TextField } from '../fields/TextField';
 import { ListRow } from '../layout/ListRow';
 import { Text } from '../Text';

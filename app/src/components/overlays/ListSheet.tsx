@@ -1,8 +1,8 @@
+import { filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { filterByName } from '../fields/filterByName';
 import { NoMatches, SEARCH_THRESHOLD, SearchField } from '../fields/SearchField';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetFrame';

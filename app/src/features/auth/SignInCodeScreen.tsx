@@ -1,3 +1,4 @@
+import { SIGN_IN_CODE_LENGTH } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,8 +8,6 @@ import { getErrorMessage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useSyncEngine } from '../../sync';
 import { ResendCodeButton } from './ResendCodeButton';
-
-const CODE_LENGTH = 8;
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { email } = route.params;
@@ -20,7 +19,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
 
   async function submitCode(digits: string): Promise<void> {
     if (isSubmitting) return;
-    if (digits.length !== CODE_LENGTH) {
+    if (digits.length !== SIGN_IN_CODE_LENGTH) {
       setErrorMessage(t('incompleteCode'));
       return;
     }
@@ -38,7 +37,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
     if (digits === code) return;
     setCode(digits);
     setErrorMessage(undefined);
-    if (digits.length === CODE_LENGTH) void submitCode(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH) void submitCode(digits);
   }
 
   return (

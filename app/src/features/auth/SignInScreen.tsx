@@ -1,5 +1,6 @@
 import { ApiError, type EffectDefinition, type LightState } from '@eavelight/api';
 import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
+import { signInFormSchema } from '@eavelight/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +9,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { z } from 'zod';
 
 import { Banner, Button, House, Text, TextField } from '../../components';
 import { getErrorMessage } from '../../i18n';
@@ -38,11 +38,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const expiredEmail = useSyncState((state) => state.expiredEmail);
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { email: expiredEmail ?? '' },
-    resolver: zodResolver(
-      z.object({
-        email: z.string().trim().toLowerCase().regex(z.regexes.unicodeEmail, t('invalidEmail')),
-      }),
-    ),
+    resolver: zodResolver(signInFormSchema),
   });
   const { field, fieldState } = useController({ control, name: 'email' });
 

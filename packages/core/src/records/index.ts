@@ -1,4 +1,5 @@
 export * from './deviceSync';
+export * from './filterByName';
 export * from './lightState';
 export * from './limits';
 export * from './memoize';

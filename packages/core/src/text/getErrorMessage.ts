@@ -1,7 +1,5 @@
-import { ApiError } from '@eavelight/api';
-
-import { errorStrings } from './errorStrings';
 import { i18n } from './i18n';
+import { errorStrings } from './strings/errorStrings';
 
 function isErrorCode(value: unknown): value is keyof typeof errorStrings {
   return typeof value === 'string' && value in errorStrings;
@@ -9,6 +7,6 @@ function isErrorCode(value: unknown): value is keyof typeof errorStrings {
 
 /** Returns the text that users see for a thrown value or an error code. */
 export function getErrorMessage(error: unknown): string {
-  const code = error instanceof ApiError ? error.code : error;
+  const code = error instanceof Error && 'code' in error ? error.code : error;
   return i18n.t(isErrorCode(code) ? code : 'unknown', { ns: 'errors' });
 }

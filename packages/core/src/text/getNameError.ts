@@ -1,6 +1,5 @@
-import { LIMITS } from '@eavelight/core';
-
-import { i18n } from '../../i18n';
+import { LIMITS } from '../records';
+import { i18n } from './i18n';
 
 /** Returns the message for an invalid record name, or undefined for a valid one. */
 export function getNameError(name: string): string | undefined {
