@@ -1,26 +1,20 @@
 import { commissioningStrings } from '../features/commissioning/strings';
-import { devicesStrings } from '../features/devices/strings';
-import { effectsStrings } from '../features/effects/strings';
 import { groupsStrings } from '../features/groups/strings';
 import { homeStrings } from '../features/home/strings';
 import { locationStrings } from '../features/location/strings';
 import { networksStrings } from '../features/networks/strings';
 import { scenesStrings } from '../features/scenes/strings';
-import { schedulesStrings } from '../features/schedules/strings';
 import { settingsStrings } from '../features/settings/strings';
 import { voiceStrings } from '../features/voice/strings';
 
 /** One namespace per feature, besides those in `@eavelight/core/text`. */
 export const englishResources = {
   commissioning: commissioningStrings,
-  devices: devicesStrings,
-  effects: effectsStrings,
   groups: groupsStrings,
   home: homeStrings,
   location: locationStrings,
   networks: networksStrings,
   scenes: scenesStrings,
-  schedules: schedulesStrings,
   settings: settingsStrings,
   voice: voiceStrings,
 };

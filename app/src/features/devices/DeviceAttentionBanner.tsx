@@ -1,4 +1,4 @@
-import { getDeviceGroups, getTargetDevices } from '@eavelight/core';
+import { getDeviceGroups, getTargetDevices, UNGROUPED_ID } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useOfflineDeviceCount } from '../../control';
 import { usePermission, useRecords } from '../../sync';
-import { UNGROUPED_ID } from './list/deviceFilter';
 
 function useUngroupedDeviceCount(): number {
   const tables = useRecords(({ devices, groups }) => ({ devices, groups }));

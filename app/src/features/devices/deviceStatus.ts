@@ -1,26 +1,8 @@
-import type { Device, DeviceState } from '@eavelight/api';
-import { type DeviceSyncStatus, getDeviceSyncStatus } from '@eavelight/core';
+import { type DeviceStatus, type GetDeviceStatus, resolveDeviceStatus } from '@eavelight/core';
 import { useCallback } from 'react';
 
-import type { Tone } from '../../components';
 import { useGetDeviceState } from '../../control';
 import { useNetworkState, useRecords } from '../../sync';
-
-/** The most important fact about a device: its removal, then its health, then its configuration. */
-export type DeviceStatus = 'removalPending' | DeviceState | Exclude<DeviceSyncStatus, 'applied'>;
-
-export type GetDeviceStatus = (device: Device) => DeviceStatus;
-
-export const STATUS_TONES: Record<DeviceStatus, Tone> = {
-  online: 'success',
-  offline: 'warning',
-  failed: 'danger',
-  provisioning: 'info',
-  unprovisioned: 'neutral',
-  waiting: 'info',
-  subscriptionListFull: 'warning',
-  removalPending: 'neutral',
-};
 
 /** The function's identity changes whenever its result can. */
 export function useGetDeviceStatus(): GetDeviceStatus {
@@ -32,13 +14,7 @@ export function useGetDeviceStatus(): GetDeviceStatus {
     groups,
   }));
   return useCallback(
-    (device) => {
-      if (device.isRemovalPending) return 'removalPending';
-      const state = getDeviceState(device);
-      if (state !== 'online' || !isComplete) return state;
-      const syncStatus = getDeviceSyncStatus(tables, device.id);
-      return syncStatus === 'applied' ? state : syncStatus;
-    },
+    (device) => resolveDeviceStatus(isComplete ? tables : null, device, getDeviceState(device)),
     [getDeviceState, isComplete, tables],
   );
 }

@@ -1,6 +1,7 @@
+import type { DeviceFilter } from '@eavelight/core';
+
 import type { ScreenMap } from '../../navigation/paramLists';
 import { DeviceDetailScreen } from './detail/DeviceDetailScreen';
-import type { DeviceFilter } from './list/deviceFilter';
 import { DevicesScreen } from './list/DevicesScreen';
 
 export type DevicesParamList = {

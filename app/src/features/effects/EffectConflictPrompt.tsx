@@ -1,3 +1,4 @@
+import { formatCopyName } from '@eavelight/core/text';
 import { type ReactElement, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { useRecords, useSyncEngine } from '../../sync';
-import { formatCopyName } from './formatNames';
 import type { NamedEffect } from './unsavedEffects';
 import { useEffectEdits } from './useEffectEdits';
 import { useNoticePrompt } from './useNoticePrompt';

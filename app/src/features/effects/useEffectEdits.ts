@@ -5,11 +5,11 @@ import {
   getEffectDefinition,
   LIMITS,
 } from '@eavelight/core';
+import { getNameListValues } from '@eavelight/core/text';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showToast } from '../../components';
 import { useNetworkSync, useRecords, useSyncEngine } from '../../sync';
-import { getNameListValues } from './formatNames';
 import type { NamedEffect } from './unsavedEffects';
 
 interface EffectEdits {

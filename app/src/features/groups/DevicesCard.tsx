@@ -1,10 +1,11 @@
 import type { Device, Group } from '@eavelight/api';
+import { STATUS_TONES } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, SectionCard, StatusDot } from '../../components';
-import { isOnlineStatus, STATUS_TONES, useGetDeviceStatus } from '../devices/deviceStatus';
+import { isOnlineStatus, useGetDeviceStatus } from '../devices/deviceStatus';
 import { EditMembersButton } from './EditMembersButton';
 import { TruncatedList } from './TruncatedList';
 

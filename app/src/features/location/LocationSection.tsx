@@ -1,4 +1,5 @@
 import { getTodaySunTimes, type OptionalCoordinates } from '@eavelight/core';
+import { formatTime } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SectionCard, Text, useCurrentTime } from '../../components';
 import { i18n } from '../../i18n';
 import { useNetwork, usePermission } from '../../sync';
-import { formatTime } from '../schedules/text/formatDates';
 import { formatTimezone } from './timezones';
 
 function formatDegrees(degrees: number, direction: 'north' | 'south' | 'east' | 'west'): string {

@@ -1,10 +1,10 @@
 import { getTodaySunTimes, hasCoordinates, type NetworkLocation } from '@eavelight/core';
+import { formatTime } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, Card, Text, useCurrentTime } from '../../components';
-import { formatTime } from '../schedules/text/formatDates';
 import { hasTimezoneMismatch } from './locationForm';
 import { SunsetIllustration } from './SunsetIllustration';
 

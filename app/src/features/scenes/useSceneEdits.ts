@@ -6,12 +6,12 @@ import {
   getEffectDefinition,
   PREVIEW_EFFECT_ID,
 } from '@eavelight/core';
+import { getNameListValues } from '@eavelight/core/text';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, promptForName, showToast } from '../../components';
 import { useControlPath, useLightCommands } from '../../control';
 import { useNetworkSync, useRecords, useSyncEngine } from '../../sync';
-import { getNameListValues } from '../effects/formatNames';
 import { useEffectEdits } from '../effects/useEffectEdits';
 import type { SceneDraft } from './sceneDraft';
 

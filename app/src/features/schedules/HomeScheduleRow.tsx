@@ -1,4 +1,5 @@
 import { getScheduleActivity, type ScheduleActivity } from '@eavelight/core';
+import { formatStart, formatTime, type ScheduleContext } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Chip, Icon, Text } from '../../components';
 import { useHasManualChange, useLightCommands } from '../../control';
 import { i18n } from '../../i18n';
-import { formatStart, formatTime } from './text/formatDates';
-import { type ScheduleContext, useScheduleContext } from './useScheduleContext';
+import { useScheduleContext } from './useScheduleContext';
 
 const NETWORK_TARGET = { kind: 'network' } as const;
 

@@ -1,19 +1,11 @@
-import type { NetworkRecords } from '@eavelight/api';
-import { type EpochDay, getToday } from '@eavelight/core';
+import { getToday } from '@eavelight/core';
+import type { ScheduleContext } from '@eavelight/core/text';
 import { useMemo } from 'react';
 
 import { useCurrentTime } from '../../components';
 import { useRecords } from '../../sync';
 
 const NO_CONFIGURATIONS = {};
-
-export interface ScheduleContext {
-  /** Without configurations, which change with every acknowledgment from a light. */
-  records: NetworkRecords;
-  now: number;
-  timezone: string;
-  today: EpochDay;
-}
 
 /** The inputs for evaluating and describing the open network's schedules. */
 export function useScheduleContext(): ScheduleContext {

@@ -1,3 +1,5 @@
+export * from './deviceFilter';
+export * from './deviceStatus';
 export * from './deviceSync';
 export * from './filterByName';
 export * from './lightState';

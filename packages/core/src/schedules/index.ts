@@ -1,5 +1,6 @@
 export * from './actions';
 export * from './builders';
+export * from './calendarMonths';
 export * from './compiler';
 export * from './evaluator';
 export * from './fingerprints';
@@ -10,3 +11,4 @@ export * from './overlaps';
 export * from './plan';
 export * from './storage';
 export * from './syncStatus';
+export * from './upcomingDates';

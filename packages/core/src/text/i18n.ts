@@ -3,13 +3,19 @@ import { createInstance } from 'i18next';
 import { activityStrings } from './strings/activityStrings';
 import { authStrings } from './strings/authStrings';
 import { commonStrings } from './strings/commonStrings';
+import { devicesStrings } from './strings/devicesStrings';
+import { effectsStrings } from './strings/effectsStrings';
 import { errorStrings } from './strings/errorStrings';
+import { schedulesStrings } from './strings/schedulesStrings';
 
 const sharedResources = {
   common: commonStrings,
   errors: errorStrings,
   activity: activityStrings,
   auth: authStrings,
+  devices: devicesStrings,
+  effects: effectsStrings,
+  schedules: schedulesStrings,
 };
 
 type SharedResources = typeof sharedResources;

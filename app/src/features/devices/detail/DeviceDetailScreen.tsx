@@ -1,5 +1,6 @@
 import type { Device } from '@eavelight/api';
 import { isPixelLight } from '@eavelight/controller';
+import { describeDeviceType } from '@eavelight/core/text';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { TargetPowerButton } from '../../groups/TargetControls';
 import { DeviceBanners } from './DeviceBanners';
 import { DeviceGroupsCard } from './DeviceGroupsCard';
 import { DeviceRemovedScreen } from './DeviceRemovedScreen';
-import { describeDeviceType } from './deviceText';
 import { ManageCard } from './ManageCard';
 import { PixelCard } from './PixelCard';
 import { RemovalCard } from './RemovalCard';

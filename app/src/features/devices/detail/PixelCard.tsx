@@ -1,12 +1,12 @@
 import type { Device, DeviceUpdate } from '@eavelight/api';
 import { LIMITS } from '@eavelight/core';
+import { parsePixelCount } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, runWithErrorToast, SectionCard, SwitchRow } from '../../../components';
 import { useNetworkSync, usePermission } from '../../../sync';
 import { TextPromptSheet } from '../TextPromptSheet';
-import { parsePixelCount } from './deviceText';
 
 export function PixelCard({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation(['devices', 'common']);

@@ -1,4 +1,5 @@
 import type { CommandTarget, Device } from '@eavelight/api';
+import { describeLastSeen } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { TargetSlider } from '../../groups/TargetControls';
 import { useLightPreview } from '../../groups/useLightPreview';
 import { BlinkButton } from '../BlinkButton';
 import { DeviceAvatar } from '../DeviceAvatar';
-import { describeLastSeen } from './deviceText';
 
 export function StatusCard({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation('devices');

@@ -1,5 +1,6 @@
 import type { Device } from '@eavelight/api';
-import { getDeviceGroups } from '@eavelight/core';
+import { type DeviceStatus, getDeviceGroups } from '@eavelight/core';
+import { STATUS_TONES } from '@eavelight/core/text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,7 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, StatusDot, Text } from '../../../components';
 import { useRecords } from '../../../sync';
 import { DeviceAvatar } from '../DeviceAvatar';
-import { type DeviceStatus, isOnlineStatus, STATUS_TONES } from '../deviceStatus';
+import { isOnlineStatus } from '../deviceStatus';
 
 interface DeviceRowProps {
   device: Device;

@@ -1,4 +1,5 @@
 import type { Device } from '@eavelight/api';
+import { type DeviceFilter, EMPTY_FILTER } from '@eavelight/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import type { ScreenProps } from '../../../navigation/paramLists';
 import { useGetDeviceStatus } from '../deviceStatus';
 import { SelectionBar } from '../SelectionBar';
 import { useBackOverride } from '../useBackOverride';
-import { type DeviceFilter, EMPTY_FILTER } from './deviceFilter';
 import { DeviceRow } from './DeviceRow';
 import { FilterBar } from './FilterBar';
 import { MoveSheet } from './MoveSheet';

@@ -1,4 +1,10 @@
-import { sortByName } from '@eavelight/core';
+import {
+  type DeviceFilter,
+  type DevicesByStatus,
+  sortByName,
+  type StatusFilter,
+  UNGROUPED_ID,
+} from '@eavelight/core';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +12,6 @@ import { View } from 'react-native';
 import { Chip, ListSheet, RadioRow, SearchField, useSheet } from '../../../components';
 import { useRecords } from '../../../sync';
 import { ChipRow } from '../ChipRow';
-import {
-  type DeviceFilter,
-  type DevicesByStatus,
-  type StatusFilter,
-  UNGROUPED_ID,
-} from './deviceFilter';
 
 const ALL_GROUPS_ID = 'all';
 const STATUS_FILTERS: readonly StatusFilter[] = [

@@ -1,15 +1,15 @@
 import type { Device } from '@eavelight/api';
-import { useDeferredValue, useMemo } from 'react';
-
-import { useRecords } from '../../../sync';
-import type { GetDeviceStatus } from '../deviceStatus';
 import {
   type DeviceFilter,
   type DevicesByStatus,
   EMPTY_FILTER,
+  type GetDeviceStatus,
   groupByStatus,
   searchDevices,
-} from './deviceFilter';
+} from '@eavelight/core';
+import { useDeferredValue, useMemo } from 'react';
+
+import { useRecords } from '../../../sync';
 
 const NO_DEVICES: readonly Device[] = [];
 

@@ -1,5 +1,6 @@
 import type { Effect } from '@eavelight/api';
 import { EFFECT_PATTERNS, findEffect, getEffectDefinition } from '@eavelight/core';
+import { formatCopyName } from '@eavelight/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -20,7 +21,6 @@ import {
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { useRecords } from '../../../sync';
-import { formatCopyName } from '../formatNames';
 import { EFFECT_PREVIEW_STATE, type NamedEffect } from '../unsavedEffects';
 import { useEffectEdits } from '../useEffectEdits';
 import { ColorsCard } from './ColorsCard';

@@ -1,4 +1,13 @@
-import { type EpochDay, getDateFields, getWeekdayIndex, type Night } from '@eavelight/core';
+import {
+  type CalendarMonth,
+  type EpochDay,
+  getDateFields,
+  getMainSchedules,
+  getWeekdayIndex,
+  type Night,
+  WEEKDAY_DISPLAY_ORDER,
+} from '@eavelight/core';
+import { formatDay, formatWeekday } from '@eavelight/core/text';
 import { daysInWeek } from 'date-fns/constants';
 import { range, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -7,9 +16,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../../components';
 import { ActionBar } from '../ActionSwatch';
-import { formatDay, formatWeekday } from '../text/formatDates';
-import { WEEKDAY_DISPLAY_ORDER } from '../upcomingDates';
-import { type CalendarMonth, getMainSchedules } from './calendarMonths';
 
 interface DayCellProps {
   night: Night;

@@ -6,44 +6,23 @@ import {
   getNights,
   getSchedulePlan,
   getTimelineRange,
-  type NightSegment,
-  type SegmentExplanation,
-  sortByName,
 } from '@eavelight/core';
-import { uniq } from 'es-toolkit';
+import {
+  describeAction,
+  describeDates,
+  describeSegmentHours,
+  describeSegmentReasons,
+  formatTime,
+} from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Divider, EmptyState, IconButton, ListRow, Text } from '../../../components';
-import { i18n } from '../../../i18n';
-import { getNameListValues } from '../../effects/formatNames';
 import { ActionSwatch } from '../ActionSwatch';
 import type { SchedulesParamList } from '../routes';
-import { describeAction, describeDates } from '../text/describeSchedule';
-import { formatTime } from '../text/formatDates';
 import { useScheduleContext } from '../useScheduleContext';
 import { NightTrack, TimelineAxis } from './Timeline';
-
-function describeHours({ startsAt, endsAt, occurrence }: NightSegment, timezone: string): string {
-  const start = formatTime(startsAt, timezone);
-  return occurrence.isOpenEnded && endsAt === occurrence.endsAt
-    ? i18n.t('schedules:calendar.from', { start })
-    : i18n.t('schedules:calendar.range', { start, end: formatTime(endsAt, timezone) });
-}
-
-function describeReasons({ isResumed, overrides }: SegmentExplanation): string {
-  const t = i18n.getFixedT(null, 'schedules');
-  const sentences: string[] = uniq(overrides.map(({ reason }) => reason)).map((reason) => {
-    const schedules = overrides
-      .filter((override) => override.reason === reason)
-      .map(({ schedule }) => schedule);
-    const { names } = getNameListValues(sortByName(schedules));
-    return t('calendar.overrides', { names, reason: t(`reasons.${reason}`) });
-  });
-  if (isResumed) sentences.unshift(t('calendar.resumed'));
-  return sentences.length > 0 ? sentences.join(' ') : t('calendar.onlySchedule');
-}
 
 interface NightDetailsProps {
   group: Group;
@@ -84,10 +63,10 @@ export function NightDetails({
           />
           <View className="pl-14">
             <Text variant="secondary" weight="semibold">
-              {describeHours(segment, timezone)}
+              {describeSegmentHours(segment, timezone)}
             </Text>
             <Text variant="secondary" color="muted">
-              {describeReasons(explainSegment(records, group.id, segment))}
+              {describeSegmentReasons(explainSegment(records, group.id, segment))}
             </Text>
           </View>
         </View>

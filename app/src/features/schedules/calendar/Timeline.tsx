@@ -5,13 +5,13 @@ import {
   type MinuteRange,
   type Night,
 } from '@eavelight/core';
+import { formatShortTime } from '@eavelight/core/text';
 import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../components';
 import { ActionBar } from '../ActionSwatch';
-import { formatShortTime } from '../text/formatDates';
 
 const MAX_TICK_LABEL_COUNT = 5;
 const MIN_SEGMENT_OPACITY = 0.5;

@@ -1,5 +1,6 @@
 import type { Group } from '@eavelight/api';
 import { getNights, getTimelineRange } from '@eavelight/core';
+import { formatDay } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { daysInWeek } from 'date-fns/constants';
 import { type ReactElement, useMemo } from 'react';
@@ -7,12 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, SectionCard, TargetPicker, Text } from '../../../components';
-import { formatDay } from '../text/formatDates';
 import { useScheduleContext } from '../useScheduleContext';
-import { useNightSheet } from './useNightSheet';
 import { PressableRows } from './PressableRows';
 import { NightTrack, TimelineAxis } from './Timeline';
 import type { CalendarGroupSelection } from './useCalendarGroup';
+import { useNightSheet } from './useNightSheet';
 
 const ROW_HEIGHT = 22;
 

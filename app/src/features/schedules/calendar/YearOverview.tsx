@@ -1,12 +1,11 @@
-import { getLightStatePalette } from '@eavelight/core';
+import { type CalendarMonth, getLightStatePalette, getMainSchedules } from '@eavelight/core';
+import { formatDay } from '@eavelight/core/text';
 import { memo, type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Card, Text } from '../../../components';
-import { formatDay } from '../text/formatDates';
-import { type CalendarMonth, getMainSchedules } from './calendarMonths';
 import { PressableRows } from './PressableRows';
 
 const ROW_HEIGHT = 18;

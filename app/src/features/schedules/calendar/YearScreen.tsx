@@ -1,4 +1,5 @@
 import type { Group } from '@eavelight/api';
+import { type CalendarMonth, getCalendarMonths } from '@eavelight/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen, TargetPicker } from '..
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { GroupUnavailableScreen } from '../../groups/GroupUnavailableScreen';
 import { useScheduleContext } from '../useScheduleContext';
-import { type CalendarMonth, getCalendarMonths } from './calendarMonths';
 import { MonthCard } from './MonthCard';
 import { useCalendarGroup } from './useCalendarGroup';
 import { useNightSheet } from './useNightSheet';

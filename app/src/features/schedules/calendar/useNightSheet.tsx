@@ -1,10 +1,10 @@
 import type { Group } from '@eavelight/api';
 import type { EpochDay } from '@eavelight/core';
+import { formatDay } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { Sheet, useSheet } from '../../../components';
-import { formatDay } from '../text/formatDates';
 import { NightDetails } from './NightDetails';
 
 interface NightSheetControls {

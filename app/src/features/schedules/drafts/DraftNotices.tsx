@@ -1,8 +1,8 @@
+import type { DraftNotice } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../../components';
 import { Footnote } from '../Footnote';
-import type { DraftNotice } from './draftPreview';
 
 export function DraftNotices({ notices }: { notices: readonly DraftNotice[] }): ReactElement {
   return (

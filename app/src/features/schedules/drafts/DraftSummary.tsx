@@ -1,10 +1,10 @@
+import type { DraftPreview } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon, Sheet, Text, useSheet } from '../../../components';
 import { DraftNotices } from './DraftNotices';
-import type { DraftPreview } from './draftPreview';
 
 /** Sits above the save button, so that notices below the fold are seen before saving. */
 export function DraftSummary({ preview }: { preview: DraftPreview }): ReactElement {

@@ -1,4 +1,5 @@
 import { getGroupDevices, sortByName } from '@eavelight/core';
+import { describeGroups } from '@eavelight/core/text';
 import { xor } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 
 import { Badge, Button, ButtonField, CheckboxRow, ListSheet, useSheet } from '../../../components';
 import { useRecords } from '../../../sync';
-import { describeGroups } from '../text/describeSchedule';
 
 interface GroupsFieldProps {
   groupIds: readonly string[];

@@ -1,5 +1,6 @@
 import type { ScheduleWrite } from '@eavelight/api';
 import { resolveAction } from '@eavelight/core';
+import { describeAction, suggestScheduleName } from '@eavelight/core/text';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +9,7 @@ import { View } from 'react-native';
 import { Button, ButtonField, Card, LedRow, Sheet, TextField, useSheet } from '../../../components';
 import { useRecords } from '../../../sync';
 import { GroupsField } from '../drafts/GroupsField';
-import { describeAction } from '../text/describeSchedule';
 import { ActionControls } from './ActionControls';
-import { suggestScheduleName } from './suggestScheduleName';
 import { useScheduleField } from './useScheduleField';
 
 /** The prompt and the error for a scene or an effect that is not selected yet, or null. */

@@ -1,4 +1,10 @@
-import { convertFromCalendarDate, convertToCalendarDate, formatMonthDay } from '@eavelight/core';
+import {
+  convertFromCalendarDate,
+  convertToCalendarDate,
+  formatMonthDay,
+  getNextMonthDay,
+} from '@eavelight/core';
+import { convertTimeOfDayToDate, formatDay } from '@eavelight/core/text';
 import { format } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +13,6 @@ import { View } from 'react-native';
 import { Button, ButtonField, Sheet, useSheet } from '../../../components';
 import { type DateTimePickerProps, useServices } from '../../../services';
 import { useTheme } from '../../../theme';
-import { convertTimeOfDayToDate, formatDay } from '../text/formatDates';
-import { getNextMonthDay } from '../upcomingDates';
 import { useScheduleContext } from '../useScheduleContext';
 
 interface FieldProps<Value> {

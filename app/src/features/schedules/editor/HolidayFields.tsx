@@ -6,6 +6,7 @@ import {
   resolveAction,
   type ScheduleFormValues,
 } from '@eavelight/core';
+import { describeDates } from '@eavelight/core/text';
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -13,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, PickerField, Text } from '../../../components';
-import { describeDates } from '../text/describeSchedule';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleField } from './useScheduleField';
 

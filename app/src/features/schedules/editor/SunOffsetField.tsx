@@ -1,30 +1,14 @@
 import { MAX_SUN_OFFSET_MINUTES } from '@eavelight/core';
-import { minutesInHour } from 'date-fns/constants';
-import { clamp, compact } from 'es-toolkit';
+import { describeOffset, formatSunOffset, type SunEvent } from '@eavelight/core/text';
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, SliderRow, Text } from '../../../components';
-import { i18n } from '../../../i18n';
-import { formatSunOffset } from '../text/describeSchedule';
 import { useScheduleField } from './useScheduleField';
 
 const STEP_MINUTES = 5;
-
-type SunEvent = 'sunset' | 'sunrise';
-
-function describeOffset(sunEvent: SunEvent, offsetMin: number): string {
-  const t = i18n.getFixedT(null, 'schedules', 'editor');
-  if (offsetMin === 0) return t(`offsets.${sunEvent}.at`);
-  const hourCount = Math.floor(Math.abs(offsetMin) / minutesInHour);
-  const minuteCount = Math.abs(offsetMin) % minutesInHour;
-  const duration = compact([
-    hourCount > 0 && t('hourCount', { count: hourCount }),
-    minuteCount > 0 && t('minuteCount', { count: minuteCount }),
-  ]).join(' ');
-  return t(`offsets.${sunEvent}.${offsetMin < 0 ? 'before' : 'after'}`, { duration });
-}
 
 /** A slider for the rough offset, and two buttons for the exact one. */
 export function SunOffsetField({ sunEvent }: { sunEvent: SunEvent }): ReactElement {

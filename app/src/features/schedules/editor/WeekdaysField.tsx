@@ -1,11 +1,10 @@
-import { hasWeekday, toggleWeekday } from '@eavelight/core';
+import { hasWeekday, toggleWeekday, WEEKDAY_DISPLAY_ORDER } from '@eavelight/core';
+import { formatWeekday } from '@eavelight/core/text';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { FieldError, Text } from '../../../components';
-import { formatWeekday } from '../text/formatDates';
-import { WEEKDAY_DISPLAY_ORDER } from '../upcomingDates';
 import { useScheduleField } from './useScheduleField';
 
 export function WeekdaysField(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ScheduleWrite } from '@eavelight/api';
+import { type DraftPreview, getDraftPreview } from '@eavelight/core/text';
 import { useEffect, useMemo, useState } from 'react';
 
-import { type DraftPreview, getDraftPreview } from '../drafts/draftPreview';
 import { useScheduleContext } from '../useScheduleContext';
 
 const DEBOUNCE_MS = 150;

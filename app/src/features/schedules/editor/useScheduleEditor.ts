@@ -5,6 +5,11 @@ import {
   getScheduleUpdate,
   type ScheduleFormValues,
 } from '@eavelight/core';
+import {
+  getInitialValues,
+  removeDeletedReferences,
+  suggestScheduleName,
+} from '@eavelight/core/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
@@ -15,8 +20,6 @@ import { useSyncEngine } from '../../../sync';
 import type { SchedulesParamList } from '../routes';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';
-import { getInitialValues, removeDeletedReferences } from './formValues';
-import { suggestScheduleName } from './suggestScheduleName';
 
 interface ScheduleEditor {
   form: UseFormReturn<ScheduleFormValues>;

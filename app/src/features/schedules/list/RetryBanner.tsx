@@ -1,12 +1,12 @@
 import type { Schedule } from '@eavelight/api';
 import { getScheduleSyncStatus } from '@eavelight/core';
+import { getNameListValues } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, runWithErrorToast, showToast } from '../../../components';
 import { useControlPath, useReconciler } from '../../../control';
 import { useRecords } from '../../../sync';
-import { getNameListValues } from '../../effects/formatNames';
 
 interface RetryBannerProps {
   schedules: readonly Schedule[];

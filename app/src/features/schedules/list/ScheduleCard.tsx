@@ -1,13 +1,17 @@
 import type { Schedule } from '@eavelight/api';
 import { getNextRun, isScheduleActive, resolveAction } from '@eavelight/core';
+import {
+  describeGroups,
+  describeNextRun,
+  describeTiming,
+  type ScheduleContext,
+} from '@eavelight/core/text';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Badge, Card, runWithErrorToast, Switch, Text } from '../../../components';
 import { ActionSwatch } from '../ActionSwatch';
-import { describeGroups, describeNextRun, describeTiming } from '../text/describeSchedule';
-import type { ScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';
 import { useStatusDisplay } from './useStatusDisplay';
 

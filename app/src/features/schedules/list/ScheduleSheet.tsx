@@ -1,5 +1,11 @@
 import type { Schedule } from '@eavelight/api';
 import { getNextRun, resolveAction } from '@eavelight/core';
+import {
+  describeAction,
+  describeGroups,
+  describeNextRun,
+  describeTiming,
+} from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +19,6 @@ import {
   Sheet,
   type useSheet,
 } from '../../../components';
-import {
-  describeAction,
-  describeGroups,
-  describeNextRun,
-  describeTiming,
-} from '../text/describeSchedule';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';
 import { RetryBanner } from './RetryBanner';

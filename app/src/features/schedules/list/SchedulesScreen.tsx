@@ -1,3 +1,5 @@
+import { sortByUpcomingDate } from '@eavelight/core';
+import { describeValidity, formatValidUntil } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +15,6 @@ import {
 import { SyncIndicator } from '../../networks/SyncIndicator';
 import { useCalendarGroup } from '../calendar/useCalendarGroup';
 import { WeekCard } from '../calendar/WeekCard';
-import { describeValidity, formatValidUntil } from '../text/describeValidity';
-import { sortByUpcomingDate } from '../upcomingDates';
 import { useScheduleContext } from '../useScheduleContext';
 import { NoGroups, NoSchedules } from './EmptyStates';
 import { RetryBanner } from './RetryBanner';

@@ -1,8 +1,8 @@
+import { describeValidity } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote } from '../Footnote';
-import { describeValidity } from '../text/describeValidity';
 import { useScheduleContext } from '../useScheduleContext';
 import type { StorageSummary } from './useStorageSummary';
 

@@ -1,56 +1,12 @@
 import type { Schedule } from '@eavelight/api';
-import { getScheduleSyncStatus, type ScheduleSyncStatus } from '@eavelight/core';
-import { useTranslation } from 'react-i18next';
+import { describeScheduleStatus, type StatusDisplay } from '@eavelight/core/text';
 
-import type { IconName, Tone } from '../../../components';
 import { useControlPath } from '../../../control';
 import { useNetworkState, useRecords } from '../../../sync';
-import { getNameListValues } from '../../effects/formatNames';
 
-const APPEARANCES = {
-  checking: { tone: 'neutral', icon: 'ellipsis-horizontal' },
-  synced: { tone: 'success', icon: 'checkmark' },
-  viaGateway: { tone: 'success', icon: 'checkmark' },
-  sending: { tone: 'warning', icon: 'sync' },
-  waiting: { tone: 'warning', icon: 'time-outline' },
-  failed: { tone: 'danger', icon: 'alert-circle' },
-  removing: { tone: 'neutral', icon: 'trash-outline' },
-  needsGateway: { tone: 'warning', icon: 'hardware-chip-outline' },
-  expired: { tone: 'warning', icon: 'refresh' },
-  disabled: { tone: 'neutral', icon: 'pause' },
-  noLights: { tone: 'neutral', icon: 'bulb-outline' },
-} as const;
-
-type DisplayKind = keyof typeof APPEARANCES;
-
-interface StatusDisplay {
-  badge: { label: string; tone: Tone; icon: IconName };
-  explanation: string;
-}
-
-function getDisplayKind(status: ScheduleSyncStatus, hasControlPath: boolean): DisplayKind {
-  if (status.kind === 'pending') return hasControlPath ? 'sending' : 'waiting';
-  return status.kind === 'synced' && status.gatewayDeviceCount > 0 ? 'viaGateway' : status.kind;
-}
-
-/** The sync state of `schedule` in the user's words. */
 export function useStatusDisplay(schedule: Schedule, now: number): StatusDisplay {
-  const { t } = useTranslation('schedules');
   const records = useRecords((all) => all);
   const isComplete = useNetworkState((state) => state.isComplete);
   const hasControlPath = useControlPath() !== 'none';
-  const status = getScheduleSyncStatus(records, schedule, now);
-  const { runningDeviceCount, deviceCount, failedDeviceIds } = status;
-  const kind = isComplete ? getDisplayKind(status, hasControlPath) : 'checking';
-  const isPartial = isComplete && runningDeviceCount > 0 && runningDeviceCount < deviceCount;
-  const { names } = getNameListValues(failedDeviceIds.flatMap((id) => records.devices[id] ?? []));
-  return {
-    badge: {
-      ...APPEARANCES[kind],
-      label: isPartial
-        ? t('badges.partial', { runningDeviceCount, deviceCount })
-        : t(`badges.${kind}`),
-    },
-    explanation: t(`statuses.${kind}`, { names }),
-  };
+  return describeScheduleStatus(records, schedule, { now, isComplete, hasControlPath });
 }

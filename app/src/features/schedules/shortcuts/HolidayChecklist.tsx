@@ -1,4 +1,5 @@
-import { type EpochDay, getHolidayEffect, type Holiday } from '@eavelight/core';
+import { type EpochDay, getHolidayEffect, getHolidayRange, type Holiday } from '@eavelight/core';
+import { formatDayRange } from '@eavelight/core/text';
 import { difference, union } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +14,6 @@ import {
   ListRow,
   SectionCard,
 } from '../../../components';
-import { formatDayRange } from '../text/formatDates';
-import { getHolidayRange } from '../upcomingDates';
 
 interface HolidayChecklistProps {
   title: string;

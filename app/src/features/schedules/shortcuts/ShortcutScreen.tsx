@@ -1,12 +1,12 @@
 import type { ScheduleWrite } from '@eavelight/api';
 import { hasCoordinates } from '@eavelight/core';
+import { getDraftPreview } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { BarHeader, Button, runWithErrorToast, Screen, useDiscardGuard } from '../../../components';
 import { LocationPrompt } from '../../location/LocationPrompt';
 import { DraftNotices } from '../drafts/DraftNotices';
-import { getDraftPreview } from '../drafts/draftPreview';
 import { DraftSummary } from '../drafts/DraftSummary';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';

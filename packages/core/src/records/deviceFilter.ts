@@ -1,8 +1,10 @@
 import type { Device, NetworkRecords } from '@eavelight/api';
-import { getDeviceGroups, memoizeByIdentity, sortByName } from '@eavelight/core';
 
-import { filterByName } from '../../../components';
-import type { DeviceStatus, GetDeviceStatus } from '../deviceStatus';
+import type { DeviceStatus, GetDeviceStatus } from './deviceStatus';
+import { filterByName } from './filterByName';
+import { memoizeByIdentity } from './memoize';
+import { sortByName } from './names';
+import { getDeviceGroups } from './targets';
 
 /** The `groupId` that matches the devices in no group. */
 export const UNGROUPED_ID = 'ungrouped';

@@ -1,7 +1,6 @@
-import { formatInTimezone } from '@eavelight/core';
-
-import { i18n } from '../../../i18n';
-import type { ScheduleContext } from '../useScheduleContext';
+import { formatInTimezone } from '../../location';
+import { i18n } from '../i18n';
+import type { ScheduleContext } from './scheduleContext';
 
 export function formatValidUntil(validUntil: number, timezone: string): string {
   return formatInTimezone(validUntil, timezone, 'MMM d, yyyy');

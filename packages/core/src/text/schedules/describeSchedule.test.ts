@@ -1,6 +1,5 @@
-import { createEpochDay } from '@eavelight/core';
-
 import { buildSchedule } from '../../../../../test/factories';
+import { createEpochDay } from '../../location';
 import { describeTiming } from './describeSchedule';
 import { formatStart } from './formatDates';
 

@@ -134,12 +134,17 @@ export const devicesStrings = {
     confirm: 'Reset and remove',
     resettingTitle: 'Resetting…',
     resettingMessage: 'It leaves your network as soon as it has been reset.',
+    outOfRangeTitle: 'Waiting to reset it',
+    outOfRangeMessage:
+      'It will be reset when an owner or an installer is next in range. Otherwise it needs a manual reset.',
     unreachableTitle: 'It needs a manual reset',
     unreachableMessage:
       'We can’t reach this device to reset it. We’ll keep trying, or you can reset it by hand, as its manual describes.',
+    replacedTitle: 'The old device',
     ownerOnly: 'An owner can remove it without a reset.',
     force: 'Remove anyway',
     forceTitle: 'Remove {{name}} without a reset?',
+    forceReplacedTitle: 'Remove the old {{name}} without a reset?',
     forceMessage:
       'It keeps its schedules and its access to your lights, and can’t be added again, until someone resets it by hand.',
     forceConfirm: 'Remove without a reset',

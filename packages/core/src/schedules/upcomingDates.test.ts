@@ -1,6 +1,5 @@
-import { createEpochDay } from '@eavelight/core';
-
 import { buildSchedule } from '../../../../test/factories';
+import { createEpochDay } from '../location';
 import { sortByUpcomingDate } from './upcomingDates';
 
 it('sorts daily schedules first, then the current season, then by the next date', () => {

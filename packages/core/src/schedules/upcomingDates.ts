@@ -1,12 +1,10 @@
 import type { Schedule } from '@eavelight/api';
-import {
-  type EpochDay,
-  formatMonthDay,
-  getNextHolidayDay,
-  isInSeason,
-  sortByName,
-} from '@eavelight/core';
 import { sortBy } from 'es-toolkit';
+
+import { getNextHolidayDay } from '../holidays';
+import type { EpochDay } from '../location';
+import { sortByName } from '../records';
+import { formatMonthDay, isInSeason } from './evaluator/timing';
 
 /** Sunday to Saturday, as the weekday indexes of `Schedule.weekdays`. */
 export const WEEKDAY_DISPLAY_ORDER = [6, 0, 1, 2, 3, 4, 5];

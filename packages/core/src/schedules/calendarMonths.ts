@@ -1,13 +1,9 @@
-import {
-  type EpochDay,
-  getMonthStart,
-  getNights,
-  type Night,
-  type ResolvedSchedule,
-  type ScheduleRecords,
-} from '@eavelight/core';
 import { monthsInYear } from 'date-fns/constants';
 import { range, uniq } from 'es-toolkit';
+
+import { type EpochDay, getMonthStart } from '../location';
+import { getNights, type Night } from './nights';
+import type { ResolvedSchedule, ScheduleRecords } from './plan';
 
 export interface CalendarMonth {
   firstDay: EpochDay;

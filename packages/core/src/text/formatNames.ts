@@ -1,6 +1,5 @@
-import { LIMITS } from '@eavelight/core';
-
-import { i18n } from '../../i18n';
+import { LIMITS } from '../records';
+import { i18n } from './i18n';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

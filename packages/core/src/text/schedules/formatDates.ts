@@ -1,3 +1,5 @@
+import { format } from 'date-fns';
+
 import {
   convertToCalendarDate,
   createEpochDay,
@@ -5,13 +7,10 @@ import {
   formatInTimezone,
   getDateFields,
   getToday,
-  parseTimeOfDay,
-} from '@eavelight/core';
-import { format } from 'date-fns';
-
-import { i18n } from '../../../i18n';
-import type { DayRange } from '../upcomingDates';
-import type { ScheduleContext } from '../useScheduleContext';
+} from '../../location';
+import { type DayRange, parseTimeOfDay } from '../../schedules';
+import { i18n } from '../i18n';
+import type { ScheduleContext } from './scheduleContext';
 
 const REFERENCE_MONDAY = createEpochDay(2024, 1, 1);
 const EVENING_START_HOUR = 16;

@@ -1,15 +1,26 @@
 import type { Device } from '@eavelight/api';
-import { isPixelLight } from '@eavelight/controller';
-import { LIMITS } from '@eavelight/core';
 import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
 
-import { i18n } from '../../../i18n';
-import type { devicesStrings } from '../strings';
+import { type DeviceStatus, LIMITS } from '../records';
+import { i18n } from './i18n';
+import type { devicesStrings } from './strings/devicesStrings';
+import type { Tone } from './tone';
+
+export const STATUS_TONES: Record<DeviceStatus, Tone> = {
+  online: 'success',
+  offline: 'warning',
+  failed: 'danger',
+  provisioning: 'info',
+  unprovisioned: 'neutral',
+  waiting: 'info',
+  subscriptionListFull: 'warning',
+  removalPending: 'neutral',
+};
 
 function getTypeKey(device: Device): keyof typeof devicesStrings.types {
   const { kind, capabilities } = device;
   if (kind !== 'light') return kind;
-  if (isPixelLight(device)) return 'pixel';
+  if (device.pixelCount !== null) return 'pixel';
   if (capabilities.includes('rgb')) return capabilities.includes('cct') ? 'colorWhite' : 'color';
   if (capabilities.includes('cct')) return 'white';
   return capabilities.includes('dim') ? 'dimmable' : 'light';

@@ -1,4 +1,6 @@
 import type { ScheduleWrite } from '@eavelight/api';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
+
 import {
   applyScheduleDrafts,
   findOverlaps,
@@ -6,16 +8,13 @@ import {
   getStoragePreview,
   type ScheduleOverlap,
   type StoragePreview,
-} from '@eavelight/core';
-import { compact, sortBy, uniqBy } from 'es-toolkit';
-
-import type { IconName } from '../../../components';
-import { i18n } from '../../../i18n';
-import { getNameListValues } from '../../effects/formatNames';
-import { describeNextRun } from '../text/describeSchedule';
-import { describeValidity } from '../text/describeValidity';
-import { formatDate } from '../text/formatDates';
-import type { ScheduleContext } from '../useScheduleContext';
+} from '../../schedules';
+import { getNameListValues } from '../formatNames';
+import { i18n } from '../i18n';
+import { describeNextRun } from './describeSchedule';
+import { describeValidity } from './describeValidity';
+import { formatDate } from './formatDates';
+import type { ScheduleContext } from './scheduleContext';
 
 const MAX_DETAILED_OVERLAP_COUNT = 3;
 
@@ -23,7 +22,7 @@ const t = i18n.getFixedT(null, 'schedules');
 
 export interface DraftNotice {
   level: 'warning' | 'info' | 'footnote';
-  icon: IconName;
+  icon: 'layers' | 'hardware-chip' | 'flash' | 'hourglass-outline' | 'partly-sunny-outline';
   message: string;
 }
 

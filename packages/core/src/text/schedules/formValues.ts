@@ -1,18 +1,28 @@
 import type { NetworkRecords } from '@eavelight/api';
-import {
-  convertScheduleToFormValues,
-  findEffect,
-  getDefaultScheduleFormValues,
-  type ScheduleFormValues,
-} from '@eavelight/core';
 import { compact } from 'es-toolkit';
 
-import { formatCopyName } from '../../effects/formatNames';
-import type { SchedulesParamList } from '../routes';
+import { findEffect } from '../../effects';
+import {
+  convertScheduleToFormValues,
+  getDefaultScheduleFormValues,
+  type ScheduleFormValues,
+} from '../../schedules';
+import { formatCopyName } from '../formatNames';
+
+export interface ScheduleEditorParams {
+  /** The schedule to edit. */
+  scheduleId?: string;
+  /** The schedule to copy. */
+  sourceScheduleId?: string;
+  /** The group of a new schedule. */
+  groupId?: string;
+  /** The "MM-DD" on which a new schedule repeats. Without it, the schedule is daily. */
+  yearlyDate?: string;
+}
 
 export function getInitialValues(
   records: NetworkRecords,
-  { scheduleId, sourceScheduleId, groupId, yearlyDate }: SchedulesParamList['ScheduleEditor'],
+  { scheduleId, sourceScheduleId, groupId, yearlyDate }: ScheduleEditorParams,
 ): ScheduleFormValues {
   const sourceId = scheduleId ?? sourceScheduleId;
   const source = sourceId === undefined ? undefined : records.schedules[sourceId];

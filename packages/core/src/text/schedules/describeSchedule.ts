@@ -1,18 +1,17 @@
 import type { NetworkRecords, ScheduleWrite } from '@eavelight/api';
+
+import { formatHexColor, getWhiteName } from '../../color';
+import type { EpochDay } from '../../location';
 import {
   ALL_WEEKDAYS,
-  type EpochDay,
-  formatHexColor,
-  getWhiteName,
+  getHolidayRange,
   hasWeekday,
   type NextRun,
   parseMonthDay,
   type ResolvedAction,
-} from '@eavelight/core';
-
-import { i18n } from '../../../i18n';
-import { getHolidayRange, WEEKDAY_DISPLAY_ORDER } from '../upcomingDates';
-import type { ScheduleContext } from '../useScheduleContext';
+  WEEKDAY_DISPLAY_ORDER,
+} from '../../schedules';
+import { i18n } from '../i18n';
 import {
   formatDay,
   formatDayRange,
@@ -21,6 +20,7 @@ import {
   formatTime,
   formatWeekday,
 } from './formatDates';
+import type { ScheduleContext } from './scheduleContext';
 
 const MONDAY_TO_FRIDAY = 0b0011111;
 const SATURDAY_AND_SUNDAY = 0b1100000;

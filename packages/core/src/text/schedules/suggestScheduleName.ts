@@ -1,7 +1,8 @@
 import type { NetworkRecords, ScheduleWrite } from '@eavelight/api';
-import { findHoliday, resolveAction } from '@eavelight/core';
 
-import { describeAction } from '../text/describeSchedule';
+import { findHoliday } from '../../holidays';
+import { resolveAction } from '../../schedules';
+import { describeAction } from './describeSchedule';
 
 /** The name that a schedule gets when the user leaves the field empty. */
 export function suggestScheduleName(
