@@ -31,11 +31,12 @@ import type { HostedNetwork } from './hostedNetwork';
 import { addAccountRoutes } from './routes/accountRoutes';
 import { addActivityRoutes } from './routes/activityRoutes';
 import { addDeviceRoutes } from './routes/deviceRoutes';
+import { addGatewayRoutes } from './routes/gatewayRoutes';
+import { addIntegrationRoutes } from './routes/integrationRoutes';
 import { addLightingRoutes } from './routes/lightingRoutes';
 import { addMemberRoutes, changeRole, removeMembership } from './routes/memberRoutes';
 import { addNetworkRoutes } from './routes/networkRoutes';
 import { addPhotoRoutes } from './routes/photoRoutes';
-import { addRemoteRoutes } from './routes/remoteRoutes';
 import { RouteTable } from './routeTable';
 import { ServerState } from './serverState';
 
@@ -43,11 +44,12 @@ const ROUTE_GROUPS = [
   addAccountRoutes,
   addActivityRoutes,
   addDeviceRoutes,
+  addGatewayRoutes,
+  addIntegrationRoutes,
   addLightingRoutes,
   addMemberRoutes,
   addNetworkRoutes,
   addPhotoRoutes,
-  addRemoteRoutes,
 ];
 
 export interface NetworkSeed extends Omit<RecordLists, 'network'> {

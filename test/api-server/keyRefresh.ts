@@ -24,6 +24,10 @@ export function advanceKeyRefresh(hosted: HostedNetwork): void {
   if (!keyRefresh) return;
   const isPhaseComplete = Object.values(configurations)
     .filter(({ id }) => !keyRefresh.skippedDeviceIds.includes(id) && !devices[id]?.isRemovalPending)
+    // After phase 1, a device with old keys was commissioned offline and is updated later.
+    .filter(
+      ({ keyGeneration }) => keyRefresh.phase === 1 || keyGeneration === network.keyGeneration,
+    )
     .every((configuration) => hasCurrentKeys(network, configuration));
   if (!isPhaseComplete) return;
   if (keyRefresh.phase === 3) {

@@ -24,8 +24,10 @@ export type SocketServer = Server<ClientEvents, ServerEvents>;
 export class ServerState {
   readonly commands: CommandRequest[] = [];
   readonly invitesByCode = new Map<string, { membership: Membership; inviterId: string }>();
+  readonly issuerIdsByHookToken = new Map<string, string>();
   readonly networks = new Map<string, HostedNetwork>();
   readonly notifications: { userId: string; notification: Notification }[] = [];
+  readonly pairingsByNetworkId = new Map<string, { code: string; issuerId: string }>();
   readonly signInCodesByEmail = new Map<string, string>();
   readonly userIdsByToken = new Map<string, string>();
   readonly users = new Map<string, User>();

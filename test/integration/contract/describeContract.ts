@@ -7,6 +7,7 @@ import {
   createApiClient,
   type DeviceCreate,
   type ErrorCode,
+  type GatewayCredentials,
   type GroupCreate,
   type NetworkCreate,
 } from '@eavelight/api';
@@ -19,7 +20,13 @@ import { type DevServer, startDevServer } from '../../support/devServer';
 import { downloadRecords } from '../../support/downloadRecords';
 import { waitUntil } from '../../support/waitUntil';
 
-type ContractServer = Omit<DevServer, 'signIn'>;
+interface ContractServer extends Omit<DevServer, 'signIn'> {
+  /** Brings a paired gateway online, and returns the sockets that the test must close. */
+  connectGateway: (
+    credentials: GatewayCredentials,
+    isMeshConnected: boolean,
+  ) => Promise<ApiSocket[]>;
+}
 
 async function startInMemoryServer(): Promise<ContractServer> {
   const server = await startApiServer();
@@ -27,7 +34,25 @@ async function startInMemoryServer(): Promise<ContractServer> {
     url: server.url,
     receiveSignInCode: (email, requestCode) =>
       requestCode().then(() => server.getSignInCode(email)),
+    connectGateway: async ({ networkId }, isMeshConnected) => {
+      const { gateway } = server.getRecords(networkId).network;
+      server.setGateway(networkId, gateway && { ...gateway, isOnline: true, isMeshConnected });
+      return [];
+    },
     close: () => server.close(),
+  };
+}
+
+async function startRealServer(): Promise<ContractServer> {
+  const server = await startDevServer();
+  return {
+    ...server,
+    connectGateway: async ({ token }, isMeshConnected) => {
+      const socket = connectSocket({ baseUrl: server.url, token });
+      socket.on('command', (_, acknowledge) => acknowledge({ errorCode: null, summary: null }));
+      await socket.emitWithAck('heartbeat', { isMeshConnected });
+      return [socket];
+    },
   };
 }
 
@@ -80,6 +105,17 @@ export class ContractContext {
     return id;
   }
 
+  async pairGateway() {
+    const { code } = await this.api.createPairingCode(this.networkId);
+    return this.createClient(null).pairGateway({ code, name: 'Garage' });
+  }
+
+  async startGateway(isMeshConnected = true) {
+    this.sockets.push(
+      ...(await this.server.connectGateway(await this.pairGateway(), isMeshConnected)),
+    );
+  }
+
   getRecords() {
     return downloadRecords(this.api, this.networkId);
   }
@@ -108,7 +144,7 @@ export function expectError(request: Promise<unknown>, status: number, code: Err
 export function describeContract(declareTests: (context: ContractContext) => void) {
   describe.each([
     ['in-memory', startInMemoryServer],
-    ['real', startDevServer],
+    ['real', startRealServer],
   ])('the %s server', (_name, startServer) => {
     const context = new ContractContext();
     beforeAll(async () => {

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { IntegrationKind } from '@eavelight/api';
 
+import { buildSceneCreate } from '../../factories';
+import { waitUntil } from '../../support/waitUntil';
 import { describeContract, expectError, expectSchema } from './describeContract';
 
 describeContract((context) => {
@@ -17,6 +19,11 @@ describeContract((context) => {
     return { id: result.integration.id, token: result.token };
   }
 
+  function sendCommand() {
+    const command = { kind: 'resumeSchedule', target: { kind: 'network' } } as const;
+    return context.api.sendCommand(context.networkId, { senderId: 'phone', sequence: 1, command });
+  }
+
   test('a pairing code expires in the future', async () => {
     const pairingCode = await context.api.createPairingCode(context.networkId);
 
@@ -30,16 +37,56 @@ describeContract((context) => {
     expect(await context.api.getNetwork(context.networkId)).toMatchObject({ keyGeneration: 0 });
   });
 
-  test('a command needs a gateway', async () => {
-    const command = { kind: 'resumeSchedule', target: { kind: 'network' } } as const;
+  test('a pairing code works once', async () => {
+    const { api, networkId } = context;
+    const { code } = await api.createPairingCode(networkId);
 
-    const request = context.api.sendCommand(context.networkId, {
-      senderId: randomUUID(),
-      sequence: 1,
-      command,
+    const credentials = await api.pairGateway({ code: code.toLowerCase(), name: 'Garage' });
+
+    expectSchema('GatewayCredentials', credentials);
+    expect(await api.getNetwork(networkId)).toMatchObject({
+      gatewayId: credentials.gatewayId,
+      gateway: { name: 'Garage', isOnline: false, lastSeenAt: null },
     });
+    await expectError(api.pairGateway({ code, name: 'Shed' }), 400, 'invalid_code');
+  });
 
-    await expectError(request, 409, 'no_gateway');
+  test('unpairing is announced and changes the keys', async () => {
+    const { api, networkId } = context;
+    await context.pairGateway();
+    const events = await context.recordEvents();
+
+    await api.unpairGateway(networkId);
+
+    expect(await api.getNetwork(networkId)).toMatchObject({ gateway: null, keyGeneration: 1 });
+    await waitUntil(() => expect(events).toContainEqual(['gateway', { networkId, gateway: null }]));
+  });
+
+  test('a command needs a gateway that is online and in range', async () => {
+    await expectError(sendCommand(), 409, 'no_gateway');
+
+    await context.pairGateway();
+    await expectError(sendCommand(), 409, 'gateway_offline');
+
+    await context.startGateway(false);
+    await expectError(sendCommand(), 409, 'gateway_out_of_range');
+
+    await context.startGateway();
+    expect(await sendCommand()).toEqual({ summary: null });
+  });
+
+  test('a webhook runs a scene and records its use', async () => {
+    const { api, networkId } = context;
+    const { token } = await createIntegration('ifttt');
+    await context.createGroup({ name: 'Porch', scenes: [buildSceneCreate({ name: 'Evening' })] });
+    await context.startGateway();
+
+    const result = await api.callIftttHook(token, { group: 'PORCH', scene: 'evening' });
+
+    expect(result).toEqual({ summary: 'Porch: Evening' });
+    expect(await api.listIntegrations(networkId)).toMatchObject({
+      integrations: [{ lastUsedAt: expect.any(String) }],
+    });
   });
 
   test('an integration is listed with the end of its token until it is deleted', async () => {
@@ -81,6 +128,23 @@ describeContract((context) => {
       context.api.callIftttHook(token, { ...hookRequest, group: 'Pool' }),
       422,
       'unknown_name',
+    );
+  });
+
+  test('a webhook reports an ambiguous group', async () => {
+    const { token } = await createIntegration('ifttt');
+    await context.createGroup({ name: 'ROOFLINE' });
+
+    await expectError(context.api.callIftttHook(token, hookRequest), 422, 'ambiguous_name');
+  });
+
+  test('a webhook needs a scene or an action', async () => {
+    const { token } = await createIntegration('ifttt');
+
+    await expectError(
+      context.api.callIftttHook(token, { group: 'Roofline' }),
+      422,
+      'invalid_request',
     );
   });
 

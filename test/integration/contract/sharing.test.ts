@@ -5,6 +5,7 @@ import type { Role } from '@eavelight/api';
 import { sampleSize } from 'es-toolkit';
 
 import { buildConfiguration } from '../../factories';
+import { waitUntil } from '../../support/waitUntil';
 import { describeContract, expectError, expectSchema } from './describeContract';
 
 const INVITE_ALPHABET = [...'ABCDEFGHJKMNPQRSTUVWXYZ23456789'];
@@ -93,6 +94,64 @@ describeContract((context) => {
     });
   });
 
+  test('a handover promotes an existing member and ends the other open codes', async () => {
+    const { api, networkId } = context;
+    const customer = await addMember('member');
+    const [handover, other] = [await createInvite('owner', true), await createInvite('owner')];
+    const { code } = await api.createPairingCode(networkId);
+
+    const network = await customer.api.acceptInvite({ code: handover.code });
+
+    expect(network.role).toBe('owner');
+    await expectError(api.acceptInvite({ code: other.code }), 404, 'invite_unknown');
+    await expectError(api.pairGateway({ code, name: 'Van' }), 400, 'invalid_code');
+  });
+
+  test('an invite can be repeated, but its code and role are fixed', async () => {
+    const { api, networkId } = context;
+    const invite = await createInvite('member');
+
+    expect(await api.createInvite(networkId, invite)).toMatchObject({ inviteCode: invite.code });
+    await expectError(
+      api.createInvite(networkId, { ...invite, id: randomUUID() }),
+      409,
+      'conflict',
+    );
+    await expectError(api.updateMember(networkId, invite.id, { role: 'owner' }), 404, 'not_found');
+  });
+
+  test('a removal notifies the member and then closes their socket', async () => {
+    const member = await addMember('member');
+    const events = await context.recordEvents(member.token);
+
+    await context.api.removeMember(context.networkId, member.membershipId);
+
+    await waitUntil(() => expect(events).toEqual([['networks', {}], ['disconnect']]));
+  });
+
+  test('a removal disables the webhook tokens that the person saw', async () => {
+    const { api, networkId } = context;
+    const other = await addMember('owner');
+    const { token } = await other.api.createIntegration(networkId, {
+      id: randomUUID(),
+      kind: 'voice',
+    });
+
+    await api.removeMember(networkId, other.membershipId);
+
+    await expectError(api.callVoiceHook(token, { phrase: 'lights on' }), 401, 'unauthenticated');
+  });
+
+  test('a repeated removal changes the keys once', async () => {
+    const { api, networkId } = context;
+    const { membershipId } = await addMember('member');
+
+    await api.removeMember(networkId, membershipId);
+    await api.removeMember(networkId, membershipId);
+
+    expect(await api.getNetwork(networkId)).toMatchObject({ keyGeneration: 1 });
+  });
+
   test('anyone but the last owner can leave', async () => {
     const member = await addMember('member');
 
@@ -131,6 +190,43 @@ describeContract((context) => {
 
     await api.skipKeyRefreshDevices(networkId, { deviceIds: [id] });
     expect(await api.getNetwork(networkId)).toMatchObject({ keyRefresh: null });
+  });
+
+  test('a removal during a Key Refresh queues another', async () => {
+    const { api, networkId } = context;
+    const { id } = await context.createDevice();
+    for (const member of [await addMember('member'), await addMember('installer')]) {
+      await member.api.leaveNetwork(networkId);
+    }
+    expect(await api.getNetwork(networkId)).toMatchObject({
+      keyRefresh: { isAnotherQueued: true },
+    });
+
+    await api.skipKeyRefreshDevices(networkId, { deviceIds: [id] });
+
+    expect(await api.getNetwork(networkId)).toMatchObject({
+      keyGeneration: 2,
+      keyRefresh: { phase: 1, skippedDeviceIds: [], isAnotherQueued: false },
+    });
+  });
+
+  test('a device that is uploaded with old keys does not block phase 2', async () => {
+    const { api, networkId } = context;
+    const { id } = await context.createDevice();
+    const acknowledgePhase = (keyPhase: 1 | 2) =>
+      api.saveConfigurations(networkId, {
+        configurations: [buildConfiguration({ id, keyGeneration: 1, keyPhase })],
+      });
+    await api.removeMember(networkId, (await addMember('member')).membershipId);
+    await acknowledgePhase(1);
+    await context.createDevice({ meshAddress: 100, keyGeneration: 0 });
+
+    await acknowledgePhase(2);
+
+    expect(await api.getNetwork(networkId)).toMatchObject({
+      deviceCount: 2,
+      keyRefresh: { phase: 3 },
+    });
   });
 
   test('a photo can be fetched until it is deleted', async () => {

@@ -1,28 +1,22 @@
 import { randomBytes } from 'node:crypto';
 
-import type { CommandResult, Integration, IntegrationToken, PairingCode } from '@eavelight/api';
+import type { Integration, IntegrationToken } from '@eavelight/api';
 import { getGroupScenes } from '@eavelight/core';
 import { without } from 'es-toolkit';
 
-import { RouteError } from '../errors';
+import { createFieldError, RouteError } from '../errors';
 import type { HostedNetwork } from '../hostedNetwork';
-import { startKeyRefresh } from '../keyRefresh';
 import type { NetworkContext, RouteTable } from '../routeTable';
 import type { ServerState } from '../serverState';
+import { relayCommand } from './gatewayRoutes';
 
-const PAIRING_CODE = 'PAGE2345';
-const PAIRING_CODE_LIFETIME_MS = 10 * 60 * 1_000;
-
-/** Answers as the seeded gateway would. */
-function relayCommand({ records: { network } }: HostedNetwork): CommandResult {
-  if (!network.gateway) throw new RouteError('no_gateway');
-  if (!network.gateway.isOnline) throw new RouteError('gateway_offline');
-  if (!network.gateway.isMeshConnected) throw new RouteError('gateway_out_of_range');
-  return { summary: null };
-}
-
-function issueToken(integration: Omit<Integration, 'tokenRef'>): IntegrationToken {
+function issueToken(
+  state: ServerState,
+  issuerId: string,
+  integration: Omit<Integration, 'tokenRef'>,
+): IntegrationToken {
   const token = randomBytes(24).toString('base64url');
+  state.issuerIdsByHookToken.set(token, issuerId);
   return { integration: { ...integration, tokenRef: token.slice(-4) }, token };
 }
 
@@ -46,38 +40,25 @@ function authenticateHook(
   throw new RouteError('unauthenticated');
 }
 
-function resolveName(records: { id: string; name: string }[], text: string): string {
+function resolveName<Named extends { id: string; name: string }>(
+  records: Named[],
+  text: string,
+): Named {
   const [match, otherMatch] = records.filter(({ id, name }) =>
     [id, name.toLowerCase()].includes(text.trim().toLowerCase()),
   );
   if (!match) throw new RouteError('unknown_name');
   if (otherMatch) throw new RouteError('ambiguous_name');
-  return match.id;
+  return match;
 }
 
-export function addRemoteRoutes(table: RouteTable, state: ServerState): void {
-  table.addNetworkRoute('post', '/gateway/pairing-code', 'manage', (): PairingCode => ({
-    code: PAIRING_CODE,
-    expiresAt: new Date(Date.now() + PAIRING_CODE_LIFETIME_MS).toISOString(),
-  }));
-  table.addNetworkRoute('delete', '/gateway', 'manage', ({ hosted }) => {
-    if (!hosted.records.network.gateway) return;
-    state.setGateway(hosted, null);
-    startKeyRefresh(hosted);
-  });
-  table.addNetworkRoute('post', '/commands', 'control', ({ hosted, readBody }) => {
-    const commandRequest = readBody('CommandRequest');
-    const result = relayCommand(hosted);
-    state.commands.push(commandRequest);
-    return result;
-  });
-
+export function addIntegrationRoutes(table: RouteTable, state: ServerState): void {
   table.addNetworkRoute('get', '/integrations', 'manage', ({ hosted }) => ({
     integrations: hosted.integrations.map(({ integration }) => integration),
   }));
-  table.addNetworkRoute('post', '/integrations', 'manage', ({ hosted, readBody }) => {
+  table.addNetworkRoute('post', '/integrations', 'manage', ({ hosted, readBody, user }) => {
     const createdAt = new Date().toISOString();
-    const row = issueToken({
+    const row = issueToken(state, user.id, {
       ...readBody('IntegrationCreate'),
       networkId: hosted.id,
       enabled: true,
@@ -92,7 +73,7 @@ export function addRemoteRoutes(table: RouteTable, state: ServerState): void {
   });
   table.addNetworkRoute('post', '/integrations/:id/token', 'manage', (context) => {
     const row = getIntegrationRow(context);
-    return Object.assign(row, issueToken(row.integration));
+    return Object.assign(row, issueToken(state, context.user.id, row.integration));
   });
   table.addNetworkRoute('delete', '/integrations/:id', 'manage', (context) => {
     context.hosted.integrations = without(context.hosted.integrations, getIntegrationRow(context));
@@ -100,10 +81,14 @@ export function addRemoteRoutes(table: RouteTable, state: ServerState): void {
 
   table.addPublicRoute('post', '/hooks/ifttt/:token', ({ getParameter, readBody }) => {
     const hosted = authenticateHook(state, 'ifttt', getParameter('token'));
-    const { group, scene } = readBody('IftttHookRequest');
-    const groupId = resolveName(Object.values(hosted.records.groups), group);
-    if (scene) resolveName(getGroupScenes(hosted.records.scenes, groupId), scene);
-    return relayCommand(hosted);
+    const body = readBody('IftttHookRequest');
+    const group = resolveName(Object.values(hosted.records.groups), body.group);
+    if (!body.scene === !body.action) {
+      throw createFieldError('scene', 'exactly one of scene and action is required');
+    }
+    const scenes = getGroupScenes(hosted.records.scenes, group.id);
+    const label = body.scene ? resolveName(scenes, body.scene).name : body.action;
+    return { summary: relayCommand(hosted).summary ?? `${group.name}: ${label}` };
   });
   table.addPublicRoute('post', '/hooks/voice/:token', ({ getParameter, readBody }) => {
     const hosted = authenticateHook(state, 'voice', getParameter('token'));
