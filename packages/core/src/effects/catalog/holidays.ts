@@ -18,15 +18,21 @@ export const HOLIDAY_EFFECTS: readonly Effect[] = [
   ),
   defineEffect('silent-night', 'Silent Night', 'fade', ['#1c3cff', '#ffe2a8'], { speed: 1 }),
   defineEffect('icicles', 'Icicles', 'twinkle', ['#c9ecff', '#2ea3ff', '#ffffff'], { speed: 7 }),
-  defineEffect('fireworks', 'Fireworks', 'twinkle', ['#ff1f33', '#ffffff', '#1f5bff'], {
-    speed: 10,
-  }),
+  defineEffect(
+    'fireworks',
+    'Fireworks',
+    'twinkle',
+    ['#1f5bff', '#ff1f33', '#ffffff', '#1f5bff', '#ff1f33'],
+    {
+      speed: 10,
+    },
+  ),
   defineEffect(
     'stars-and-stripes',
     'Stars and Stripes',
     'chase',
-    ['#ff1f33', '#ffffff', '#1f5bff'],
-    { speed: 4, onPixelCount: 4 },
+    ['#1f5bff', '#1f5bff', '#ffffff', '#ff1f33', '#ffffff', '#ff1f33'],
+    { speed: 4, onPixelCount: 2 },
   ),
   defineEffect('old-glory', 'Old Glory', 'static', ['#e0102a', '#ffffff', '#1238d6'], {
     onPixelCount: 6,
