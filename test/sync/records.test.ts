@@ -69,12 +69,12 @@ test('a start reads no records of a network that is not open', async () => {
   const otherNetwork = fixture.seedNetwork({ network: { id: randomUUID() } });
   const phone = await fixture.startSyncedPhone();
   await phone.openNetwork(otherNetwork.id);
-  const multiGet = jest.spyOn(phone.storage, 'multiGet');
+  const getItem = jest.spyOn(phone.storage, 'getItem');
 
   await phone.restart();
   await fixture.reconnect(phone);
 
-  expect(multiGet.mock.calls.join()).not.toContain(NETWORK_ID);
+  expect(getItem.mock.calls.join()).not.toContain(NETWORK_ID);
 });
 
 test('a damaged chunk leaves the other records usable, and is fetched again', async () => {

@@ -3,7 +3,7 @@ import { chunk as splitArray, partition } from 'es-toolkit';
 
 import { encodeChunk, type StoredRecord } from './chunkCodec';
 
-export const MAX_CHUNK_RECORD_COUNT = 250;
+const MAX_CHUNK_RECORD_COUNT = 250;
 /** Android cannot read a value above 2 MB, and a character takes up to 3 bytes. */
 export const MAX_CHUNK_LENGTH = 500_000;
 

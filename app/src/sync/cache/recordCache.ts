@@ -134,8 +134,9 @@ export class RecordCache {
     const keys = this.manifest?.chunkKeys.filter((key) => key.startsWith(`${tableName}/`)) ?? [];
     const chunks: ChunkEntry[] = [];
     const tableRecords: StoredRecord[] = [];
-    for (const [key, text] of await this.storage.multiGet(keys)) {
-      const chunkRecords = decodeChunk(tableName, text);
+    // One read for each chunk lets the app handle input between them.
+    for (const key of keys) {
+      const chunkRecords = decodeChunk(tableName, await this.storage.getItem(key));
       if (!chunkRecords) continue;
       chunks.push({ key, recordIds: chunkRecords.map(({ id }) => id) });
       tableRecords.push(...chunkRecords);

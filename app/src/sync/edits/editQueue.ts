@@ -10,7 +10,7 @@ import { queuedEditSchema } from './editSchemas';
 import type { NoticeList, Rejection } from './noticeList';
 
 /** A configuration takes up to 10 KB, and Android cannot read a value above 2 MB. */
-export const MAX_CONFIGURATIONS_PER_EDIT = 100;
+const MAX_CONFIGURATIONS_PER_EDIT = 100;
 
 type NewEntry = Pick<QueuedEdit, 'networkId' | 'edit' | 'subjectName'>;
 

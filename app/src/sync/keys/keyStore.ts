@@ -116,8 +116,8 @@ export class KeyStore {
   private async addCachedKeys(networkKeys: NetworkKeys): Promise<NetworkKeys> {
     const { cipher, cachedKeys } = this.storage;
     const deviceKeys: DeviceKeys = {};
-    for (const [name, text] of await cachedKeys.multiGet(CHUNK_NAMES)) {
-      const chunk = await cipher.decryptValue(text, deviceKeysSchema);
+    for (const name of CHUNK_NAMES) {
+      const chunk = await cipher.decryptValue(await cachedKeys.getItem(name), deviceKeysSchema);
       if (chunk) this.storedChunks.set(name, chunk);
       Object.assign(deviceKeys, chunk);
     }
