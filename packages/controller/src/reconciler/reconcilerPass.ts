@@ -1,4 +1,5 @@
 import type { Device, DeviceConfiguration, DeviceState, NetworkRecords } from '@eavelight/api';
+import { memoizeByIdentity } from '@eavelight/core';
 import { isMeshError, type ProxyClient } from '@eavelight/mesh';
 
 import { runConcurrently } from '../async';
@@ -51,6 +52,13 @@ type DeviceFilter = (
   configuration: DeviceConfiguration,
   records: NetworkRecords,
 ) => boolean;
+
+const getConfiguredDevices = memoizeByIdentity(({ devices, configurations }: NetworkRecords) =>
+  Object.values(devices).flatMap((device) => {
+    const configuration = configurations[device.id];
+    return configuration ? { device, configuration } : [];
+  }),
+);
 
 const isOperational: DeviceFilter = (device, configuration, { network }) =>
   configuration.isSetUp && !device.isRemovalPending && !isLateDevice(network, configuration);
@@ -157,11 +165,12 @@ export class ReconcilerPass {
 
   private selectDevices(filter: DeviceFilter): Device[] {
     const records = this.options.host.getRecords();
-    return Object.values(records.devices).filter((device) => {
-      const configuration = records.configurations[device.id];
-      if (!configuration || !this.options.isEligible(device, configuration)) return false;
-      return filter(device, configuration, records);
-    });
+    return getConfiguredDevices(records)
+      .filter(
+        ({ device, configuration }) =>
+          this.options.isEligible(device, configuration) && filter(device, configuration, records),
+      )
+      .map(({ device }) => device);
   }
 
   private async runPlanner(

@@ -8,7 +8,8 @@ export class RetryPolicy {
   private readonly entries = new Map<string, { failureCount: number; retryTime: number }>();
 
   isDue(deviceId: string): boolean {
-    return (this.entries.get(deviceId)?.retryTime ?? -Infinity) <= performance.now();
+    const entry = this.entries.get(deviceId);
+    return !entry || entry.retryTime <= performance.now();
   }
 
   recordFailure(deviceId: string): void {
