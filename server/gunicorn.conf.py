@@ -3,7 +3,7 @@ worker_class = "gevent"
 worker_connections = 4000  # Each socket holds one.
 # psycopg yields to gevent only if it is imported after gevent's patching, in the worker.
 preload_app = False
-# Sockets never finish, so a stop always takes this long. It covers a relayed command's wait.
+# A stop waits this long for open sockets. It covers the wait of a relayed command.
 graceful_timeout = 10
 accesslog = "-"
 control_socket_disable = True

@@ -10,6 +10,7 @@ from threading import Thread
 
 import psycopg
 from celery import Celery
+from celery.beat import Scheduler
 from celery.beat import Service as BeatService
 from flask_cors import CORS
 from werkzeug.serving import make_server
@@ -33,13 +34,11 @@ def parse_arguments() -> argparse.Namespace:
 
 
 def start_background_jobs(celery: Celery) -> None:
-    celery.conf.update(
-        beat_scheduler="celery.beat:Scheduler",  # The default one writes a state file.
-        broker_transport_options={"polling_interval": BROKER_POLLING_INTERVAL_SECONDS},
-    )
+    celery.conf.broker_transport_options = {"polling_interval": BROKER_POLLING_INTERVAL_SECONDS}
     worker = celery.WorkController(pool_cls="solo")
     Thread(target=worker.start, daemon=True).start()
-    Thread(target=BeatService(celery).start, daemon=True).start()
+    beat = BeatService(celery, scheduler_cls=Scheduler)  # The default one writes a state file.
+    Thread(target=beat.start, daemon=True).start()
 
 
 def serve_api(database_url: str, mail_sink: MailSink, port: int) -> None:

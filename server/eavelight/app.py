@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
+from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from eavelight.api_request import ApiRequest
@@ -19,7 +20,12 @@ from eavelight.realtime.handlers import register_socket_handlers
 from eavelight.realtime.sockets import socketio
 from eavelight.settings import Backends, Settings
 
-REDIS_TIMEOUT_SECONDS = 2
+# Short enough that a write still responds in time when Redis accepts its event and never replies.
+REDIS_TIMEOUT_SECONDS = 1.5
+REDIS_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
 
 
 def create_api() -> APIFlask:
@@ -44,7 +50,7 @@ def create_app(settings: Settings, backends: Backends) -> APIFlask:
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         RATELIMIT_HEADERS_ENABLED=True,
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
-        RATELIMIT_STORAGE_OPTIONS={"socket_timeout": REDIS_TIMEOUT_SECONDS},
+        RATELIMIT_STORAGE_OPTIONS=REDIS_OPTIONS,
         RATELIMIT_STORAGE_URI=backends.rate_limit_storage_url,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS,
@@ -56,12 +62,13 @@ def create_app(settings: Settings, backends: Backends) -> APIFlask:
     Mail(app)
     app.extensions["celery"] = create_celery(app, backends.broker_url)
 
+    queue_url = backends.message_queue_url
     socketio.init_app(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=backends.async_mode,
+        client_manager=RedisManager(queue_url, redis_options=REDIS_OPTIONS) if queue_url else None,
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
-        message_queue=backends.message_queue_url,
         transports=["websocket"],
     )
     register_socket_handlers()

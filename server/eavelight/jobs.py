@@ -28,8 +28,12 @@ def create_celery(app: Flask, broker_url: str) -> Celery:
     celery.set_default()
     celery.conf.update(
         broker_connection_max_retries=None,  # A worker outlasts a Redis outage of any length.
-        broker_transport_options={"socket_connect_timeout": BROKER_TIMEOUT_SECONDS},
+        broker_transport_options={
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         task_ignore_result=True,
+        task_publish_retry_policy={"max_retries": 1},  # A request waits for the publication.
     )
     for task, interval in INTERVALS_BY_TASK:
         seconds = interval.total_seconds()

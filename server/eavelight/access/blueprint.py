@@ -61,6 +61,7 @@ class GuardedBlueprint(APIBlueprint):
 
                 def handle_request() -> Response:
                     if is_read:
+                        receive_body()
                         begin_snapshot()
                     else:
                         lock_network(network_id)
@@ -76,11 +77,14 @@ class GuardedBlueprint(APIBlueprint):
         return decorate
 
 
-def run_write(caller: Caller, handle_request: Callable[[], Response]) -> Response:
-    # Receive the body between transactions, so that a slow upload holds no connection or lock.
+def receive_body() -> None:
+    """Receive the body between transactions, so that a slow upload holds no connection or lock."""
     commit()
     request.get_data()
 
+
+def run_write(caller: Caller, handle_request: Callable[[], Response]) -> Response:
+    receive_body()
     response = run_idempotently(caller.id, handle_request)
     commit()
     return response

@@ -1,7 +1,9 @@
 """Authenticates a webhook call by the token in its path."""
 
 from collections.abc import Callable
+from dataclasses import dataclass
 from functools import wraps
+from uuid import UUID
 
 from flask import Response, make_response, request
 from sqlalchemy import update
@@ -14,6 +16,13 @@ from eavelight.errors.exceptions import ApiError
 from eavelight.errors.schemas import ErrorCode
 from eavelight.integrations.models import IntegrationRow
 from eavelight.integrations.schemas import IntegrationKind
+from eavelight.networks.models import NetworkRow
+
+
+@dataclass(frozen=True)
+class HookAccess:
+    integration_id: UUID
+    network: NetworkRow
 
 
 def get_token_hash() -> str:
@@ -22,7 +31,7 @@ def get_token_hash() -> str:
 
 
 def require_integration(kind: IntegrationKind) -> Callable[[View], GuardedView]:
-    """Replace the view's `token` argument with `integration`, and record the use."""
+    """Replace the view's `token` argument with `access`, a HookAccess, and record the use."""
 
     def decorate(view: View) -> GuardedView:
         @wraps(view)
@@ -35,8 +44,9 @@ def require_integration(kind: IntegrationKind) -> Callable[[View], GuardedView]:
             )
             if integration is None:
                 raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is invalid or disabled.")
+            network = db.session.get_one(NetworkRow, integration.network_id)
             commit()
-            return make_response(view(integration=integration))
+            return make_response(view(access=HookAccess(integration.id, network)))
 
         return guarded_view
 

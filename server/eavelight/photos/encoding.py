@@ -48,7 +48,7 @@ def decode_photo(upload: bytes) -> Image.Image:
         raise Image.DecompressionBombError(f"size is {image.size}")
     if image.mode == "I;16":
         image = image.point(lambda value: value / 256).convert("L")  # `convert` alone clips.
-    image.thumbnail(MAX_OUTPUT_SIZE)
+    image.thumbnail(MAX_OUTPUT_SIZE, reducing_gap=1)  # Decodes a large JPEG at a reduced scale.
     with suppress(*DECODING_ERRORS):  # A photo with damaged EXIF data is still usable.
         ImageOps.exif_transpose(image, in_place=True)
     return image.convert("RGBA")

@@ -36,9 +36,9 @@ def test_redis_outage_stops_only_sign_in_and_the_relay(
     cluster, anonymous, network, gateway_socket, sign_in
 ):
     with cluster.redis.simulate_outage():
+        anonymous.post("/auth/code", {"email": "pat@example.com"}, error="service_unavailable")
         assert anonymous.get("/health") == {"status": "degraded"}
         network.post("/commands", build_command_request(sequence=1), error="service_unavailable")
-        anonymous.post("/auth/code", {"email": "pat@example.com"}, error="service_unavailable")
         group_id = network.add_group()
 
     def is_relay_working():
