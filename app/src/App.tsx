@@ -1,5 +1,6 @@
 import '../global.css';
 
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
@@ -36,7 +37,11 @@ export function App({ services }: { services: PlatformServices }): ReactElement 
             <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
               <ServicesContext value={services}>
                 <SyncProvider>
-                  {(areFontsLoaded || fontError) && <RootNavigator onReady={hideSplashScreen} />}
+                  {(areFontsLoaded || fontError) && (
+                    <ActionSheetProvider>
+                      <RootNavigator onReady={hideSplashScreen} />
+                    </ActionSheetProvider>
+                  )}
                   <OverlayHost />
                 </SyncProvider>
               </ServicesContext>

@@ -14,3 +14,4 @@ for (const [namespace, strings] of Object.entries(englishResources))
 setI18n(i18n);
 
 export { getErrorMessage, i18n } from '@eavelight/core/text';
+export { formatTimeAgo } from './formatTimeAgo';

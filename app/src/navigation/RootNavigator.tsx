@@ -15,8 +15,18 @@ import { useSyncState } from '../sync';
 import { useTheme } from '../theme';
 import { NetworkNavigator } from './NetworkNavigator';
 import { ScreenStack } from './ScreenStack';
+import { accountDeletionScreens } from '../features/deletion/routes';
+import { NotificationListener } from '../features/notifications/NotificationListener';
+import { notificationsScreens } from '../features/notifications/routes';
+import { PhotoCacheCleaner } from '../features/photo/PhotoCacheCleaner';
 
-const signedInScreens = { ...networksScreens, ...settingsScreens, Network: NetworkNavigator };
+const signedInScreens = {
+  ...networksScreens,
+  ...accountDeletionScreens,
+  ...notificationsScreens,
+  ...settingsScreens,
+  Network: NetworkNavigator,
+};
 
 function getInitialState(networkId: string | null): InitialState | undefined {
   if (!networkId) return undefined;
@@ -60,6 +70,8 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
       {sessionStatus === 'signedIn' ? (
         <ControlProvider networkId={lastNetworkId}>
           <ScreenStack screens={signedInScreens} />
+          <NotificationListener />
+          <PhotoCacheCleaner />
         </ControlProvider>
       ) : (
         <ScreenStack screens={authScreens} />

@@ -11,6 +11,12 @@ import type { LocationParamList } from '../features/location/routes';
 import type { NetworksParamList } from '../features/networks/routes';
 import type { SchedulesParamList } from '../features/schedules/routes';
 import type { SettingsParamList } from '../features/settings/routes';
+import type { ActivityParamList } from '../features/activity/routes';
+import type { AutomationParamList } from '../features/automation/routes';
+import type { DeletionParamList } from '../features/deletion/routes';
+import type { GatewayParamList } from '../features/gateway/routes';
+import type { NotificationsParamList } from '../features/notifications/routes';
+import type { PeopleParamList } from '../features/people/routes';
 
 export type TabParamList = {
   Home: undefined;
@@ -19,20 +25,27 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-type NavigatorParamList = {
-  Network: { networkId: string };
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+type TabsParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined };
+
+type NavigatorParamList = TabsParamList & {
+  Network: { networkId: string } & Partial<NavigatorScreenParams<TabsParamList>>;
 };
 
 /** The routes of every stack. An action bubbles up to the stack that has its route. */
 export type AppParamList = NavigatorParamList &
+  ActivityParamList &
   AuthParamList &
+  AutomationParamList &
   CommissioningParamList &
+  DeletionParamList &
   DevicesParamList &
   EffectsParamList &
+  GatewayParamList &
   GroupsParamList &
   LocationParamList &
   NetworksParamList &
+  NotificationsParamList &
+  PeopleParamList &
   SchedulesParamList &
   SettingsParamList;
 

@@ -9,6 +9,7 @@ import { Badge, Card, House, Text } from '../../components';
 import { useNetworkPath } from '../../control';
 import { describeNetwork } from './describeNetwork';
 import { PATH_APPEARANCE } from './pathAppearance';
+import { NetworkPhoto, NetworkThumbnail } from '../photo/NetworkPhoto';
 
 interface NetworkCardProps {
   network: Network;
@@ -28,8 +29,14 @@ export function NetworkCard({ network, hasPicture }: NetworkCardProps): ReactEle
       className="active:opacity-80"
     >
       <Card isPadded={false}>
-        {hasPicture && <House state={{ ...DEFAULT_LIGHT_STATE, on: hasDevices }} />}
+        {hasPicture && (
+          <View>
+            <House state={{ ...DEFAULT_LIGHT_STATE, on: hasDevices }} />
+            <NetworkPhoto network={network} />
+          </View>
+        )}
         <View className="flex-row items-center gap-2 p-3">
+          {!hasPicture && <NetworkThumbnail network={network} />}
           <View className="flex-1">
             <Text variant="subheading" numberOfLines={2}>
               {network.name}

@@ -22,11 +22,13 @@ import {
   SEARCH_THRESHOLD,
   SearchField,
   TitleHeader,
+  usePullToRefresh,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useSyncEngine, useSyncState } from '../../sync';
 import { NetworkCard } from './NetworkCard';
 import { SyncIndicator } from './SyncIndicator';
+import { JoinNetworkButton } from '../people/JoinNetworkButton';
 
 function NoNetworks(): ReactElement {
   const { t } = useTranslation('networks');
@@ -59,14 +61,8 @@ function NetworkList(): ReactElement {
   const engine = useSyncEngine();
   const networks = useSyncState((state) => state.networks);
   const [query, setQuery] = useState('');
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(() => engine.synchronize());
   const isLong = networks.length > SEARCH_THRESHOLD;
-
-  async function refreshNetworks(): Promise<void> {
-    setIsRefreshing(true);
-    await engine.synchronize();
-    setIsRefreshing(false);
-  }
 
   return (
     <>
@@ -84,8 +80,7 @@ function NetworkList(): ReactElement {
         contentContainerStyle={{ paddingHorizontal: 16 }}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={() => void refreshNetworks()}
+        {...refreshProps}
       />
     </>
   );
@@ -124,7 +119,10 @@ export function NetworkListScreen({ navigation }: ScreenProps<'Networks'>): Reac
         </TitleHeader>
       }
       footer={
-        <Button icon="add" label={t('create')} onPress={() => runWithErrorToast(createNetwork)} />
+        <>
+          <Button icon="add" label={t('create')} onPress={() => runWithErrorToast(createNetwork)} />
+          <JoinNetworkButton />
+        </>
       }
     >
       {hasNetworks ? <NetworkList /> : <NoNetworks />}

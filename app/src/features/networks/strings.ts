@@ -11,7 +11,8 @@ export const networksStrings = {
   nameHint: 'A network holds all the lights at one address.',
   empty: {
     title: 'Welcome to Eavelight',
-    message: 'Create a network for your home or site, then add its lights.',
+    message:
+      'Create a network for your home or site, then add its lights. Already installed? Enter your invite code.',
   },
   listFailed: 'We couldn’t load your networks. You can still create one and add lights.',
   paths: {

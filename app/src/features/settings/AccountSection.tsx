@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ import { useSyncEngine, useSyncState } from '../../sync';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'account' });
+  const navigation = useNavigation();
   const engine = useSyncEngine();
   const user = useSyncState((state) => state.user);
   const pendingEditCount = useSyncState((state) => state.pendingEditCount);
@@ -62,6 +64,12 @@ export function AccountSection(): ReactElement {
         title={t('signOutAll')}
         hasChevron={false}
         onPress={() => runWithErrorToast(() => confirmSignOut('signOutAll'))}
+      />
+      <ListRow
+        isDestructive
+        icon="trash"
+        title={t('delete')}
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
     </SectionCard>
   );

@@ -1,4 +1,5 @@
 import { LARGE_NETWORK_DEVICE_COUNT } from '@eavelight/core';
+import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,12 @@ import { Badge, ListRow, promptForName, runWithErrorToast, SectionCard } from '.
 import { useServices } from '../../services';
 import { useNetwork, useNetworkSync, usePermission } from '../../sync';
 import { DevicesRow } from '../devices/DevicesRow';
+import { PeopleRow } from '../people/PeopleRow';
+import { PhotoRow } from '../photo/PhotoRow';
 
 export function NetworkSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'activity', 'common']);
+  const navigation = useNavigation();
   const { consoleUrl } = useServices();
   const network = useNetwork();
   const networkSync = useNetworkSync();
@@ -37,7 +41,15 @@ export function NetworkSection(): ReactElement {
         subtitle={network.name}
         onPress={canManage ? () => runWithErrorToast(renameNetwork) : undefined}
       />
+      {canManage && <PhotoRow />}
       <DevicesRow />
+      {canManage && <PeopleRow />}
+      <ListRow
+        icon="time"
+        title={t('activity:title')}
+        subtitle={t('network.activityHint')}
+        onPress={() => navigation.navigate('Activity')}
+      />
       {network.deviceCount > LARGE_NETWORK_DEVICE_COUNT && (
         <ListRow
           icon="desktop"

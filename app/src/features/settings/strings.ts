@@ -1,6 +1,16 @@
 export const settingsStrings = {
   title: 'Settings',
-  network: { title: 'Network', name: 'Network name', rename: 'Rename network' },
+  network: {
+    title: 'Network',
+    name: 'Network name',
+    rename: 'Rename network',
+    activityHint: 'Who changed what, and when',
+  },
+  personal: 'For you, in every network',
+  ownerOnly: {
+    title: 'Only an owner can do this',
+    message: 'Your role in this network has changed. Ask an owner if you need something here.',
+  },
   webApp: {
     title: 'Open the web app',
     hint: 'This network has over {{count}} devices. Renaming and regrouping many at once is quicker there.',
@@ -18,6 +28,7 @@ export const settingsStrings = {
     rename: 'Change your name',
     nameHint: 'People who share your networks see this name.',
     email: 'E-mail',
+    delete: 'Delete account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of this phone?',
     signOutMessage:

@@ -1,0 +1,6 @@
+export const componentsStrings = {
+  copied: 'Copied.',
+  justNow: 'just now',
+  loadFailed: 'We couldn’t load this',
+  staleData: 'This may be out of date.',
+} as const;

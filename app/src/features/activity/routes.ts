@@ -1,0 +1,6 @@
+import type { ScreenMap } from '../../navigation/paramLists';
+import { ActivityScreen } from './ActivityScreen';
+
+export type ActivityParamList = { Activity: undefined };
+
+export const activityScreens: ScreenMap<ActivityParamList> = { Activity: ActivityScreen };

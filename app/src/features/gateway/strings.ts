@@ -1,0 +1,53 @@
+export const gatewayStrings = {
+  title: 'Gateway',
+  notPaired: 'Not set up',
+  purpose:
+    'A gateway is a small computer near your lights, such as a Raspberry Pi. With one, you can control them from anywhere.',
+  ownerOnly: 'An owner can set one up.',
+  pair: 'Set up a gateway',
+  version: 'Version {{version}}',
+  options: 'Gateway options',
+  internet: {
+    label: 'Internet',
+    connected: 'Online',
+    disconnected: 'Offline',
+    unknown: 'Unknown',
+  },
+  lights: {
+    label: 'Lights',
+    connected: 'Connected',
+    disconnected: 'Out of range',
+    unknown: 'Unknown',
+  },
+  advice: {
+    phoneOffline: 'This phone is offline, so it can’t check on your gateway.',
+    neverSeen: 'Your gateway is paired, but hasn’t connected yet. Make sure that it’s running.',
+    offline: 'Last seen {{timeAgo}}. Check its power and internet connection.',
+    outOfRange: 'Check that your lights have power, or move the gateway closer to one of them.',
+  },
+  replace: 'Replace gateway',
+  replaceDetail: 'This one is unpaired when the new one pairs.',
+  unpair: 'Unpair',
+  unpairTitle: 'Unpair {{name}}?',
+  unpairMessage:
+    'Remote control, IFTTT and voice shortcuts stop working. Your lights then need a new key, so open Eavelight near them soon.',
+  unpaired: 'Gateway unpaired.',
+  pairing: {
+    stepsTitle: 'What to do',
+    steps: [
+      'Put a Raspberry Pi, or another Linux computer with Bluetooth, near one of your lights.',
+      'Connect it to the internet and install the Eavelight gateway on it.',
+      'Get a pairing code here, and run its command on that computer.',
+    ],
+    replaces: 'The new gateway replaces {{name}}.',
+    offline: 'Connect to the internet to get a pairing code.',
+    create: 'Get pairing code',
+    renew: 'Get a new code',
+    waiting: 'Waiting for your gateway',
+    validity: 'Works once, until {{time}}',
+    expired: 'That code has expired. Get a new one when you’re ready.',
+    command: 'Run this on the gateway',
+    copyCommand: 'Copy command',
+    doneTitle: '{{name}} is paired',
+  },
+} as const;

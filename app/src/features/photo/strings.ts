@@ -1,0 +1,12 @@
+export const photoStrings = {
+  title: 'Photo',
+  empty: 'Show your property on its card',
+  present: 'Shown on this network’s card',
+  saving: 'Saving…',
+  label: 'Photo of {{name}}',
+  actions: { camera: 'Take a photo', library: 'Choose from your photos', remove: 'Remove photo' },
+  saved: 'Photo saved.',
+  removed: 'Photo removed.',
+  cameraDenied: 'Eavelight isn’t allowed to use the camera.',
+  openSettings: 'Open settings',
+} as const;
