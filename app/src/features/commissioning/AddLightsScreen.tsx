@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '../../components';
 import { useCommissioning } from '../../control';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { type GroupChoice, useAssignableGroups } from '../devices/groupChoice';
@@ -16,12 +17,12 @@ import { useCandidates } from './scan/useCandidates';
 import { useBatchOrder } from './useBatchOrder';
 import { type Blocker, useBlocker } from './useBlocker';
 
-/** The group that opened the screen, or a suggestion for a network's first group. */
+/** The only group, the group that opened the screen, or a suggestion for the first group. */
 function useInitialGroupChoice(groupId: string | undefined): GroupChoice {
   const { t } = useTranslation('devices');
   const groups = useAssignableGroups();
-  const group = groups.find(({ id }) => id === groupId);
-  if (group) return { name: group.name, groupId };
+  const group = groups.length === 1 ? groups[0] : groups.find(({ id }) => id === groupId);
+  if (group) return { name: group.name, groupId: group.id };
   return { name: groups.length === 0 ? t('groupField.suggestions.roofline') : '' };
 }
 
@@ -40,6 +41,7 @@ function BatchForm({ initialGroupId, commissioning, blocker }: BatchFormProps): 
   const [inputsByUuid, setInputsByUuid] = useState<DeviceInputs>({});
   const [isNaming, setIsNaming] = useState(false);
   const count = selection.selected.length;
+  useDiscardGuard(Object.keys(inputsByUuid).length > 0 && (!isNaming || blocker !== null));
 
   function saveInput(uuid: string, input: DeviceInput): void {
     setInputsByUuid((inputs) => ({ ...inputs, [uuid]: { ...inputs[uuid], ...input } }));

@@ -17,10 +17,9 @@ export function CandidateBlinkButton({
 }: CandidateBlinkButtonProps): ReactElement {
   const { t } = useTranslation('commissioning');
 
-  async function blinkDevice(): Promise<boolean> {
+  async function blinkDevice(): Promise<void> {
     const isReached = await onBlink(uuid);
     if (!isReached) showToast({ tone: 'danger', message: t('blinkFailed', { name }) });
-    return isReached;
   }
 
   return <BlinkButton key={uuid} name={name} onBlink={blinkDevice} />;

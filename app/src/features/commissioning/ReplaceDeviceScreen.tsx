@@ -30,9 +30,7 @@ export function ReplaceDeviceScreen({
       <ProgressStep
         title={t(`${keyPrefix}.progressTitle`, { name: job.name })}
         finishedTitle={t(`${keyPrefix}.finishedTitle`, { name: job.name })}
-        finishedNotice={
-          oldDevice && <RemovalCard device={oldDevice} title={t('replace.oldDevice')} />
-        }
+        finishedNotice={oldDevice && <RemovalCard device={oldDevice} isReplaced />}
         commissioning={commissioning}
         blocker={blocker}
         onDone={() => navigation.popTo('DeviceDetail', { deviceId: job.deviceId ?? deviceId })}

@@ -56,8 +56,7 @@ export const commissioningStrings = {
       distance: { title: 'Move closer', detail: 'Stand within about 30 feet (10 m).' },
       reset: {
         title: 'Reset a used light',
-        detail:
-          'A light that was set up before stays hidden until it is reset. Its manual says how.',
+        detail: 'One that was set up before stays hidden until it is reset.',
       },
     },
     found_one: '{{count, number}} light found',
@@ -80,6 +79,7 @@ export const commissioningStrings = {
     title: 'Group and names',
     names: 'Names',
     namesHint: 'Tap one to change it',
+    rename: 'Rename {{name}}',
     renameTitle: 'Name this light',
     submit_one: 'Add {{count, number}} light',
     submit_other: 'Add {{count, number}} lights',
@@ -140,7 +140,6 @@ export const commissioningStrings = {
     submit: 'Replace',
     progressTitle: 'Replacing {{name}}',
     finishedTitle: 'Replaced {{name}}',
-    oldDevice: 'The old device',
   },
   retrySetup: {
     title: 'Set up {{name}}',

@@ -1,5 +1,4 @@
-import { BLINK_SECONDS } from '@eavelight/controller';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -7,32 +6,27 @@ import { Badge } from '../../components';
 
 interface BlinkButtonProps {
   name: string;
-  /** Resolves with false if the device was not reached. */
-  onBlink: () => Promise<boolean>;
+  /** Resolves when the device has stopped blinking, or was not reached. */
+  onBlink: () => Promise<void>;
 }
 
 /** In a recycled row, give it the device's ID as its `key`. */
 export function BlinkButton({ name, onBlink }: BlinkButtonProps): ReactElement {
   const { t } = useTranslation('devices', { keyPrefix: 'blink' });
-  const [pressCount, setPressCount] = useState(0);
-  const isBlinking = pressCount > 0;
+  const [isBlinking, setIsBlinking] = useState(false);
 
-  useEffect(() => {
-    if (pressCount === 0) return undefined;
-    const timer = setTimeout(() => setPressCount(0), BLINK_SECONDS * 1000);
-    return () => clearTimeout(timer);
-  }, [pressCount]);
-
-  async function blinkDevice(): Promise<void> {
-    setPressCount(pressCount + 1);
-    if (!(await onBlink())) setPressCount(0);
+  function blinkDevice(): void {
+    setIsBlinking(true);
+    void onBlink().finally(() => setIsBlinking(false));
   }
 
   return (
     <Pressable
       role="button"
       aria-label={t('label', { name })}
-      onPress={() => void blinkDevice()}
+      aria-busy={isBlinking}
+      disabled={isBlinking}
+      onPress={blinkDevice}
       className="min-h-11 justify-center active:opacity-60"
     >
       <Badge

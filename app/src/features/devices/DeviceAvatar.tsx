@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../components';
+import { ThemeScope } from '../../theme';
+
+const FRAME_CLASS = 'h-11 w-11 items-center justify-center rounded-full';
 
 interface DeviceAvatarProps {
   kind?: DeviceKind;
@@ -16,22 +19,23 @@ export function DeviceAvatar({
   hasError = false,
 }: DeviceAvatarProps): ReactElement {
   const iconName = kind === 'fan' ? 'aperture' : 'bulb';
-  const onlineColor = kind === 'fan' ? 'link' : 'warning';
-  const onlineFillClass = kind === 'fan' ? 'bg-link-fill' : 'bg-warning-fill';
-  const frameClass = 'h-11 w-11 items-center justify-center rounded-full';
-  if (hasError) {
+  if (isOnline) {
+    // Like the light previews, a lit bulb has a night background in both themes.
     return (
-      <View className={`${frameClass} bg-danger-fill`}>
-        <Icon name="alert" size={22} color="danger" />
-      </View>
+      <ThemeScope
+        colorScheme="dark"
+        className={`${FRAME_CLASS} border-2 border-outline bg-preview`}
+      >
+        <Icon name={iconName} size={22} color={kind === 'fan' ? 'link' : 'warning'} />
+      </ThemeScope>
     );
   }
   return (
-    <View className={`${frameClass} ${isOnline ? onlineFillClass : 'bg-inset'}`}>
+    <View className={`${FRAME_CLASS} ${hasError ? 'bg-danger-fill' : 'bg-inset'}`}>
       <Icon
-        name={isOnline ? iconName : `${iconName}-outline`}
+        name={hasError ? 'alert' : `${iconName}-outline`}
         size={22}
-        color={isOnline ? onlineColor : 'muted'}
+        color={hasError ? 'danger' : 'muted'}
       />
     </View>
   );

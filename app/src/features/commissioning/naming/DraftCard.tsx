@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { ButtonField, Card } from '../../../components';
+import { ButtonField, Card, Icon, Text } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { CandidateBlinkButton } from '../CandidateBlinkButton';
 import type { DeviceDraft } from './deviceDrafts';
@@ -15,24 +15,32 @@ interface DraftCardProps {
 }
 
 export function DraftCard({ draft, onRename, onEnterCode, onBlink }: DraftCardProps): ReactElement {
-  const { t } = useTranslation('commissioning', { keyPrefix: 'setupCode' });
+  const { t } = useTranslation('commissioning');
+  const { name, candidate, setupCode } = draft;
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <ButtonField
-          className="flex-1"
-          icon="pencil"
-          label={draft.candidate.name}
-          value={draft.name}
+        <Pressable
+          role="button"
+          aria-label={t('naming.rename', { name })}
           onPress={onRename}
-        />
+          className="min-h-11 flex-1 flex-row items-center gap-2 rounded-tile bg-inset px-3 py-1.5 active:opacity-60"
+        >
+          <View className="flex-1 gap-0.5">
+            <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
+              {candidate.name}
+            </Text>
+            <Text weight="semibold">{name}</Text>
+          </View>
+          <Icon name="pencil" size={18} color="muted" />
+        </Pressable>
         <CandidateBlinkButton device={draft} onBlink={onBlink} />
       </View>
-      {draft.candidate.requiresSetupCode && (
+      {candidate.requiresSetupCode && (
         <ButtonField
           icon="key"
-          label={t('label')}
-          value={draft.setupCode ?? t('missing')}
+          label={t('setupCode.label')}
+          value={setupCode ?? t('setupCode.missing')}
           onPress={onEnterCode}
         />
       )}

@@ -7,8 +7,14 @@ import { useControlPath, useDeviceHealth } from '../../../control';
 import { useNetworkSync, usePermission } from '../../../sync';
 import { useDeviceRetry } from './useDeviceRetry';
 
-/** The progress of a device's Node Reset. `title` replaces the heading that names that progress. */
-export function RemovalCard({ device, title }: { device: Device; title?: string }): ReactElement {
+interface RemovalCardProps {
+  device: Device;
+  /** Distinguishes `device` from its replacement, which has the same name. */
+  isReplaced?: boolean;
+}
+
+/** The progress of a device's Node Reset. */
+export function RemovalCard({ device, isReplaced = false }: RemovalCardProps): ReactElement {
   const { t } = useTranslation(['devices', 'common']);
   const networkSync = useNetworkSync();
   const canCommission = usePermission('commission');
@@ -16,12 +22,17 @@ export function RemovalCard({ device, title }: { device: Device; title?: string 
   const controlPath = useControlPath();
   const { state } = useDeviceHealth(device);
   const { hasFailed, isRetrying, retryDevice } = useDeviceRetry(device);
-  const isUnreachable = hasFailed || controlPath === 'none' || state !== 'online';
-  const phase = isUnreachable ? 'unreachable' : 'resetting';
+
+  function getPhase(): 'unreachable' | 'outOfRange' | 'resetting' {
+    if (hasFailed || state === 'offline' || state === 'failed') return 'unreachable';
+    return controlPath === 'none' ? 'outOfRange' : 'resetting';
+  }
 
   async function forceRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('removal.forceTitle', { name: device.name }),
+      title: t(isReplaced ? 'removal.forceReplacedTitle' : 'removal.forceTitle', {
+        name: device.name,
+      }),
       message: t('removal.forceMessage'),
       confirmLabel: t('removal.forceConfirm'),
     });
@@ -29,16 +40,18 @@ export function RemovalCard({ device, title }: { device: Device; title?: string 
     await networkSync.submitEdit({ kind: 'removeDevices', deviceIds: [device.id], isForced: true });
   }
 
+  const phase = getPhase();
+  const isStalled = phase !== 'resetting';
   return (
     <SectionCard
-      icon={isUnreachable ? 'hand-left' : 'hourglass'}
-      title={title ?? t(`removal.${phase}Title`)}
+      icon={phase === 'unreachable' ? 'hand-left' : 'hourglass'}
+      title={t(isReplaced ? 'removal.replacedTitle' : `removal.${phase}Title`)}
     >
       <Text aria-live="polite" color="muted">
         {t(`removal.${phase}Message`)}
       </Text>
-      {isUnreachable && !canManage && <Text color="muted">{t('removal.ownerOnly')}</Text>}
-      {isUnreachable && canCommission && controlPath === 'local' && (
+      {isStalled && !canManage && <Text color="muted">{t('removal.ownerOnly')}</Text>}
+      {isStalled && canCommission && controlPath === 'local' && (
         <Button
           isCompact
           variant="secondary"
@@ -51,7 +64,7 @@ export function RemovalCard({ device, title }: { device: Device; title?: string 
       {canManage && (
         <Button
           isCompact
-          variant={isUnreachable ? 'danger' : 'link'}
+          variant={isStalled ? 'danger' : 'link'}
           label={t('removal.force')}
           onPress={() => runWithErrorToast(forceRemoval)}
         />

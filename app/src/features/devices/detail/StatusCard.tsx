@@ -1,5 +1,7 @@
 import type { CommandTarget, Device } from '@eavelight/api';
 import { describeLastSeen } from '@eavelight/core/text';
+import { BLINK_SECONDS } from '@eavelight/controller';
+import { delay } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +21,11 @@ export function StatusCard({ device }: { device: Device }): ReactElement {
   const { state, lastSeenAt } = useDeviceHealth(device);
   // Renders periodically, which keeps the age of `lastSeenAt` current.
   useCurrentTime();
+
+  async function blinkDevice(): Promise<void> {
+    if (await commands.blink(id)) await delay(BLINK_SECONDS * 1000);
+  }
+
   return (
     <Card>
       <ListRow
@@ -27,7 +34,7 @@ export function StatusCard({ device }: { device: Device }): ReactElement {
         }
         title={t(`statuses.${state}`)}
         subtitle={describeLastSeen(lastSeenAt)}
-        trailing={<BlinkButton name={name} onBlink={() => commands.blink(id)} />}
+        trailing={<BlinkButton name={name} onBlink={blinkDevice} />}
       />
       {kind === 'light' && <LedRow {...preview} />}
       {capabilities.includes('dim') && (

@@ -43,9 +43,13 @@ export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps)
 
     const undoEdits = steps.map(({ undoEdit }) => undoEdit).reverse();
     if (createdId) undoEdits.push({ kind: 'deleteGroup', groupId: createdId });
+    const undoAction = {
+      label: t('undo'),
+      onPress: () => runWithErrorToast(() => submitEdits(undoEdits)),
+    };
     showToast({
       message: t('done', { count: deviceIds.length, name: groupName }),
-      action: { label: t('undo'), onPress: () => runWithErrorToast(() => submitEdits(undoEdits)) },
+      action: undoEdits.length > 0 ? undoAction : undefined,
     });
     onMoved();
   }
@@ -58,6 +62,7 @@ export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps)
       footer={
         <Button
           label={t(keepsGroups ? 'submitKeeping' : 'submit')}
+          isDisabled={!sheetProps.isOpen}
           isLoading={isSubmitting}
           onPress={() => submitForm(moveDevices)}
         />
