@@ -143,5 +143,6 @@ test('a year is set up from the phone’s position, and resumes after a manual c
   await expect.poll(getPowerStates).toEqual([false, false]);
   await getTopButton(page, 'Resume schedule').click();
   await expect.poll(getPowerStates).toEqual([true, true]);
+  await expect(getTopButton(page, 'Resume schedule')).toBeHidden();
   await expect(getTopButton(page, 'Every evening until 11:00 PM')).toBeVisible();
 });

@@ -5,7 +5,7 @@ export const locationStrings = {
   readOnly: 'Only an owner or an installer can change the location.',
   latitude: 'Latitude',
   longitude: 'Longitude',
-  coordinatesHint: 'You can paste both from a maps app, such as 39.74, -104.99.',
+  coordinatesHint: 'You can also paste both at once from a maps app, such as 39.74, -104.99.',
   degrees: {
     north: '{{degrees}}° N',
     south: '{{degrees}}° S',
@@ -13,7 +13,7 @@ export const locationStrings = {
     west: '{{degrees}}° W',
   },
   timezone: 'Time zone',
-  timezoneHint: 'Schedules follow this time zone, wherever your phone is.',
+  timezoneHint: 'Schedules follow this time zone, even when you and your phone are somewhere else.',
   timezoneSearch: 'Search cities and countries',
   timezoneMismatch:
     'That sunset looks wrong for this time zone. In the Americas, longitude needs a minus sign or a W.',

@@ -12,13 +12,8 @@ import { useScheduleContext } from './useScheduleContext';
 
 const NETWORK_TARGET = { kind: 'network' } as const;
 
-function describeActivity(
-  { running, next }: ScheduleActivity,
-  isPaused: boolean,
-  context: ScheduleContext,
-): string {
+function describeActivity({ running, next }: ScheduleActivity, context: ScheduleContext): string {
   const t = i18n.getFixedT(null, 'schedules', 'home');
-  if (isPaused) return t('manual');
   if (running) {
     const { name } = running.schedule;
     return running.endsAt === null
@@ -47,12 +42,20 @@ export function HomeScheduleRow(): ReactElement {
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}
-        className="min-h-11 flex-1 flex-row items-center gap-2 py-1.5 pl-3 pr-1 active:opacity-60"
+        className="min-h-11 flex-1 flex-row items-center gap-2 py-1 pl-3 pr-1 active:opacity-60"
       >
         <Icon name={isPaused ? 'pause-circle' : scheduleIcon} size={18} color="link" />
-        <Text variant="secondary" className="flex-1">
-          {describeActivity(activity, isPaused, context)}
-        </Text>
+        {/* At most two lines, so that a manual change does not move the control being dragged. */}
+        <View className="flex-1">
+          <Text variant="secondary" numberOfLines={isPaused ? 1 : 2}>
+            {describeActivity(activity, context)}
+          </Text>
+          {isPaused && (
+            <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
+              {t('home.manual')}
+            </Text>
+          )}
+        </View>
         {!isPaused && <Icon name="chevron-forward" size={18} color="muted" />}
       </Pressable>
       {isPaused && (

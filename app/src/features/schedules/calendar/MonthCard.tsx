@@ -29,6 +29,7 @@ function DayCell({ night, today, onDayPress }: DayCellProps): ReactElement {
   const { day, segments, mainSchedule } = night;
   const isPast = day < today;
   const isFilled = mainSchedule !== null && mainSchedule.repeat !== 'daily';
+  const plainColor = isPast ? 'muted' : 'foreground';
   const date = formatDay(day, 'EEEE, MMMM d');
   const names = uniq(segments.map(({ schedule }) => schedule.name)).join(', ') || t('nothing');
   return (
@@ -56,7 +57,7 @@ function DayCell({ night, today, onDayPress }: DayCellProps): ReactElement {
           <Text
             variant="secondary"
             weight={isPast ? 'medium' : 'semibold'}
-            color={isFilled ? 'on-solid' : isPast ? 'muted' : 'foreground'}
+            color={isFilled ? 'on-solid' : plainColor}
             maxFontSizeMultiplier={1.3}
           >
             {getDateFields(day).dayOfMonth}

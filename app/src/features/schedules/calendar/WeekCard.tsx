@@ -7,8 +7,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, SectionCard, TargetPicker, Text } from '../../../components';
+import { Button, SectionCard, Text } from '../../../components';
 import { useScheduleContext } from '../useScheduleContext';
+import { CalendarGroupPicker } from './CalendarGroupPicker';
 import { PressableRows } from './PressableRows';
 import { NightTrack, TimelineAxis } from './Timeline';
 import type { CalendarGroupSelection } from './useCalendarGroup';
@@ -36,12 +37,7 @@ export function WeekCard({
       title={t('week')}
       trailing={
         <View className="-my-2 max-w-[55%]">
-          <TargetPicker
-            groups={groups}
-            groupId={group.id}
-            hasAllLightsOption={false}
-            onChange={selectGroup}
-          />
+          <CalendarGroupPicker groups={groups} group={group} selectGroup={selectGroup} />
         </View>
       }
     >

@@ -5,10 +5,11 @@ import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen, TargetPicker } from '../../../components';
+import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { GroupUnavailableScreen } from '../../groups/GroupUnavailableScreen';
 import { useScheduleContext } from '../useScheduleContext';
+import { CalendarGroupPicker } from './CalendarGroupPicker';
 import { MonthCard } from './MonthCard';
 import { useCalendarGroup } from './useCalendarGroup';
 import { useNightSheet } from './useNightSheet';
@@ -58,12 +59,7 @@ export function YearScreen({ route }: ScreenProps<'ScheduleYear'>): ReactElement
       header={
         <BarHeader title={t('calendar.year')}>
           <View className="pr-2.5">
-            <TargetPicker
-              groups={groups}
-              groupId={group.id}
-              hasAllLightsOption={false}
-              onChange={selectGroup}
-            />
+            <CalendarGroupPicker groups={groups} group={group} selectGroup={selectGroup} />
           </View>
         </BarHeader>
       }

@@ -15,27 +15,30 @@ export function DraftSummary({ preview }: { preview: DraftPreview }): ReactEleme
       {preview.firstRun}
     </Text>
   );
-  if (preview.summary === '') return firstRun;
   return (
-    <View className="-my-1">
-      <Pressable
-        role="button"
-        onPress={openSheet}
-        className="min-h-11 justify-center gap-0.5 active:opacity-60"
-      >
-        {firstRun}
-        <View className="flex-row items-center justify-center gap-0.5">
-          <Text
-            variant="secondary"
-            weight="semibold"
-            color="warning"
-            className="shrink text-center"
-          >
-            {preview.summary}
-          </Text>
-          <Icon name="chevron-forward" size={14} color="warning" />
-        </View>
-      </Pressable>
+    <View className="-mx-4 -mt-3 border-t border-divider px-4 pt-2.5">
+      {preview.summary === '' ? (
+        firstRun
+      ) : (
+        <Pressable
+          role="button"
+          onPress={openSheet}
+          className="-my-1 min-h-11 justify-center gap-0.5 active:opacity-60"
+        >
+          {firstRun}
+          <View className="flex-row items-center justify-center gap-0.5">
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color="warning"
+              className="shrink text-center"
+            >
+              {preview.summary}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="warning" />
+          </View>
+        </Pressable>
+      )}
       <Sheet {...sheetProps} title={t('notices.title')}>
         <DraftNotices notices={preview.notices} />
       </Sheet>
