@@ -134,6 +134,21 @@ test('a damaged entry does not cost the other edits', async () => {
   expect(phone.errors.splice(0)).toEqual([new Error('Skipped the damaged edits at 0.')]);
 });
 
+test('a batch of edits changes the records once, and uploads in order', async () => {
+  const phone = await startOfflinePhone();
+  const listener = jest.fn();
+  phone.network.store.subscribe(listener);
+
+  await phone.network.submitEdits([renameEdit, { ...renameEdit, changes: { name: 'Deck' } }]);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  await fixture.reconnect(phone);
+  expect(fixture.getRequests('PATCH', groupId).map(({ body }) => body)).toEqual([
+    { name: 'Porch' },
+    { name: 'Deck' },
+  ]);
+});
+
 test('edits upload after their network was closed', async () => {
   const phone = await startOfflinePhone();
   await phone.network.submitEdit(renameEdit);

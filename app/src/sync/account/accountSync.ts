@@ -137,7 +137,7 @@ export class AccountSync {
 
   async updateUser(changes: UserUpdate): Promise<void> {
     const edit = { kind: 'updateUser', changes } as const;
-    await this.context.queue.appendEntry({ networkId: null, edit, subjectName: null });
+    await this.context.queue.appendEdits(null, [{ edit, subjectName: null }]);
     this.scheduleSync();
   }
 
@@ -145,11 +145,11 @@ export class AccountSync {
     const { notices, queue } = this.context;
     const notice = notices.notices.find(({ id }) => id === noticeId);
     if (!notice) return;
-    const { networkId, subjectName } = notice;
-    await queue.appendEntry({ networkId, edit: notice.edit, subjectName });
-    for (const edit of notice.dependents) {
-      await queue.appendEntry({ networkId, edit, subjectName: null });
-    }
+    const { dependents, edit, networkId, subjectName } = notice;
+    await queue.appendEdits(networkId, [
+      { edit, subjectName },
+      ...dependents.map((dependent) => ({ edit: dependent, subjectName: null })),
+    ]);
     await notices.removeNotice(noticeId);
     await this.synchronize();
   }

@@ -12,7 +12,7 @@ import type { NoticeList, Rejection } from './noticeList';
 /** A configuration takes up to 10 KB, and Android cannot read a value above 2 MB. */
 const MAX_CONFIGURATIONS_PER_EDIT = 100;
 
-type NewEntry = Pick<QueuedEdit, 'networkId' | 'edit' | 'subjectName'>;
+type NewEdit = Pick<QueuedEdit, 'edit' | 'subjectName'>;
 
 interface EditQueueOptions {
   storage: KeyValueStorage;
@@ -71,19 +71,26 @@ export class EditQueue {
     return this.getEntries(networkId).filter((entry) => entry.isAcknowledged);
   }
 
-  appendEntry(newEntry: NewEntry): Promise<QueuedEdit[]> {
+  /** Stores `newEdits` with one write, and returns their entries. */
+  appendEdits(networkId: string | null, newEdits: readonly NewEdit[]): Promise<QueuedEdit[]> {
     return this.operations.run(async () => {
-      const last = this.getPendingEntries(newEntry.networkId).pop();
-      const isLastMutable = last && last.id !== this.uploadingIds.get(last.networkId);
-      const coalescedEdit = isLastMutable && coalesceEdits(last.edit, newEntry.edit);
-      const entries = splitEdit(coalescedEdit || newEntry.edit).map((edit, index) => ({
-        ...newEntry,
-        edit,
-        id: this.options.createId(),
-        position: last && coalescedEdit && index === 0 ? last.position : this.nextPosition++,
-        createdAt: new Date().toISOString(),
-        isAcknowledged: false,
-      }));
+      const [first, ...others] = newEdits;
+      if (!first) return [];
+      const last = this.getPendingEntries(networkId).pop();
+      const isLastMutable = last && last.id !== this.uploadingIds.get(networkId);
+      const coalescedEdit = isLastMutable ? coalesceEdits(last.edit, first.edit) : null;
+      const entries = [{ ...first, edit: coalescedEdit ?? first.edit }, ...others]
+        .flatMap(({ edit, subjectName }) =>
+          splitEdit(edit).map((part) => ({ edit: part, subjectName })),
+        )
+        .map((newEdit, index) => ({
+          ...newEdit,
+          networkId,
+          id: this.options.createId(),
+          position: last && coalescedEdit && index === 0 ? last.position : this.nextPosition++,
+          createdAt: new Date().toISOString(),
+          isAcknowledged: false,
+        }));
       await this.commitChanges(entries, []);
       return entries;
     });

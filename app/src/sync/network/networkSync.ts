@@ -103,7 +103,12 @@ export class NetworkSync {
 
   /** Resolves once `edit` is in storage and in the records. */
   submitEdit(edit: RecordEdit): Promise<void> {
-    return this.enqueueEdit(edit);
+    return this.enqueueEdits([edit]);
+  }
+
+  /** Queues `edits` in order, with one storage write and one change of the records. */
+  submitEdits(edits: readonly RecordEdit[]): Promise<void> {
+    return this.enqueueEdits(edits);
   }
 
   /** Queues the creation of this network, which works offline from then on. */
@@ -114,7 +119,7 @@ export class NetworkSync {
     const { controllerId } = this;
     await keyStore.saveInitialKeys({ generation: 0, netKey: createKey(), appKey: createKey() });
     await addressStore.assignCreatorAddresses();
-    await this.enqueueEdit({ kind: 'createNetwork', name, timezone, controllerId }, name);
+    await this.enqueueEdits([{ kind: 'createNetwork', name, timezone, controllerId }], name);
   }
 
   /** Creates a group or zone with the preloaded scenes, and resolves to its ID. */
@@ -124,7 +129,7 @@ export class NetworkSync {
     const meshGroupAddress = await this.getReplica().addressStore.allocateAddresses('group', 1);
     const scenes = createPreloadedScenes(createId);
     const group = { id: createId(), name, kind, deviceIds, groupIds, meshGroupAddress, scenes };
-    await this.enqueueEdit({ kind: 'createGroup', group });
+    await this.enqueueEdits([{ kind: 'createGroup', group }]);
     return group.id;
   }
 
@@ -135,7 +140,7 @@ export class NetworkSync {
   /** Resolves once the device and its key are in storage. */
   async addDevice({ deviceKey, ...device }: DeviceCreate): Promise<void> {
     await this.getReplica().keyStore.saveLocalDeviceKey(device.id, deviceKey);
-    await this.enqueueEdit({ kind: 'createDevice', device });
+    await this.enqueueEdits([{ kind: 'createDevice', device }]);
   }
 
   async requestLease(request: LeaseRequest): Promise<void> {
@@ -193,14 +198,17 @@ export class NetworkSync {
     if (!this.isStopped && (await this.replica.loadRemainder())) this.publishRecords();
   }
 
-  private async enqueueEdit(edit: Edit, name?: string): Promise<void> {
+  private async enqueueEdits(edits: readonly Edit[], name?: string): Promise<void> {
     const { networkId } = this.getReplica();
     const editedRecords = this.store.getState().records;
-    const subjectName = name ?? (editedRecords && getSubjectName(edit, editedRecords)) ?? null;
-    const entries = await this.context.queue.appendEntry({ networkId, edit, subjectName });
+    const newEdits = edits.map((edit) => ({
+      edit,
+      subjectName: name ?? (editedRecords && getSubjectName(edit, editedRecords)) ?? null,
+    }));
+    const entries = await this.context.queue.appendEdits(networkId, newEdits);
     const { records } = this.store.getState();
     this.publishState({ records: records && applyEdits(records, entries) });
-    if (this.isOpen) this.task.scheduleRun(isReport(edit) ? REPORT_DELAY_MS : 0);
+    if (this.isOpen) this.task.scheduleRun(edits.every(isReport) ? REPORT_DELAY_MS : 0);
     else this.scheduleAccountSync();
   }
 
