@@ -4,6 +4,13 @@ from tests.builders import build_group, create_id
 from tests.clients import run_concurrently
 
 
+def test_group_list_matches_the_change_feed(network):
+    group_id = network.add_group(deviceIds=network.add_devices(2))
+    network.delete(f"/groups/{network.add_group()}")
+
+    assert network.get("/groups") == {"groups": [network.get_records("groups")[group_id]]}
+
+
 def test_concurrent_membership_edits_merge(network):
     first_id, second_id, third_id = network.add_devices(3)
     group_id = network.add_group(deviceIds=[first_id, second_id])

@@ -38,6 +38,7 @@ ALLOWED_CALLERS = {
     ("DELETE", "/effects/{effect_id}"): MEMBERS,
     ("DELETE", "/gateway"): OWNERS,
     ("POST", "/gateway/pairing-code"): OWNERS,
+    ("GET", "/groups"): MEMBERS,
     ("POST", "/groups"): COMMISSIONERS,
     ("PATCH", "/groups/{group_id}"): COMMISSIONERS,
     ("DELETE", "/groups/{group_id}"): COMMISSIONERS,

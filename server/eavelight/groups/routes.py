@@ -4,9 +4,17 @@ from eavelight.access.blueprint import NETWORK_PATH, GuardedBlueprint
 from eavelight.access.permissions import NetworkAccess
 from eavelight.access.schemas import Permission
 from eavelight.groups import service
-from eavelight.groups.schemas import GroupCreate, GroupUpdate
+from eavelight.groups.schemas import GroupCreate, GroupList, GroupUpdate
+from eavelight.sync.repositories import group_repository
 
 blueprint = GuardedBlueprint("groups", __name__, url_prefix=NETWORK_PATH)
+
+
+@blueprint.get("/groups")
+@blueprint.require_permission(Permission.CONTROL)
+@blueprint.output(GroupList)
+def list_groups(access: NetworkAccess) -> GroupList:
+    return GroupList(groups=group_repository.find_all(access.network))
 
 
 @blueprint.post("/groups")

@@ -30,6 +30,10 @@ class Group(Record):
     created_at: datetime
 
 
+class GroupList(Schema):
+    groups: list[Group]
+
+
 class GroupCreate(Record):
     """Without `meshGroupAddress`, the server allocates one."""
 

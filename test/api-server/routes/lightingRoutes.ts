@@ -22,6 +22,9 @@ function checkScheduleNotDeleted(hosted: HostedNetwork, scheduleId: string): voi
 }
 
 function addGroupRoutes(table: RouteTable): void {
+  table.addNetworkRoute('get', '/groups', 'control', ({ hosted }) => ({
+    groups: Object.values(hosted.records.groups),
+  }));
   table.addNetworkRoute('post', '/groups', 'commission', ({ hosted, readBody, user }) => {
     const { meshGroupAddress = hosted.nextAddresses.group++, ...group } = readBody('GroupCreate');
     hosted.checkNotDeleted('groups', group.id);

@@ -1,6 +1,7 @@
 import type {
   Effect,
   EffectWrite,
+  Group,
   GroupCreate,
   GroupUpdate,
   SceneCreate,
@@ -13,6 +14,7 @@ import type {
 import { buildPath, type RequestOptions, type SendRequest } from '../sendRequest';
 
 export interface LightingRoutes {
+  listGroups(networkId: string, options?: RequestOptions): Promise<{ groups: Group[] }>;
   createGroup(networkId: string, data: GroupCreate, options?: RequestOptions): Promise<void>;
   updateGroup(
     networkId: string,
@@ -69,6 +71,8 @@ export interface LightingRoutes {
 
 export function createLightingRoutes(send: SendRequest): LightingRoutes {
   return {
+    listGroups: (networkId, options) =>
+      send('GET', buildPath`/networks/${networkId}/groups`, options),
     createGroup: (networkId, data, options) =>
       send('POST', buildPath`/networks/${networkId}/groups`, { data, ...options }),
     updateGroup: (networkId, groupId, data, options) =>
