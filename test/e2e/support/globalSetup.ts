@@ -36,13 +36,25 @@ async function serveAppExport() {
   };
 }
 
+/** The server serves the directory that CONSOLE_DIRECTORY names. */
+async function buildConsole() {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'eavelight-console-'));
+  await promisify(execFile)('npm', ['run', 'build', '--', '--outDir', outputDirectory], {
+    cwd: join(ROOT_DIRECTORY, 'web'),
+  });
+  process.env.CONSOLE_DIRECTORY = outputDirectory;
+  return () => rm(outputDirectory, { recursive: true });
+}
+
 /** Starts the real server, and serves the app unless E2E_APP_URL names a running preview. */
 export default async function startServers() {
   const stopApp = process.env.E2E_APP_URL ? null : await serveAppExport();
+  const removeConsole = await buildConsole();
   const api = await startApiProcess(['--port', '0', '--temporary-database'], console.log);
   process.env.E2E_API_URL = api.url;
   return async () => {
     await api.stop();
+    await removeConsole();
     await stopApp?.();
   };
 }

@@ -1,5 +1,6 @@
 export * from './builtInEffects';
 export * from './effectChange';
+export * from './effectCopy';
 export * from './effectKeywords';
 export * from './effectSchema';
 export * from './frame';

@@ -205,7 +205,7 @@ export function convertFormValuesToSchedule(
 type EditableFields = Pick<ScheduleWrite, (typeof EDITABLE_FIELDS)[number]>;
 
 /** Drops the identity and the fields that the server derives. */
-function getEditableFields(schedule: ScheduleWrite): EditableFields {
+export function getEditableFields(schedule: ScheduleWrite): EditableFields {
   return Object.fromEntries(
     EDITABLE_FIELDS.map((field) => [field, schedule[field]]),
   ) as EditableFields;

@@ -2,6 +2,7 @@ export * from './actions';
 export * from './builders';
 export * from './calendarMonths';
 export * from './compiler';
+export * from './copies';
 export * from './evaluator';
 export * from './fingerprints';
 export * from './form';

@@ -1,0 +1,3 @@
+module.exports = {
+  plugins: { tailwindcss: { config: require.resolve('./tailwind.config.cjs') }, autoprefixer: {} },
+};

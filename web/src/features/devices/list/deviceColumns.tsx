@@ -1,0 +1,64 @@
+import { i18n, STATUS_TONES } from '@eavelight/core/text';
+import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
+import type { ReactElement } from 'react';
+import { IoCheckmark } from 'react-icons/io5';
+
+import {
+  Badge,
+  defineColumn,
+  StatusDot,
+  TextCell,
+  TitleCell,
+  useCurrentTime,
+} from '../../../components';
+import type { DeviceRow } from './deviceRows';
+
+const t = i18n.getFixedT(null, 'devices');
+
+function LastSeenCell({ lastSeenAt }: Pick<DeviceRow, 'lastSeenAt'>): ReactElement {
+  const now = useCurrentTime();
+  if (lastSeenAt === null) return <TextCell isMuted text={t('detail.neverSeen')} />;
+  return (
+    <TextCell
+      isMuted
+      text={
+        differenceInMinutes(now, lastSeenAt) < 1
+          ? 'Just now'
+          : formatDistanceStrict(lastSeenAt, now, { addSuffix: true })
+      }
+    />
+  );
+}
+
+function renderChangeStatus({ changeStatus }: DeviceRow): ReactElement {
+  if (changeStatus === 'applied')
+    return (
+      <span className="flex items-center gap-1 text-muted">
+        <IoCheckmark aria-hidden />
+        Applied
+      </span>
+    );
+  return (
+    <Badge
+      tone={STATUS_TONES[changeStatus]}
+      label={changeStatus === 'waiting' ? 'Waiting' : t(`statuses.${changeStatus}`)}
+    />
+  );
+}
+
+export const DEVICE_COLUMNS = [
+  defineColumn<DeviceRow>('Name', 'flex-1', ({ device }) => <TitleCell title={device.name} />),
+  defineColumn<DeviceRow>('Groups', 'flex-1', ({ groupNames }) => (
+    <TextCell isMuted={!groupNames} text={groupNames || t('ungrouped')} />
+  )),
+  defineColumn<DeviceRow>('Type', 'w-44 max-xl:hidden', ({ type }) => (
+    <TextCell isMuted text={type} />
+  )),
+  defineColumn<DeviceRow>('State', 'w-32', ({ state }) => (
+    <StatusDot tone={STATUS_TONES[state]} label={t(`statuses.${state}`)} />
+  )),
+  defineColumn<DeviceRow>('Changes', 'w-36', renderChangeStatus),
+  defineColumn<DeviceRow>('Last seen', 'w-32 max-xl:hidden', ({ lastSeenAt }) => (
+    <LastSeenCell lastSeenAt={lastSeenAt} />
+  )),
+].map((column) => ({ ...column, enableSorting: true }));

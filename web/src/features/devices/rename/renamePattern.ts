@@ -1,0 +1,62 @@
+import { escapeRegExp } from 'es-toolkit';
+
+import { normalizeName } from '../deviceChanges';
+
+const PLACEHOLDER = /\{\s*(name|group|n+)\s*\}/gi;
+
+export interface RenameRule {
+  mode: 'pattern' | 'replace';
+  pattern: string;
+  /** As typed. */
+  firstNumber: string;
+  searchText: string;
+  replacement: string;
+}
+
+interface RenameSubject {
+  name: string;
+  groupName: string;
+  /** The device's index among those being renamed. */
+  index: number;
+}
+
+function parseFirstNumber(text: string): number | null {
+  const digits = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[, ](?=\d{3}\b)/g, '');
+  return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
+}
+
+/** The message for each invalid field of the rule's mode. */
+export function validateRenameRule(rule: RenameRule): Partial<Record<keyof RenameRule, string>> {
+  if (rule.mode === 'replace') return {};
+  const unknownPlaceholder = /\{[^{}]*\}?/.exec(rule.pattern.replace(PLACEHOLDER, ''))?.[0];
+  return {
+    ...(unknownPlaceholder && {
+      pattern: `${unknownPlaceholder} isn’t a placeholder. Use {name}, {group} or {n}.`,
+    }),
+    ...(parseFirstNumber(rule.firstNumber) === null && { firstNumber: 'Enter a whole number.' }),
+  };
+}
+
+/** `{n}` is the device's number, padded with zeros to as many digits as it has letters. */
+export function applyRenameRule(
+  rule: RenameRule,
+  { name, groupName, index }: RenameSubject,
+): string {
+  if (rule.mode === 'replace') {
+    if (rule.searchText === '') return name;
+    const searchPattern = new RegExp(escapeRegExp(rule.searchText.normalize('NFC')), 'gi');
+    return normalizeName(name.replace(searchPattern, () => rule.replacement));
+  }
+  const number = (parseFirstNumber(rule.firstNumber) ?? 1) + index;
+  const values: Partial<Record<string, string>> = { name, group: groupName };
+  return normalizeName(
+    rule.pattern.replace(
+      PLACEHOLDER,
+      (_match, key: string) =>
+        values[key.toLowerCase()] ?? String(number).padStart(key.length, '0'),
+    ),
+  );
+}

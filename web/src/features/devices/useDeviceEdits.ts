@@ -1,0 +1,27 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+import { formatCount, showToast } from '../../components';
+import { api, createId, useNetworkMutation, useRecords } from '../../data';
+import { buildBulkEdit, type DeviceChange, isRegrouped } from './deviceChanges';
+
+/** The IDs of the devices that this tab last regrouped or removed, by network ID. */
+export const useLastChanges = create<Record<string, ReadonlySet<string> | undefined>>(() => ({}));
+
+/** Saves all of the changes or none. */
+export function useSaveDeviceChanges(
+  onSaved: () => void,
+): UseMutationResult<void, Error, readonly DeviceChange[]> {
+  const records = useRecords();
+  return useNetworkMutation(
+    (networkId, changes) =>
+      api.bulkEditDevices(networkId, buildBulkEdit(records, changes, createId)),
+    (changes) => {
+      // Names are not stored on the devices, so a rename is complete once it is saved.
+      if (changes.some(isRegrouped))
+        useLastChanges.setState({ [records.network.id]: new Set(changes.map(({ id }) => id)) });
+      else showToast(`Renamed ${formatCount(changes.length, 'device')}`);
+      onSaved();
+    },
+  );
+}

@@ -1,0 +1,93 @@
+import type { NetworkOverview } from '@eavelight/api';
+import { formatValidUntil, type Tone } from '@eavelight/core/text';
+import { millisecondsInWeek } from 'date-fns/constants';
+import { compact, sortBy } from 'es-toolkit';
+import type { IconType } from 'react-icons';
+import { IoAlarm, IoAlertCircle, IoFlashOff, IoHardwareChip, IoHourglass } from 'react-icons/io5';
+
+import { formatCount } from '../../components';
+import { describeGateway, isGatewayReady } from './networkText';
+
+const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'info'];
+
+interface Problem {
+  tone: Tone;
+  icon: IconType;
+  label: string;
+  advice: string;
+  /** Relative to the network's page. */
+  path: string;
+}
+
+export type AttentionItem = Problem & Pick<NetworkOverview, 'network'>;
+
+function getProblems(overview: NetworkOverview, now: number): Problem[] {
+  const {
+    network,
+    offlineDeviceCount,
+    failedDeviceCount,
+    failedScheduleCount,
+    pendingScheduleCount,
+  } = overview;
+  const validUntil = overview.scheduleValidUntil
+    ? Date.parse(overview.scheduleValidUntil)
+    : Infinity;
+  return compact<Problem | false>([
+    network.gateway !== null &&
+      !isGatewayReady(network) && {
+        ...describeGateway(network),
+        icon: IoHardwareChip,
+        advice: network.gateway.isOnline
+          ? 'Move it closer to a light that has power.'
+          : 'Check its power and internet.',
+        path: 'devices',
+      },
+    failedScheduleCount > 0 && {
+      tone: 'danger',
+      icon: IoAlarm,
+      label: `${formatCount(failedScheduleCount, 'schedule')} couldn’t be sent`,
+      advice: 'Some lights didn’t answer.',
+      path: 'schedules',
+    },
+    failedDeviceCount > 0 && {
+      tone: 'danger',
+      icon: IoAlertCircle,
+      label: `Setup failed on ${formatCount(failedDeviceCount, 'device')}`,
+      advice: 'Reset and retry in the app.',
+      path: 'devices?status=failed',
+    },
+    offlineDeviceCount > 0 && {
+      tone: 'warning',
+      icon: IoFlashOff,
+      label: `${formatCount(offlineDeviceCount, 'device')} offline`,
+      advice: 'Check the power.',
+      path: 'devices?status=offline',
+    },
+    validUntil < now + millisecondsInWeek && {
+      tone: 'warning',
+      icon: IoHourglass,
+      label: `Schedule dates ${validUntil < now ? 'ran' : 'run'} out on ${formatValidUntil(validUntil, network.timezone)}`,
+      advice: 'Open the app on site to extend them.',
+      path: 'schedules',
+    },
+    pendingScheduleCount > 0 &&
+      !isGatewayReady(network) && {
+        tone: 'info',
+        icon: IoAlarm,
+        label: `${formatCount(pendingScheduleCount, 'schedule')} waiting`,
+        advice: 'Open the app on site.',
+        path: 'schedules',
+      },
+  ]);
+}
+
+/** What someone has to act on, most urgent first. */
+export function getAttentionItems(
+  overviews: readonly NetworkOverview[],
+  now: number,
+): AttentionItem[] {
+  const items = overviews.flatMap((overview) =>
+    getProblems(overview, now).map((problem) => ({ ...problem, network: overview.network })),
+  );
+  return sortBy(items, [({ tone }) => TONES_BY_URGENCY.indexOf(tone)]);
+}
