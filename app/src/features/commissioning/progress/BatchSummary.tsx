@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, House, ProgressBar, Text } from '../../../components';
+import { Card, House, ProgressBar, Text, useAnnouncement } from '../../../components';
 import { isJobDone, STAGE_PROGRESS } from './jobs';
 
 const ILLUSTRATION_STATE = { ...DEFAULT_LIGHT_STATE, on: true };
@@ -19,12 +19,14 @@ export function BatchProgress({
 }): ReactElement {
   const { t } = useTranslation('commissioning', { keyPrefix: 'progress' });
   const doneCount = jobs.filter(isJobDone).length;
+  const message = isRunning ? t('running') : t('incomplete', { count: jobs.length - doneCount });
+  useAnnouncement(message);
   return (
     <Card>
       <View accessible aria-live="polite" className="items-center gap-0.5">
         <Text variant="display">{t('count', { doneCount, totalCount: jobs.length })}</Text>
         <Text variant="secondary" color="muted" className="text-center">
-          {isRunning ? t('running') : t('incomplete', { count: jobs.length - doneCount })}
+          {message}
         </Text>
       </View>
       <ProgressBar
@@ -37,6 +39,8 @@ export function BatchProgress({
 
 export function BatchSuccess({ deviceCount }: { deviceCount: number }): ReactElement {
   const { t } = useTranslation('commissioning', { keyPrefix: 'progress' });
+  const message = t('complete', { count: deviceCount });
+  useAnnouncement(message);
   return (
     <Card isPadded={false} className="mb-3">
       <House state={ILLUSTRATION_STATE} />
@@ -47,7 +51,7 @@ export function BatchSuccess({ deviceCount }: { deviceCount: number }): ReactEle
         weight="bold"
         className="p-3 text-center"
       >
-        {t('complete', { count: deviceCount })}
+        {message}
       </Text>
     </Card>
   );

@@ -1,11 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { union, xor } from 'es-toolkit';
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarHeader, Button, CardGap, ListRow, Screen } from '../../../components';
+import {
+  BarHeader,
+  Button,
+  CardGap,
+  ListRow,
+  playSelectionHaptic,
+  Screen,
+} from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { SelectionBar } from '../../devices/SelectionBar';
 import { KeepAwake } from '../KeepAwake';
@@ -41,7 +47,7 @@ export function ScanStep({
   const header = <BarHeader title={title} />;
 
   function toggleCandidate(candidate: Candidate): void {
-    void selectionAsync();
+    playSelectionHaptic();
     setSelected(isMultiple ? xor(selected, [candidate]) : [candidate]);
   }
 

@@ -2,7 +2,7 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, runWithErrorToast, Sheet, showToast, SwitchRow } from '../../../components';
-import { type RecordEdit, useNetworkSync } from '../../../sync';
+import { useNetworkSync } from '../../../sync';
 import { useCreateGroup } from '../../groups/useCreateGroup';
 import { GroupField } from '../GroupField';
 import { useGroupForm } from '../useGroupForm';
@@ -25,10 +25,6 @@ export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps)
   });
   const [keepsGroups, setKeepsGroups] = useState(false);
 
-  function submitEdits(edits: readonly RecordEdit[]): Promise<unknown> {
-    return Promise.all(edits.map((edit) => networkSync.submitEdit(edit)));
-  }
-
   // The addition precedes the removals, so that an interruption leaves no device without a group.
   async function moveDevices(): Promise<void> {
     const sourceGroups = keepsGroups
@@ -39,13 +35,13 @@ export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps)
       ...(existingGroup ? planAddition(existingGroup, deviceIds) : []),
       ...planRemovals(sourceGroups, deviceIds),
     ];
-    await submitEdits(steps.map(({ edit }) => edit));
+    await networkSync.submitEdits(steps.map(({ edit }) => edit));
 
     const undoEdits = steps.map(({ undoEdit }) => undoEdit).reverse();
     if (createdId) undoEdits.push({ kind: 'deleteGroup', groupId: createdId });
     const undoAction = {
       label: t('undo'),
-      onPress: () => runWithErrorToast(() => submitEdits(undoEdits)),
+      onPress: () => runWithErrorToast(() => networkSync.submitEdits(undoEdits)),
     };
     showToast({
       message: t('done', { count: deviceIds.length, name: groupName }),
