@@ -9,6 +9,7 @@ import { getSyncEngine } from '@eavelight/app/src/sync/acquireSyncEngine';
 import { registerRootComponent } from 'expo';
 import { Linking } from 'react-native';
 
+import { createFormFile } from './services/createFormFile';
 import { createFakePushGateway } from './services/fakePushGateway';
 import { createIntervalBackgroundTask } from './services/intervalBackgroundTask';
 import { listDateTimePicker } from './services/listDateTimePicker';
@@ -26,6 +27,7 @@ const services: PlatformServices = {
   backgroundTask: createIntervalBackgroundTask(() => runBackgroundSync(services)),
   bleCentral: central,
   clock,
+  createFormFile,
   dateTimePicker: listDateTimePicker,
   pushGateway,
   secureStorage: unencryptedStorage,

@@ -31,3 +31,13 @@ export async function dragSlider(label: Name, values: number[]) {
 export async function waitForTextRemoval(text: Name) {
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
+
+export async function openSettingsRow(title: Name) {
+  await openTab('Settings');
+  await pressButton(title);
+}
+
+/** Reads the invite, handover or pairing code that is on top. */
+export async function readCode() {
+  return (await screen.findAllByText(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/)).at(-1)!.props.children as string;
+}

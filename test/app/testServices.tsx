@@ -20,6 +20,7 @@ export function createTestServices(
     backgroundTask: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     bleCentral: simulator.createCentral('phone', central),
     clock: simulator.clock,
+    createFormFile: async ({ uri, type }) => new Blob([uri], { type }),
     dateTimePicker: { presentation: 'inline', Component: TestDateTimePicker },
     pushGateway: { register: jest.fn(), onMessage: () => () => {} },
     secureStorage: new MemoryStorage(),

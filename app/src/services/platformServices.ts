@@ -73,6 +73,8 @@ export interface PlatformServices {
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
   speechRecognizer: SpeechRecognizer;
+  /** Returns the value that makes `FormData` upload the local `file`. */
+  createFormFile: (file: { uri: string; name: string; type: string }) => Promise<Blob>;
   /** iOS exposes only the app's own page, which it opens for every `page`. */
   openSystemSettings: (page: SystemSettingsPage) => Promise<void>;
 }
