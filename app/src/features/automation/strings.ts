@@ -4,8 +4,7 @@ export const automationStrings = {
     title: 'IFTTT',
     hint: 'Run a scene when something happens',
     introTitle: 'Let other things run your lights',
-    introMessage:
-      'Play your team’s colors when it scores, or light the path when the doorbell rings.',
+    introMessage: 'Light the path when the doorbell rings, or play your team’s colors on game day.',
     stepsTitle: 'In IFTTT',
     steps: [
       'Create an applet, and choose its “If This” trigger.',
@@ -79,7 +78,7 @@ export const automationStrings = {
     phraseRequired: 'Enter a phrase.',
     body: 'Body',
     copyBody: 'Copy body',
-    namesHint: 'If you rename the group or the scene, update the body too.',
+    namesHint: 'The body names the group and the scene, so update it if you rename them.',
     noGroups: 'Add lights to a group first. Then choose what this link does with them.',
     test: 'Test it now',
     testUnavailable: 'Testing needs the full URL, so it’s offered after you replace it.',

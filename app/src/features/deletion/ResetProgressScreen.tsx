@@ -72,7 +72,7 @@ export function ResetProgressScreen({ totalCount }: { totalCount: number }): Rea
       title={t('network.resetting')}
       detail={t('network.progress', { resetCount, totalCount })}
     >
-      <ProgressBar label={t('network.resetting')} progress={resetCount / totalCount} />
+      <ProgressBar label={t('network.resetting')} progress={resetCount / Math.max(totalCount, 1)} />
       <Text variant="secondary" color="muted">
         {t('network.resettingDetail')}
       </Text>

@@ -48,18 +48,19 @@ export function GatewayStatus({ gateway }: { gateway: Gateway }): ReactElement {
     return lastSeenAt ? t('offline', { timeAgo: formatTimeAgo(lastSeenAt) }) : t('neverSeen');
   }
 
+  const isStatusKnown = isPhoneOnline && (isOnline || lastSeenAt !== null);
   const advice = getAdvice();
   return (
     <>
       <View className="flex-row gap-2.5">
-        <ConnectionTile connection="internet" isKnown={isPhoneOnline} isConnected={isOnline} />
+        <ConnectionTile connection="internet" isKnown={isStatusKnown} isConnected={isOnline} />
         <ConnectionTile
           connection="lights"
           isKnown={isPhoneOnline && isOnline}
           isConnected={isMeshConnected}
         />
       </View>
-      {advice && <Banner tone={isPhoneOnline ? 'warning' : 'neutral'} message={advice} />}
+      {advice && <Banner tone={isStatusKnown ? 'warning' : 'info'} message={advice} />}
     </>
   );
 }

@@ -21,7 +21,7 @@ export const gatewayStrings = {
   },
   advice: {
     phoneOffline: 'This phone is offline, so it can’t check on your gateway.',
-    neverSeen: 'Your gateway is paired, but hasn’t connected yet. Make sure that it’s running.',
+    neverSeen: 'Waiting for its first connection. Start the gateway if it isn’t running yet.',
     offline: 'Last seen {{timeAgo}}. Check its power and internet connection.',
     outOfRange: 'Check that your lights have power, or move the gateway closer to one of them.',
   },

@@ -1,11 +1,14 @@
 import { ApiError } from '@eavelight/api';
+import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   BarHeader,
   Button,
+  Card,
   EmptyState,
+  House,
   NumberedSteps,
   Screen,
   SectionCard,
@@ -43,7 +46,11 @@ export function HandoverScreen({ navigation }: ScreenProps<'Handover'>): ReactEl
         footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
       >
         <EmptyState
-          icon="checkmark-done"
+          illustration={
+            <Card isPadded={false}>
+              <House state={{ ...DEFAULT_LIGHT_STATE, on: true }} />
+            </Card>
+          }
           title={t('handover.doneTitle')}
           message={t('handover.doneMessage', { name })}
         />

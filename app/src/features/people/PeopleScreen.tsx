@@ -49,7 +49,7 @@ export function PeopleScreen(): ReactElement {
       <KeyRefreshNotice />
       <MembersCard items={members} onSelect={(member) => setSheet({ kind: 'member', member })} />
       {invites.length > 0 && <InvitesCard items={invites} onSelect={openInviteSheet} />}
-      {members.length === 1 && invites.length === 0 && (
+      {members.length === 1 && invites.length === 0 && !network.keyRefresh && (
         <EmptyState icon="people-outline" title={t('alone.title')} message={t('alone.message')} />
       )}
       {sheet?.kind === 'member' && (

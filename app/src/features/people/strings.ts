@@ -82,7 +82,7 @@ export const peopleStrings = {
   },
   handover: {
     title: 'Hand over to customer',
-    rowHint: 'They become the owner, and you the installer',
+    rowHint: 'Make them the owner',
     stepsTitle: 'How it works',
     steps: [
       'Give your customer a handover code.',
@@ -118,7 +118,7 @@ export const peopleStrings = {
     summary:
       'Your lights are getting a new key. Until that’s done, a removed phone or gateway could still control them from nearby.',
     hints: {
-      local: 'Stay near the lights with Eavelight open.',
+      local: 'Stay nearby with the app open.',
       remote: 'Your gateway is doing this. You can close the app.',
       none: 'Paused. Open Eavelight near the lights to continue.',
     },

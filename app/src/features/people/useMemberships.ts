@@ -1,6 +1,7 @@
 import { ApiError, type InviteCreate, type Membership, type Role } from '@eavelight/api';
 import { sortByName } from '@eavelight/core';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { partition } from 'es-toolkit';
 import { getRandomValues } from 'expo-crypto';
 import { useEffect } from 'react';
 
@@ -33,12 +34,13 @@ function groupMemberships(memberships: Membership[]): Memberships {
   const members = memberships
     .filter(({ status }) => status === 'active')
     .map((member) => ({ ...member, name: member.displayName ?? '' }));
+  const [owners, others] = partition(sortByName(members), ({ role }) => role === 'owner');
   return {
-    members: sortByName(members),
+    members: [...owners, ...others],
     invites: memberships.filter(
       (membership): membership is Invite => membership.status === 'invited',
     ),
-    ownerCount: members.filter(({ role }) => role === 'owner').length,
+    ownerCount: owners.length,
   };
 }
 
