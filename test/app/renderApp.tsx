@@ -18,6 +18,7 @@ import { createTestServices } from './testServices';
 
 /** Noon on January 15, 2027 in Denver. */
 const START_TIME = Date.UTC(2027, 0, 15, 19);
+const SHEET_CLOSE_DELAY_MS = 200;
 
 export interface AppContext {
   server: ApiServer;
@@ -51,6 +52,10 @@ afterEach(async () => {
   for (const teardown of teardowns.splice(0)) await teardown();
   await AsyncStorage.clear();
 });
+
+// A closing sheet's timer survives unmounting. After the environment's teardown it would throw, and
+// fail a test of the worker's next file. A later timer with the same delay fires after it.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, SHEET_CLOSE_DELAY_MS)));
 
 function seedNetwork(
   { server, lights, user }: AppContext,
