@@ -10,6 +10,7 @@ import express from 'express';
 import { startApiProcess } from '../../../dev/runner/apiProcess';
 import { ROOT_DIRECTORY } from '../../../dev/runner/childProcess';
 import { listenOnLoopback } from '../../support/listenOnLoopback';
+import { buildConsole } from './buildConsole';
 
 async function serveAppExport() {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'eavelight-e2e-'));
@@ -34,16 +35,6 @@ async function serveAppExport() {
     server.close();
     await rm(outputDirectory, { recursive: true });
   };
-}
-
-/** The server serves the directory that CONSOLE_DIRECTORY names. */
-async function buildConsole() {
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'eavelight-console-'));
-  await promisify(execFile)('npm', ['run', 'build', '--', '--outDir', outputDirectory], {
-    cwd: join(ROOT_DIRECTORY, 'web'),
-  });
-  process.env.CONSOLE_DIRECTORY = outputDirectory;
-  return () => rm(outputDirectory, { recursive: true });
 }
 
 /** Starts the real server, and serves the app unless E2E_APP_URL names a running preview. */
