@@ -16,11 +16,11 @@ import {
   type Role,
   TABLE_NAMES,
   type TableName,
+  type TableRecord,
   type TombstoneKind,
 } from '@eavelight/api';
 
 import { applyEdits } from '../../app/src/sync/edits/apply/applyEdits';
-import type { TableRecord } from '../../app/src/sync/edits/apply/recordsDraft';
 import type { Edit } from '../../app/src/sync/edits/edit';
 import { PERMISSIONS_BY_ROLE } from '../factories';
 import { RouteError } from './errors';

@@ -1,11 +1,10 @@
-import type { DeviceHealth } from '@eavelight/api';
+import { type DeviceHealth, networkStatusSchema } from '@eavelight/api';
 import type { StatusStore, StatusUpload } from '@eavelight/controller';
 import { startOfHour } from 'date-fns/startOfHour';
 import { debounce, groupBy, throttle } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { NetworkSync } from '../sync';
-import { SCHEMAS_BY_TABLE } from '../sync/cache/recordSchemas';
 import { parseValue, serializeValue } from '../sync/storage/storedValue';
 
 const LIGHT_STATE_SAVE_DELAY_MS = 300;
@@ -13,21 +12,7 @@ const HEALTH_SAVE_INTERVAL_MS = 10_000;
 const MAX_EXACT_HEALTH_COUNT = 500;
 
 const deviceIdsSchema = z.array(z.string());
-const lightStatesSchema = z.array(
-  z.object({
-    deviceIds: deviceIdsSchema,
-    state: SCHEMAS_BY_TABLE.scenes.shape.state,
-    changedAt: z.iso.datetime(),
-    isManual: z.boolean(),
-  }),
-);
-const healthSchema = z.array(
-  z.object({
-    deviceIds: deviceIdsSchema,
-    state: z.enum(['unprovisioned', 'provisioning', 'online', 'offline', 'failed']),
-    observedAt: z.iso.datetime(),
-  }),
-);
+const { lightStates: lightStatesSchema, health: healthSchema } = networkStatusSchema.shape;
 
 export interface StatusCache {
   /** Saves the unsaved changes now. */

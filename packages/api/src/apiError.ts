@@ -30,4 +30,9 @@ export class ApiError extends Error {
     if (this.status === null || this.code === 'unexpected_response') return true;
     return this.status === 429 || this.status >= 500;
   }
+
+  /** Whether the server refused the request itself, rather than the caller's token. */
+  get isRejection(): boolean {
+    return !this.isTransient && this.code !== 'unauthenticated';
+  }
 }

@@ -1,6 +1,7 @@
 export type * from './generated/schema';
 export { type ApiClient, createApiClient } from './apiClient';
 export { ApiError, type ApiErrorCode } from './apiError';
+export * from './controllerEdits';
 export {
   applyChangePage,
   createEmptyRecords,
@@ -12,6 +13,10 @@ export {
   updateTable,
 } from './networkRecords';
 export { pullChanges } from './pullChanges';
+export * from './recordsDraft';
+export * from './recordSchemas';
+export * from './responseSchemas';
+export { RetryingTask } from './retryingTask';
 export { type ApiClientOptions, REQUEST_TIMEOUT_MS, type RequestOptions } from './sendRequest';
 export {
   type ApiSocket,

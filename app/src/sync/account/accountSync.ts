@@ -2,6 +2,7 @@ import {
   type ApiSocket,
   createApiClient,
   type Notification,
+  RetryingTask,
   type SignInResult,
   type User,
   type UserUpdate,
@@ -15,7 +16,6 @@ import { isReport } from '../edits/edit';
 import { EditQueue } from '../edits/editQueue';
 import { NoticeList } from '../edits/noticeList';
 import { uploadEdits } from '../edits/uploadEdits';
-import { RetryingTask } from '../retryingTask';
 import type { SyncState } from '../state';
 import { AccountStorage } from '../storage/accountStorage';
 import { clearStorage } from '../storage/scopedStorage';

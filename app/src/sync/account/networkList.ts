@@ -1,9 +1,8 @@
-import type { ApiClient, Network } from '@eavelight/api';
+import { type ApiClient, type Network, networkSchema } from '@eavelight/api';
 import { SerialQueue } from '@eavelight/mesh';
 import { difference, isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
-import { networkSchema } from '../cache/recordSchemas';
 import type { KeyValueStorage } from '../dependencies';
 import { parseValue, serializeValue } from '../storage/storedValue';
 

@@ -1,7 +1,6 @@
-import type { SignInResult, User } from '@eavelight/api';
+import { type SignInResult, type User, userSchema } from '@eavelight/api';
 import { z } from 'zod';
 
-import { userSchema } from '../cache/recordSchemas';
 import type { SyncDependencies } from '../dependencies';
 import { createSecureItem } from '../storage/secureItem';
 import { parseValue, serializeValue } from '../storage/storedValue';

@@ -5,6 +5,7 @@ import {
   ApiError,
   type ControllerLease,
   type LeaseRequest,
+  leaseSchema,
 } from '@eavelight/api';
 import { SerialQueue } from '@eavelight/mesh';
 import { isEqual, sumBy } from 'es-toolkit';
@@ -29,14 +30,7 @@ const CREATOR_BLOCKS: AddressBlock[] = [
 
 const controllerSchema = z.object({
   controllerId: z.string(),
-  lease: z
-    .object({
-      address: z.number(),
-      ivIndex: z.number(),
-      sequenceStart: z.number(),
-      sequenceEnd: z.number(),
-    })
-    .nullable(),
+  lease: leaseSchema.nullable(),
   isRemoteOnly: z.boolean(),
   sequenceState: z.string().nullable(),
   /** The unused part of each leased block. */

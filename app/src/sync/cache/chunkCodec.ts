@@ -1,9 +1,8 @@
-import type { TableName } from '@eavelight/api';
+import { SCHEMAS_BY_TABLE, type TableName } from '@eavelight/api';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
 import { parseValue, serializeValue } from '../storage/storedValue';
-import { SCHEMAS_BY_TABLE } from './recordSchemas';
 
 export type StoredRecord = { id: string } & Record<string, unknown>;
 

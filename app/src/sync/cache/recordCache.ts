@@ -4,6 +4,7 @@ import {
   createEmptyRecords,
   type Network,
   type NetworkRecords,
+  networkSchema,
   TABLE_NAMES,
   type TableName,
   updateTable,
@@ -16,7 +17,6 @@ import { clearStorage } from '../storage/scopedStorage';
 import { parseValue, serializeValue } from '../storage/storedValue';
 import { decodeChunk, type StoredRecord } from './chunkCodec';
 import { type ChunkEntry, planChunkWrites } from './chunkLayout';
-import { networkSchema } from './recordSchemas';
 
 const MANIFEST_KEY = 'manifest';
 const SCREEN_TABLE_NAMES = TABLE_NAMES.filter((tableName) => tableName !== 'configurations');

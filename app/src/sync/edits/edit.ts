@@ -1,15 +1,13 @@
 import type {
   ApiErrorCode,
-  DeviceConfiguration,
+  ControllerEdit,
   DeviceCreate,
-  DeviceUpdate,
   EffectWrite,
   GroupCreate,
   GroupUpdate,
   NetworkUpdate,
   SceneCreate,
   SceneUpdate,
-  ScheduleSyncReport,
   ScheduleUpdate,
   ScheduleWrite,
   UserUpdate,
@@ -17,11 +15,9 @@ import type {
 
 /** An edit that needs no key or address, so that any caller can build it. */
 export type RecordEdit =
+  | ControllerEdit
   | { kind: 'updateNetwork'; changes: NetworkUpdate }
-  | { kind: 'updateDevices'; devices: DeviceUpdate[] }
   | { kind: 'removeDevices'; deviceIds: string[]; isForced: boolean }
-  | { kind: 'confirmDeviceReset'; deviceIds: string[] }
-  | { kind: 'saveConfigurations'; configurations: DeviceConfiguration[] }
   | { kind: 'updateGroup'; groupId: string; changes: GroupUpdate }
   | { kind: 'deleteGroup'; groupId: string }
   | { kind: 'createScene'; groupId: string; scene: SceneCreate }
@@ -32,8 +28,7 @@ export type RecordEdit =
   | { kind: 'deleteEffect'; effectId: string }
   | { kind: 'saveSchedules'; schedules: ScheduleWrite[] }
   | { kind: 'updateSchedule'; scheduleId: string; changes: ScheduleUpdate }
-  | { kind: 'deleteSchedule'; scheduleId: string }
-  | { kind: 'reportScheduleSync'; report: ScheduleSyncReport };
+  | { kind: 'deleteSchedule'; scheduleId: string };
 
 /** Edits are persisted in clear, so they hold no keys. The upload adds them. */
 export type Edit =

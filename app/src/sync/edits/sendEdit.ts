@@ -1,4 +1,4 @@
-import type { ApiClient } from '@eavelight/api';
+import { type ApiClient, sendControllerEdit } from '@eavelight/api';
 
 import type { KeyStore } from '../keys/keyStore';
 import type { QueuedEdit } from './edit';
@@ -42,16 +42,10 @@ export async function sendEdit(
       if (!deviceKey) throw new KeyUnavailableError(edit.device.id);
       return api.createDevices(networkId, { devices: [{ ...edit.device, deviceKey }] }, options);
     }
-    case 'updateDevices':
-      return api.updateDevices(networkId, { devices: edit.devices }, options);
     case 'removeDevices': {
       const { deviceIds, isForced } = edit;
       return api.removeDevices(networkId, { deviceIds, isForced }, options);
     }
-    case 'confirmDeviceReset':
-      return api.confirmDeviceReset(networkId, { deviceIds: edit.deviceIds }, options);
-    case 'saveConfigurations':
-      return api.saveConfigurations(networkId, { configurations: edit.configurations }, options);
     case 'createGroup':
       return api.createGroup(networkId, edit.group, options);
     case 'updateGroup':
@@ -76,7 +70,10 @@ export async function sendEdit(
       return api.updateSchedule(networkId, edit.scheduleId, edit.changes, options);
     case 'deleteSchedule':
       return api.deleteSchedule(networkId, edit.scheduleId, options);
+    case 'updateDevices':
+    case 'confirmDeviceReset':
+    case 'saveConfigurations':
     case 'reportScheduleSync':
-      return api.reportScheduleSync(networkId, edit.report, options);
+      return sendControllerEdit(api, networkId, edit, options);
   }
 }

@@ -15,7 +15,7 @@ interface UploadOptions {
 /** A 401 is not a rejection: the edit waits for that user's next sign-in. */
 function isRejection(error: unknown): error is ApiError | KeyUnavailableError {
   if (error instanceof KeyUnavailableError) return true;
-  return error instanceof ApiError && !error.isTransient && error.code !== 'unauthenticated';
+  return error instanceof ApiError && error.isRejection;
 }
 
 /** Uploads in order until no edit is left. Rejects at the first failure that a retry may resolve. */

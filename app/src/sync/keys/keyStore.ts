@@ -1,4 +1,4 @@
-import type { KeyGeneration, NetworkKeys } from '@eavelight/api';
+import { type KeyGeneration, type NetworkKeys, networkKeysSchema } from '@eavelight/api';
 import { groupBy, isEqual, omit } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -15,11 +15,8 @@ const SECURE_GENERATION_COUNT = 8;
 const CHUNK_NAMES = [...'0123456789abcdef'];
 const GENERATIONS_KEY = 'generations';
 
-const generationsSchema = z.array(
-  z.object({ generation: z.number(), netKey: z.string(), appKey: z.string() }),
-);
-const networkKeysSchema = z.object({ keyVersion: z.number(), generations: generationsSchema });
-const deviceKeysSchema = z.record(z.string(), z.string());
+const { generations: generationsSchema, deviceKeys: deviceKeysSchema } = networkKeysSchema.shape;
+const secureKeysSchema = networkKeysSchema.omit({ deviceKeys: true });
 
 type DeviceKeys = NetworkKeys['deviceKeys'];
 
@@ -49,7 +46,7 @@ export class KeyStore {
 
   /** Loads the newest network and application keys, which suffice to control lights. */
   async loadNetworkKeys(): Promise<void> {
-    const storedKeys = await this.storage.networkKeysItem.read(networkKeysSchema);
+    const storedKeys = await this.storage.networkKeysItem.read(secureKeysSchema);
     this.serverKeys = storedKeys && { ...storedKeys, deviceKeys: {} };
     this.mergeKeys();
   }

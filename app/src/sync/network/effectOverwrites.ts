@@ -1,7 +1,6 @@
-import type { Effect, RecordTable } from '@eavelight/api';
+import { type Effect, effectSchema, type RecordTable } from '@eavelight/api';
 
 import type { AccountContext } from '../account/accountContext';
-import { effectSchema } from '../cache/recordSchemas';
 import { isEffectNewer } from '../edits/apply/effectEdits';
 import type { QueuedEdit } from '../edits/edit';
 import { parseValue, serializeValue } from '../storage/storedValue';

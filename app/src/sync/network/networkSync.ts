@@ -1,4 +1,11 @@
-import type { DeviceCreate, Group, LeaseRequest, Network, NetworkStatus } from '@eavelight/api';
+import {
+  type DeviceCreate,
+  type Group,
+  type LeaseRequest,
+  type Network,
+  type NetworkStatus,
+  RetryingTask,
+} from '@eavelight/api';
 import { createPreloadedScenes } from '@eavelight/core';
 import { Emitter, SerialQueue } from '@eavelight/mesh';
 import { bytesToHex } from '@noble/ciphers/utils.js';
@@ -10,7 +17,6 @@ import type { KeyValueStorage } from '../dependencies';
 import { applyEdits } from '../edits/apply/applyEdits';
 import { type Edit, isReport, type RecordEdit } from '../edits/edit';
 import { getSubjectName } from '../edits/subjectName';
-import { RetryingTask } from '../retryingTask';
 import { CLOSED_NETWORK_STATE, type NetworkState } from '../state';
 import { NetworkReplica } from './networkReplica';
 import { ServerExchange } from './serverExchange';

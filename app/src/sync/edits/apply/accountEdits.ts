@@ -1,8 +1,7 @@
-import type { Network, User, UserUpdate } from '@eavelight/api';
+import { mergeChanges, type Network, type User, type UserUpdate } from '@eavelight/api';
 
 import { getNetworkKeysName } from '../../storage/accountStorage';
 import type { Edit, QueuedEdit } from '../edit';
-import { mergeChanges } from './recordsDraft';
 
 const LIST_EDIT_KINDS: readonly Edit['kind'][] = [
   'createNetwork',

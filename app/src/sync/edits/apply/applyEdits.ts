@@ -1,12 +1,16 @@
-import type { NetworkRecords } from '@eavelight/api';
+import {
+  applyControllerEdit,
+  mergeChanges,
+  type NetworkRecords,
+  RecordsDraft,
+} from '@eavelight/api';
 
 import type { QueuedEdit } from '../edit';
-import { confirmDeviceReset, createDevice, removeDevices, saveConfiguration } from './deviceEdits';
+import { createDevice, removeDevices } from './deviceEdits';
 import { deleteEffect, saveEffect } from './effectEdits';
 import { createGroup, deleteGroup, updateGroup } from './groupEdits';
-import { mergeChanges, RecordsDraft } from './recordsDraft';
 import { createScene, deleteScene, reorderScenes, updateScene } from './sceneEdits';
-import { deleteSchedule, reportScheduleSync, saveSchedule, updateSchedule } from './scheduleEdits';
+import { deleteSchedule, saveSchedule, updateSchedule } from './scheduleEdits';
 
 type DatedEdit = Pick<QueuedEdit, 'edit' | 'createdAt'>;
 
@@ -16,14 +20,8 @@ function applyEdit(draft: RecordsDraft, { edit, createdAt }: DatedEdit): void {
       return draft.setNetwork(mergeChanges(draft.records.network, edit.changes));
     case 'createDevice':
       return createDevice(draft, edit.device, createdAt);
-    case 'updateDevices':
-      return edit.devices.forEach((changes) => draft.updateRecord('devices', changes.id, changes));
     case 'removeDevices':
       return removeDevices(draft, edit.deviceIds, edit.isForced);
-    case 'confirmDeviceReset':
-      return confirmDeviceReset(draft, edit.deviceIds);
-    case 'saveConfigurations':
-      return edit.configurations.forEach((record) => saveConfiguration(draft, record));
     case 'createGroup':
       return createGroup(draft, edit.group, createdAt);
     case 'updateGroup':
@@ -48,8 +46,11 @@ function applyEdit(draft: RecordsDraft, { edit, createdAt }: DatedEdit): void {
       return updateSchedule(draft, edit.scheduleId, edit.changes);
     case 'deleteSchedule':
       return deleteSchedule(draft, edit.scheduleId);
+    case 'updateDevices':
+    case 'confirmDeviceReset':
+    case 'saveConfigurations':
     case 'reportScheduleSync':
-      return reportScheduleSync(draft, edit.report);
+      return applyControllerEdit(draft, edit);
     case 'createNetwork':
     case 'updateUser':
       return;

@@ -1,8 +1,7 @@
-import type { Device, DeviceConfiguration } from '@eavelight/api';
+import type { Device, DeviceConfiguration, RecordsDraft } from '@eavelight/api';
 import { union } from 'es-toolkit';
 
 import type { EditOfKind } from '../edit';
-import type { RecordsDraft } from './recordsDraft';
 
 type NewDevice = EditOfKind<'createDevice'>['device'];
 
@@ -68,11 +67,6 @@ export function createDevice(draft: RecordsDraft, device: NewDevice, createdAt: 
   }
 }
 
-function deleteDevice(draft: RecordsDraft, deviceId: string): void {
-  draft.deleteRecord('devices', deviceId);
-  draft.deleteRecord('configurations', deviceId);
-}
-
 export function removeDevices(draft: RecordsDraft, ids: string[], isForced: boolean): void {
   const removedIds = new Set(ids);
   for (const group of Object.values(draft.records.groups)) {
@@ -81,22 +75,7 @@ export function removeDevices(draft: RecordsDraft, ids: string[], isForced: bool
     draft.updateRecord('groups', group.id, { deviceIds });
   }
   for (const id of ids) {
-    if (isForced) deleteDevice(draft, id);
+    if (isForced) draft.deleteDevice(id);
     else draft.updateRecord('devices', id, { isRemovalPending: true });
   }
-}
-
-export function confirmDeviceReset(draft: RecordsDraft, deviceIds: string[]): void {
-  for (const id of deviceIds) {
-    if (draft.records.devices[id]?.isRemovalPending) deleteDevice(draft, id);
-  }
-}
-
-/** The latest acknowledgment wins. */
-export function saveConfiguration(draft: RecordsDraft, configuration: DeviceConfiguration): void {
-  if (!(configuration.id in draft.records.devices)) return;
-  const current = draft.records.configurations[configuration.id];
-  const isOutdated =
-    current && Date.parse(current.acknowledgedAt) > Date.parse(configuration.acknowledgedAt);
-  if (!isOutdated) draft.saveRecord('configurations', configuration);
 }

@@ -1,7 +1,6 @@
-import type { EffectWrite, LightState } from '@eavelight/api';
+import type { EffectWrite, LightState, RecordsDraft } from '@eavelight/api';
 import { convertHexToRgb } from '@eavelight/core';
 
-import type { RecordsDraft } from './recordsDraft';
 import { updateSchedule } from './scheduleEdits';
 
 /** The higher version wins, and among equal versions the later `updatedAt`. */

@@ -1,9 +1,8 @@
-import type { GroupUpdate } from '@eavelight/api';
+import type { GroupUpdate, RecordsDraft } from '@eavelight/api';
 import { getGroupScenes } from '@eavelight/core';
 import { difference, intersection, union, without } from 'es-toolkit';
 
 import type { EditOfKind } from '../edit';
-import type { RecordsDraft } from './recordsDraft';
 import { createScene, deleteScene } from './sceneEdits';
 import { removeGroupFromSchedules } from './scheduleEdits';
 

@@ -1,9 +1,8 @@
-import type { SceneCreate, SceneUpdate } from '@eavelight/api';
+import type { RecordsDraft, SceneCreate, SceneUpdate } from '@eavelight/api';
 import { getGroupScenes, LIMITS } from '@eavelight/core';
 import { difference, intersection, range, union } from 'es-toolkit';
 
 import { saveEffect } from './effectEdits';
-import type { RecordsDraft } from './recordsDraft';
 import { updateSchedule } from './scheduleEdits';
 
 /** Does nothing in a full group, where the server rejects the edit. */

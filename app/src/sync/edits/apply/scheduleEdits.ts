@@ -1,7 +1,5 @@
-import type { ScheduleSyncReport, ScheduleUpdate, ScheduleWrite } from '@eavelight/api';
+import type { RecordsDraft, ScheduleUpdate, ScheduleWrite } from '@eavelight/api';
 import { without } from 'es-toolkit';
-
-import type { RecordsDraft } from './recordsDraft';
 
 /** A schedule's fingerprint starts with this many characters of its ID. */
 const FINGERPRINT_PREFIX_LENGTH = 8;
@@ -39,12 +37,5 @@ export function removeGroupFromSchedules(draft: RecordsDraft, groupId: string): 
       isRemovalPending: schedule.isRemovalPending || groupIds.length === 0,
       syncState: 'pending',
     });
-  }
-}
-
-export function reportScheduleSync(draft: RecordsDraft, report: ScheduleSyncReport): void {
-  for (const { id, syncState } of report.states) draft.updateRecord('schedules', id, { syncState });
-  for (const id of report.removedIds) {
-    if (draft.records.schedules[id]?.isRemovalPending) draft.deleteRecord('schedules', id);
   }
 }

@@ -1,6 +1,6 @@
 import { Deferred } from '@eavelight/mesh';
 
-import { RetryingTask } from '../../app/src/sync/retryingTask';
+import { RetryingTask } from './retryingTask';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });

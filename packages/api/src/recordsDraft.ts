@@ -1,5 +1,7 @@
-import type { Network, NetworkRecords, TableName } from '@eavelight/api';
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
+
+import type { Network } from './generated/schema';
+import type { NetworkRecords, TableName } from './networkRecords';
 
 export type TableRecord<Name extends TableName> = NetworkRecords[Name][string];
 
@@ -39,6 +41,11 @@ export class RecordsDraft {
 
   deleteRecord(tableName: TableName, id: string): void {
     if (id in this.records[tableName]) delete this.getWritableTable(tableName)[id];
+  }
+
+  deleteDevice(id: string): void {
+    this.deleteRecord('devices', id);
+    this.deleteRecord('configurations', id);
   }
 
   private getWritableTable(tableName: TableName): Record<string, unknown> {

@@ -46,7 +46,7 @@ export class RetryingTask {
     this.failureCount = hasSucceeded ? 0 : this.failureCount + 1;
     if (!hasSucceeded) {
       const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (this.failureCount - 1), MAX_BACKOFF_MS);
-      // Jitter spreads the retries of many phones after an outage.
+      // Jitter spreads the retries of many clients after an outage.
       this.scheduleRun(backoffMs * (1 - Math.random() / 4));
     }
     return hasSucceeded;

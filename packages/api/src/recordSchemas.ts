@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type {
   Device,
   DeviceConfiguration,
@@ -10,10 +12,9 @@ import type {
   Scene,
   Schedule,
   User,
-} from '@eavelight/api';
-import { z } from 'zod';
+} from './generated/schema';
 
-const lightStateSchema = z.object({
+export const lightStateSchema = z.object({
   on: z.boolean(),
   brightness: z.number(),
   mode: z.enum(['color', 'white', 'effect']),
