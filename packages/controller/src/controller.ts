@@ -31,8 +31,11 @@ export interface Controller {
   isConnected(): boolean;
   /** Resolves with false on timeout or abort. */
   waitForConnection(options: WaitOptions): Promise<boolean>;
-  /** Resolves once the command is transmitted. Rejects with a `CommandError`. */
-  executeCommand(command: Command): Promise<CommandResult>;
+  /**
+   * Resolves once the command is transmitted. Rejects with a `CommandError`, also if the command is
+   * still queued when `performance.now()` passes `deadline`.
+   */
+  executeCommand(command: Command, deadline?: number): Promise<CommandResult>;
   /** Attempts all outstanding work now, and resolves when the pass ends. */
   reconcile(): Promise<void>;
   createCommissioner(commissioningHost: CommissioningHost): Commissioner;
@@ -83,7 +86,7 @@ export function createController(options: ControllerOptions): Controller {
     dispose: () => lifecycleQueue.run(releaseRadio).finally(components.disposeComponents),
     isConnected: () => link.isConnected(),
     waitForConnection: (waitOptions) => link.waitForConnection(waitOptions),
-    executeCommand: (command) => commandExecutor.executeCommand(command),
+    executeCommand: (command, deadline) => commandExecutor.executeCommand(command, deadline),
     reconcile: () => reconciler.reconcileNow(),
     createCommissioner(commissioningHost) {
       const commissioner = new Commissioner({ ...components, commissioningHost });

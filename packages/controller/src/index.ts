@@ -1,4 +1,4 @@
-export { waitAtMost, waitUntil } from './async';
+export { getBackoffMs, waitAtMost, waitUntil } from './async';
 export { getIds } from './collections';
 export { type ControlledKind, splitByKind } from './commands/addressing';
 export { CommandError } from './commands/commandError';
@@ -24,6 +24,7 @@ export { advertisesGeneration } from './link/keyGenerations';
 export { Scanner, type ScanResult } from './link/scanner';
 export { getDeviceProfile } from './reconciler/deviceProfile';
 export type { ReconcilerProgress } from './reconciler/progressTracker';
+export { startMeshTimeReader } from './schedules/clocks/meshTimeReader';
 export { type ObservedHealth, type StatusChange, StatusStore } from './status/statusStore';
 export { startStatusUpload, type StatusUpload } from './status/statusUpload';
 export * from './vendor';

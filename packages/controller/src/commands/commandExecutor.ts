@@ -41,9 +41,9 @@ export class CommandExecutor {
   }
 
   /** Resolves once the command is transmitted; retries continue afterwards. */
-  async executeCommand(command: Command): Promise<CommandResult> {
+  async executeCommand(command: Command, deadline?: number): Promise<CommandResult> {
     try {
-      return await this.queue.enqueueCommand(command);
+      return await this.queue.enqueueCommand(command, deadline);
     } catch (error) {
       throw isMeshError(error) ? createOutOfRangeError(error) : error;
     }

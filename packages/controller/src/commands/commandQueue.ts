@@ -1,6 +1,8 @@
 import type { Command, SetStateCommand } from '@eavelight/api';
 import { getTargetKey } from '@eavelight/core';
 
+import { CommandError } from './commandError';
+
 /** Ten commands a second. */
 export const MIN_COMMAND_INTERVAL_MS = 100;
 
@@ -11,6 +13,8 @@ interface Waiter<Result> {
 
 interface QueueEntry<Result> {
   command: Command;
+  /** The latest `performance.now()` at which the command may start. */
+  deadline: number;
   waiters: Waiter<Result>[];
   abortController: AbortController;
 }
@@ -45,10 +49,10 @@ export class CommandQueue<Result> {
   constructor(private readonly options: CommandQueueOptions<Result>) {}
 
   /** Settles with the outcome of `command`, or of the command that it was merged into. */
-  enqueueCommand(command: Command): Promise<Result> {
+  enqueueCommand(command: Command, deadline = Infinity): Promise<Result> {
     return new Promise((resolve, reject) => {
       const waiters = [{ resolve, reject }];
-      const entry = { command, waiters, abortController: new AbortController() };
+      const entry = { command, deadline, waiters, abortController: new AbortController() };
       const queuedEntry = this.entries.at(-1);
       const earlierEntry =
         queuedEntry ?? (isIntermediateCommand(command) ? null : this.runningEntry);
@@ -74,8 +78,16 @@ export class CommandQueue<Result> {
     return true;
   }
 
+  private rejectExpiredEntries(): void {
+    while (this.entries[0] && this.entries[0].deadline < performance.now()) {
+      const error = new CommandError('command_expired', 'The deadline passed in the queue.');
+      this.entries.shift()?.waiters.forEach(({ reject }) => reject(error));
+    }
+  }
+
   private scheduleNextEntry(): void {
     clearTimeout(this.timer);
+    this.rejectExpiredEntries();
     const [entry] = this.entries;
     if (!entry || this.runningEntry) return;
     const dragIntervalMs = isIntermediateCommand(entry.command)
