@@ -12,7 +12,7 @@ interface TimezoneFieldProps {
 export function TimezoneField({ timezone, onChange }: TimezoneFieldProps): ReactElement {
   const { t } = useTranslation('location');
   const { sheetProps, openSheet, closeSheet } = useSheet();
-  // Built on the first press, because validating every zone would delay the screen.
+  // Set when the sheet opens, so that a selection does not reorder the rows while it closes.
   const [options, setOptions] = useState<TimezoneOption[]>([]);
   return (
     <>

@@ -1,4 +1,3 @@
-import { isValidTimezone } from '@eavelight/core';
 import { rawTimeZones } from '@vvo/tzdb';
 import { once, uniq } from 'es-toolkit';
 
@@ -22,13 +21,11 @@ export function formatTimezone(timezone: string): string {
 }
 
 const getSupportedOptions = once((): TimezoneOption[] =>
-  rawTimeZones
-    .filter(({ name }) => isValidTimezone(name))
-    .map(({ name: id, group, countryCode, countryName, mainCities }) => {
-      const title = formatTimezone(id);
-      const subtitle = [countryName, mainCities.join(', ')].filter(Boolean).join(' · ');
-      return { id, title, subtitle, countryCode, name: [title, subtitle, ...group].join(' ') };
-    }),
+  rawTimeZones.map(({ name: id, group, countryCode, countryName, mainCities }) => {
+    const title = formatTimezone(id);
+    const subtitle = [countryName, mainCities.join(', ')].filter(Boolean).join(' · ');
+    return { id, title, subtitle, countryCode, name: [title, subtitle, ...group].join(' ') };
+  }),
 );
 
 /** Every supported zone: `selectedTimezone`, the rest of its country, then west to east. */

@@ -1,5 +1,5 @@
 import type { ScheduleFormValues } from '@eavelight/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ import { BasicsCard } from './BasicsCard';
 import { PriorityCard } from './PriorityCard';
 import { RepeatCard } from './RepeatCard';
 import { TimeCard } from './TimeCard';
-import { useDebouncedPreview } from './useDebouncedPreview';
+import { useDraftPreview } from '../drafts/useDraftPreview';
 import { useScheduleEditor } from './useScheduleEditor';
 import { translateFormError } from './useScheduleField';
 
@@ -35,7 +35,7 @@ export function ScheduleEditorScreen({
 }: ScreenProps<'ScheduleEditor'>): ReactElement {
   const { t } = useTranslation('schedules');
   const { form, draft, savedSchedule, saveSchedule } = useScheduleEditor(route.params);
-  const preview = useDebouncedPreview(draft);
+  const preview = useDraftPreview(useMemo(() => [draft], [draft]));
   const disableGuard = useDiscardGuard(form.formState.isDirty);
   const isEditing = route.params.scheduleId !== undefined;
 

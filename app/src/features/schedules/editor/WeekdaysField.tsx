@@ -1,10 +1,9 @@
 import { hasWeekday, toggleWeekday, WEEKDAY_DISPLAY_ORDER } from '@eavelight/core';
 import { formatWeekday } from '@eavelight/core/text';
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { FieldError, Text } from '../../../components';
+import { FieldError, playSelectionHaptic, Text } from '../../../components';
 import { useScheduleField } from './useScheduleField';
 
 export function WeekdaysField(): ReactElement {
@@ -21,7 +20,7 @@ export function WeekdaysField(): ReactElement {
               aria-label={formatWeekday(weekdayIndex, 'EEEE')}
               aria-checked={isChecked}
               onPress={() => {
-                void selectionAsync();
+                playSelectionHaptic();
                 onChange(toggleWeekday(value, weekdayIndex));
               }}
               className="h-11 w-11 shrink p-[3px] active:opacity-70"

@@ -1,13 +1,13 @@
 import type { ScheduleWrite } from '@eavelight/api';
 import { hasCoordinates } from '@eavelight/core';
-import { getDraftPreview } from '@eavelight/core/text';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { BarHeader, Button, runWithErrorToast, Screen, useDiscardGuard } from '../../../components';
 import { LocationPrompt } from '../../location/LocationPrompt';
 import { DraftNotices } from '../drafts/DraftNotices';
 import { DraftSummary } from '../drafts/DraftSummary';
+import { useDraftPreview } from '../drafts/useDraftPreview';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleEdits } from '../useScheduleEdits';
 
@@ -33,11 +33,7 @@ export function ShortcutScreen({
   const { createSchedules } = useScheduleEdits();
   const [isSaving, setIsSaving] = useState(false);
   const disableGuard = useDiscardGuard(hasChanges);
-  const deferredDrafts = useDeferredValue(drafts);
-  const preview = useMemo(
-    () => getDraftPreview(deferredDrafts, context),
-    [deferredDrafts, context],
-  );
+  const preview = useDraftPreview(drafts);
   const hasLocation = hasCoordinates(context.records.network);
   const canSave = hasLocation && drafts.some(({ groupIds }) => groupIds.length > 0);
 
