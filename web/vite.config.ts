@@ -10,6 +10,6 @@ export default defineConfig({
   server: {
     strictPort: true,
     // The console calls the API on its own origin, as it does when the server serves it.
-    proxy: { '^/(?!console|$)': { target: process.env.API_URL, ws: true } },
+    proxy: { '^/(?!console|$)': { target: String(process.env.API_URL), ws: true } },
   },
 });

@@ -1,4 +1,5 @@
 import { i18n } from '@eavelight/core/text';
+import { useIsMutating } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import {
   type ReactElement,
@@ -53,6 +54,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const dialogRef = useRef<HTMLDialogElement>(null);
   const titleId = useId();
+  const isSaving = useIsMutating() > 0;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   useLayoutEffect(() => {
@@ -69,6 +71,8 @@ export function Dialog({
 
   function requestClose(event: SyntheticEvent): void {
     event.preventDefault();
+    // Closing during a save would hide its failure.
+    if (isSaving) return;
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }

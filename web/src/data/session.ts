@@ -14,9 +14,14 @@ export const useSession = create(
   persist<SessionState>(() => ({ session: null, expiredEmail: null }), { name: 'session' }),
 );
 
-useSession.subscribe((state, previousState) => {
-  if (state.session?.token !== previousState.session?.token) queryClient.clear();
-});
+/** Registers the cleanup of data that must not outlive a session. */
+export function subscribeToSessionChange(listener: () => void): void {
+  useSession.subscribe((state, previousState) => {
+    if (state.session?.token !== previousState.session?.token) listener();
+  });
+}
+
+subscribeToSessionChange(() => queryClient.clear());
 
 // Signing in or out applies to every tab.
 window.addEventListener('storage', () => void useSession.persist.rehydrate());

@@ -63,6 +63,7 @@ export function VirtualTable<Row extends { id: string }>({
   );
   const { selectedCount, toggleRow, setAllSelected } = useRowSelection(rows, selection);
   const items = virtualizer.getVirtualItems();
+  // eslint-disable-next-line react-hooks/incompatible-library -- React Compiler is not used
   const table = useReactTable({
     data: useMemo(() => items.map(({ index }) => rows[index]!), [items, rows]),
     columns,

@@ -29,6 +29,7 @@ export function useVirtualRows(
 ): VirtualRows {
   const [requestedIndex, setActiveIndex] = useState(0);
   const activeIndex = Math.min(requestedIndex, rowCount - 1);
+  // eslint-disable-next-line react-hooks/incompatible-library -- React Compiler is not used
   const virtualizer = useVirtualizer({
     count: rowCount,
     overscan: 6,

@@ -2,11 +2,19 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { formatCount, showToast } from '../../components';
-import { api, createId, useNetworkMutation, useRecords } from '../../data';
+import {
+  api,
+  createId,
+  subscribeToSessionChange,
+  useNetworkMutation,
+  useRecords,
+} from '../../data';
 import { buildBulkEdit, type DeviceChange, isRegrouped } from './deviceChanges';
 
 /** The IDs of the devices that this tab last regrouped or removed, by network ID. */
 export const useLastChanges = create<Record<string, ReadonlySet<string> | undefined>>(() => ({}));
+
+subscribeToSessionChange(() => useLastChanges.setState({}, true));
 
 /** Saves all of the changes or none. */
 export function useSaveDeviceChanges(

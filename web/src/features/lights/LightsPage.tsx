@@ -15,7 +15,7 @@ import {
   PageHeader,
   SectionCard,
 } from '../../components';
-import { useCatalogs, useSession } from '../../data';
+import { subscribeToSessionChange, useCatalogs } from '../../data';
 import { ActionFields, type ActionValues } from '../actions/ActionFields';
 import { NetworksGate } from '../overview/NetworksGate';
 import { describeGateway, isGatewayReady } from '../overview/networkText';
@@ -30,8 +30,7 @@ import { CurrentStateCell } from './CurrentStateCell';
 /** Outlives the page, so that a long batch continues while the user looks at another one. */
 const batchStore = createBatchStore();
 
-useSession.subscribe(({ session }) => {
-  if (session) return;
+subscribeToSessionChange(() => {
   batchStore.getState().abortController?.abort();
   batchStore.setState({ tasks: [], results: new Map() });
 });

@@ -57,7 +57,7 @@ export function ImportDialog({
   const changes = plan?.errors.length === 0 ? plan.changes : [];
 
   function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
-    const [chosenFile] = target.files ?? [];
+    const chosenFile = target.files?.item(0);
     if (chosenFile) fileRead.mutate(chosenFile);
     mutation.reset();
     // Choosing the same file again, after correcting it, must fire another event.
