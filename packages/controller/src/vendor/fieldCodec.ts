@@ -1,11 +1,11 @@
 import { BitReader, BitWriter, type Field, unsignedField } from '@eavelight/mesh';
-import { buf as computeSignedCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 
 export const uint32 = unsignedField(32);
 
 /** CRC-32 (IEEE 802.3) as an unsigned integer. Zero bytes have checksum 0. */
 export function computeChecksum(bytes: Uint8Array): number {
-  return computeSignedCrc32(bytes) >>> 0;
+  return crc32.buf(bytes) >>> 0;
 }
 
 export function encodeField<Value>(field: Field<Value>, value: Value): Uint8Array {

@@ -1,4 +1,4 @@
-import { str as computeCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 
 import type { NetworkLocation } from '../location';
 import { type ScheduleTiming, TIMING_FIELDS, usesSun } from './evaluator';
@@ -13,7 +13,7 @@ export type FingerprintMarker = 'pending' | 'gateway';
 
 /** The CRC-32 of the JSON form of `value`, as eight hex digits. */
 export function computeDigest(value: unknown): string {
-  return (computeCrc32(JSON.stringify(value)) >>> 0).toString(16).padStart(8, '0');
+  return (crc32.str(JSON.stringify(value)) >>> 0).toString(16).padStart(8, '0');
 }
 
 /** The part that a schedule's ID and all of its fingerprints share. The server relies on it. */
