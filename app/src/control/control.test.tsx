@@ -22,6 +22,7 @@ import {
   useNetworkPath,
   useOfflineDeviceCount,
 } from '.';
+import { getScanner } from './sharedScanner';
 
 const focusedScreen = { isFocused: () => true, addListener: () => () => {} };
 
@@ -255,13 +256,37 @@ it('commissions a discovered light and uploads its records', async () => {
   expect(server.getRecords(networkId).devices[deviceId].capabilities).toEqual(['cct', 'dim']);
 });
 
-it('syncs a pending schedule from the background task, with no screen mounted', async () => {
-  await createSite({
-    getSchedules: () => [buildSchedule({ groupIds: [lights.getGroup('Porch').id] })],
+describe('background task', () => {
+  const getSchedules = () => [buildSchedule({ groupIds: [lights.getGroup('Porch').id] })];
+  const getSyncStates = () =>
+    Object.values(server.getRecords(networkId).schedules).map(({ syncState }) => syncState);
+
+  it('syncs a pending schedule with no screen mounted', async () => {
+    await createSite({ getSchedules });
+    await runBackgroundSync(services);
+    expect(getSyncStates()).toEqual(['synced']);
+    expect(getConnectionCount()).toBe(0);
   });
-  await runBackgroundSync(services);
-  expect(Object.values(server.getRecords(networkId).schedules)).toMatchObject([
-    { syncState: 'synced' },
-  ]);
-  expect(getConnectionCount()).toBe(0);
+
+  it('waits for the first Bluetooth state of a new process', async () => {
+    await createSite({ getSchedules, central: { bluetoothState: 'unknown' } });
+    const subscribeSpy = jest.spyOn(getScanner(services.bleCentral).bluetoothState, 'subscribe');
+    const task = runBackgroundSync(services);
+    await waitFor(() => expect(subscribeSpy).toHaveBeenCalled());
+    services.bleCentral.update({ bluetoothState: 'ready' });
+    await task;
+    expect(getSyncStates()).toEqual(['synced']);
+  });
+
+  it('disconnects when the system ends it', async () => {
+    await createSite({ getSchedules });
+    const abortController = new AbortController();
+    const connect = services.bleCentral.connect.bind(services.bleCentral);
+    jest
+      .spyOn(services.bleCentral, 'connect')
+      .mockImplementation((...args) => connect(...args).finally(() => abortController.abort()));
+    await expect(runBackgroundSync(services, abortController.signal)).rejects.toThrow('aborted');
+    expect(getSyncStates()).toEqual(['pending']);
+    expect(getConnectionCount()).toBe(0);
+  });
 });

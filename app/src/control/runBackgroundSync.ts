@@ -1,4 +1,5 @@
-import { waitAtMost } from '@eavelight/controller';
+import { waitAtMost, waitUntil } from '@eavelight/controller';
+import { rejectOnAbort, throwIfAborted } from '@eavelight/mesh';
 
 import type { PlatformServices } from '../services';
 import { acquireSyncEngine, type NetworkSync, type SyncEngine } from '../sync';
@@ -10,12 +11,20 @@ import { getScanner } from './sharedScanner';
 const TASK_TIMEOUT_MS = 150_000;
 /** Scanning is slower in the background. */
 const CONNECTION_TIMEOUT_MS = 15_000;
+/** Core Bluetooth reports `unknown` at first in a process that has just started. */
+const BLUETOOTH_STATE_TIMEOUT_MS = 5_000;
+
+interface TaskLimits {
+  /** A `performance.now()` time. */
+  deadline: number;
+  signal?: AbortSignal;
+}
 
 async function reconcileNetwork(
   services: PlatformServices,
   engine: SyncEngine,
   network: NetworkSync,
-  deadline: number,
+  { deadline, signal }: TaskLimits,
 ): Promise<void> {
   await network.waitUntilLoaded();
   await network.pull();
@@ -25,28 +34,43 @@ async function reconcileNetwork(
 
   const { control, release } = await acquireNetworkControl(services, engine, network);
   const releaseRadio = control.acquireRadio();
-  if (await control.controller.waitForConnection({ timeoutMs: CONNECTION_TIMEOUT_MS })) {
-    await waitAtMost(control.controller.reconcile(), deadline - performance.now());
+  try {
+    const { controller } = control;
+    if (await controller.waitForConnection({ timeoutMs: CONNECTION_TIMEOUT_MS, signal })) {
+      await waitAtMost(rejectOnAbort(controller.reconcile(), signal), deadline - performance.now());
+    }
+  } finally {
+    await releaseRadio().finally(release);
   }
-  await releaseRadio();
-  await release();
+  throwIfAborted(signal);
   await network.pull();
 }
 
-/** Uploads queued edits, then syncs schedules, clocks and keys wherever no gateway does. */
-export async function runBackgroundSync(services: PlatformServices): Promise<void> {
+/**
+ * Uploads queued edits, then syncs schedules, clocks and keys wherever no gateway does. When `signal`
+ * aborts, it releases the radio and rejects.
+ */
+export async function runBackgroundSync(
+  services: PlatformServices,
+  signal?: AbortSignal,
+): Promise<void> {
   const deadline = performance.now() + TASK_TIMEOUT_MS;
   const scanner = getScanner(services.bleCentral);
   const { engine, release } = acquireSyncEngine(services);
   try {
     await engine.start();
     await Promise.all([engine.synchronize(), scanner.refreshState()]);
+    const { getState, subscribe } = scanner.bluetoothState;
+    await waitUntil(subscribe, () => getState() !== 'unknown', {
+      timeoutMs: BLUETOOTH_STATE_TIMEOUT_MS,
+      signal,
+    });
     const { networks, isOnline } = engine.store.getState();
     for (const { id, deviceCount, gateway } of networks) {
-      if (scanner.bluetoothState.getState() !== 'ready' || performance.now() > deadline) return;
+      if (getState() !== 'ready' || performance.now() > deadline) return;
       if (deviceCount === 0 || !getRelayObstacle(gateway, isOnline)) continue;
       const network = engine.openNetwork(id);
-      await reconcileNetwork(services, engine, network, deadline).finally(() =>
+      await reconcileNetwork(services, engine, network, { deadline, signal }).finally(() =>
         engine.closeNetwork(network),
       );
     }

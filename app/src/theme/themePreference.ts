@@ -16,6 +16,13 @@ export function useThemePreference(): ThemePreference {
   return useThemeStore((state) => state.preference);
 }
 
+/** Also reports the stored preference once it has loaded. Returns the unsubscribe function. */
+export function subscribeToThemePreference(
+  listener: (preference: ThemePreference) => void,
+): () => void {
+  return useThemeStore.subscribe(({ preference }) => listener(preference));
+}
+
 export function setThemePreference(preference: ThemePreference): void {
   useThemeStore.setState({ preference });
 }
