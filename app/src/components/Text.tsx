@@ -36,12 +36,15 @@ export function Text({
   color = 'foreground',
   weight = VARIANTS[variant].weight,
   className = '',
+  'aria-live': liveRegion,
   ...textProps
 }: TextProps): ReactElement {
   const { sizeClass, maxScale } = VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
+      // Unlike View, the native Text does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       className={`${sizeClass} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
       {...textProps}
     />

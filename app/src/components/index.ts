@@ -1,6 +1,7 @@
 export { filterByName } from '@eavelight/core';
 export { getNameError } from '@eavelight/core/text';
 
+export { useAnnouncement } from './accessibility';
 export * from './color/ColorPicker';
 export * from './color/ColorSwatch';
 export * from './color/KelvinSlider';
@@ -22,6 +23,7 @@ export * from './fields/PickerField';
 export * from './fields/SearchField';
 export * from './fields/TargetPicker';
 export * from './fields/TextField';
+export * from './haptics';
 export * from './Icon';
 export { Card, Divider } from './layout/Card';
 export * from './layout/Headers';

@@ -42,6 +42,8 @@ export function NetworkTabs(): ReactElement {
           color={focused ? 'link' : 'muted'}
         />
       ),
+      // The bar's height is fixed, so a scaled label would be clipped.
+      tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: colors.muted,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: {

@@ -1,10 +1,11 @@
 import { convertHsvToRgb, convertRgbToHsv, formatHexColor, type Rgb } from '@eavelight/core';
 import { memo, type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { getAdjustableProps } from '../accessibility';
 import { ColorThumb } from './ColorThumb';
 import { getColorAtPoint, getPointOfColor, getWheelPoint } from './wheelGeometry';
 
@@ -58,8 +59,7 @@ export function ColorWheel({ color, onChange }: ColorInputProps): ReactElement {
     .onUpdate((point) => onChange(getColorAtPoint(point, radius), false))
     .onFinalize((point) => onChange(getColorAtPoint(point, radius), true));
 
-  function stepHue({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function stepHue(direction: number): void {
     const hue = convertRgbToHsv(color).hue + direction * ACCESSIBILITY_STEP_DEGREES;
     onChange(convertHsvToRgb({ hue, saturation: 1, value: 1 }), true);
   }
@@ -67,13 +67,8 @@ export function ColorWheel({ color, onChange }: ColorInputProps): ReactElement {
   return (
     <GestureDetector gesture={panGesture}>
       <View
-        accessible
+        {...getAdjustableProps(t('color.wheel'), formatHexColor(color), stepHue)}
         collapsable={false}
-        role="slider"
-        aria-label={t('color.wheel')}
-        aria-valuetext={formatHexColor(color)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={stepHue}
         className="self-center"
       >
         <WheelFace radius={radius} />

@@ -8,12 +8,12 @@ import {
   MIN_KELVIN,
   WHITE_KELVINS,
 } from '@eavelight/core';
-import Slider from '@react-native-community/slider';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessibleSlider } from '../controls/AccessibleSlider';
 import { type SliderChangeHandler, useSliderDrag } from '../controls/useSliderDrag';
 import { Text } from '../Text';
 import { ColorSwatch } from './ColorSwatch';
@@ -40,10 +40,11 @@ export function KelvinSlider({ kelvin, onChange }: KelvinSliderProps): ReactElem
   const { t } = useTranslation();
   const sliderProps = useSliderDrag(clampKelvin(kelvin), onChange);
   const displayedValue = sliderProps.value;
+  const valueText = t('white.kelvin', { kelvin: displayedValue });
   return (
     <View className="gap-3">
       <View className="items-center">
-        <Text variant="display">{t('white.kelvin', { kelvin: displayedValue })}</Text>
+        <Text variant="display">{valueText}</Text>
         <Text variant="secondary" color="muted">
           {t(`white.names.${getWhiteName(displayedValue)}`)}
         </Text>
@@ -62,13 +63,13 @@ export function KelvinSlider({ kelvin, onChange }: KelvinSliderProps): ReactElem
             y="50%"
           />
         </View>
-        <Slider
+        <AccessibleSlider
           {...sliderProps}
-          accessibilityLabel={t('white.label')}
+          label={t('white.label')}
+          valueText={valueText}
           minimumValue={MIN_KELVIN}
           maximumValue={MAX_KELVIN}
           step={KELVIN_STEP}
-          tapToSeek
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor="transparent"
@@ -77,10 +78,10 @@ export function KelvinSlider({ kelvin, onChange }: KelvinSliderProps): ReactElem
         />
       </View>
       <View className="-mt-1.5 flex-row justify-between px-1">
-        <Text variant="secondary" color="muted">
+        <Text variant="secondary" color="muted" className="shrink">
           {t('white.warmEnd')}
         </Text>
-        <Text variant="secondary" color="muted">
+        <Text variant="secondary" color="muted" className="shrink text-right">
           {t('white.coolEnd')}
         </Text>
       </View>

@@ -1,7 +1,7 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { playImpactHaptic } from '../haptics';
 import { Icon } from '../Icon';
 
 interface PowerButtonProps {
@@ -26,7 +26,7 @@ export function PowerButton({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => {
-        void impactAsync(ImpactFeedbackStyle.Medium);
+        playImpactHaptic();
         onChange(!isOn);
       }}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-70 ${fillClass} ${opacityClass}`}

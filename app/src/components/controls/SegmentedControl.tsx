@@ -1,8 +1,11 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { playSelectionHaptic } from '../haptics';
 import { Text } from '../Text';
+
+/** A larger label would break inside a word. */
+const MAX_LABEL_SCALE = 1.4;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -28,18 +31,19 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => {
-              void selectionAsync();
+              playSelectionHaptic();
               onChange(option.value);
             }}
-            className={`min-h-11 flex-1 p-[3px] active:opacity-70 ${option.isDisabled ? 'opacity-30' : 'opacity-100'}`}
+            className={`min-h-11 flex-1 flex-row p-[3px] active:opacity-70 ${option.isDisabled ? 'opacity-30' : 'opacity-100'}`}
           >
             <View
-              className={`grow justify-center rounded-tile ${isSelected ? 'bg-primary' : 'bg-inset'}`}
+              className={`flex-1 justify-center rounded-tile ${isSelected ? 'bg-primary' : 'bg-inset'}`}
             >
               <Text
                 variant="secondary"
                 weight="semibold"
                 color={isSelected ? 'on-solid' : 'foreground'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 className="text-center"
               >
                 {option.label}

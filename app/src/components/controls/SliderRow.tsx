@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { AccessibleSlider } from './AccessibleSlider';
 import { type SliderChangeHandler, useSliderDrag } from './useSliderDrag';
 
 interface SliderRowProps {
@@ -37,22 +37,24 @@ export function SliderRow({
   const { colors, colorScheme } = useTheme();
   const sliderProps = useSliderDrag(value, onChange);
   const displayedValue = sliderProps.value;
+  const valueText = formatValue?.(displayedValue) ?? t('percent', { value: displayedValue });
   const trackColor = isMuted ? colors['neutral-solid'] : colors.accent;
   return (
     <View className="-my-1.5 flex-row items-center gap-2">
       <Icon name={icon} color="muted" />
-      <Slider
+      <AccessibleSlider
         {...sliderProps}
-        accessibilityLabel={label}
+        label={label}
+        valueText={valueText}
         minimumValue={minimum}
         maximumValue={maximum}
         step={step}
-        tapToSeek
         minimumTrackTintColor={trackColor}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colorScheme === 'dark' ? colors.foreground : trackColor}
         thumbSize={24}
-        style={{ flex: 1, height: 44 }}
+        className="flex-1"
+        style={{ height: 44 }}
       />
       <Text
         variant="secondary"
@@ -60,7 +62,7 @@ export function SliderRow({
         color={isMuted ? 'muted' : 'link'}
         className="min-w-10 text-right"
       >
-        {formatValue?.(displayedValue) ?? t('percent', { value: displayedValue })}
+        {valueText}
       </Text>
     </View>
   );

@@ -1,7 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { playSelectionHaptic } from '../haptics';
 
 const THUMB_TRAVEL = 20;
 
@@ -28,7 +29,7 @@ export function Switch({
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => {
-        void selectionAsync();
+        playSelectionHaptic();
         onChange(!isChecked);
       }}
       className={`h-11 justify-center active:opacity-70 ${isDisabled ? 'opacity-40' : 'opacity-100'}`}

@@ -1,4 +1,10 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+
+/**
+ * The native thumb moves only when the `value` prop changes, and a tap's events can share one render.
+ * Holding the released value this long lets the thumb return if the change is refused.
+ */
+const RELEASE_HOLD_MS = 100;
 
 export type SliderChangeHandler = (value: number, isFinal: boolean) => void;
 
@@ -15,16 +21,25 @@ interface SliderDragProps {
  */
 export function useSliderDrag(value: number, onChange: SliderChangeHandler): SliderDragProps {
   const isDraggingRef = useRef(false);
-  const [draggedValue, setDraggedValue] = useState<number | null>(null);
+  const [drag, setDrag] = useState<{ value: number; isReleased: boolean } | null>(null);
+
+  useEffect(() => {
+    if (!drag?.isReleased) return undefined;
+    const timer = setTimeout(() => setDrag(null), RELEASE_HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [drag]);
+
+  if (drag?.isReleased && drag.value === value) setDrag(null);
+
   return {
-    value: draggedValue ?? value,
+    value: drag?.value ?? value,
     onSlidingStart: () => {
       isDraggingRef.current = true;
-      setDraggedValue(value);
+      setDrag({ value, isReleased: false });
     },
     onValueChange: (currentValue) => {
       if (isDraggingRef.current) {
-        setDraggedValue(currentValue);
+        setDrag({ value: currentValue, isReleased: false });
         onChange(currentValue, false);
       } else if (currentValue !== value) {
         onChange(currentValue, true);
@@ -32,7 +47,7 @@ export function useSliderDrag(value: number, onChange: SliderChangeHandler): Sli
     },
     onSlidingComplete: (finalValue) => {
       isDraggingRef.current = false;
-      setDraggedValue(null);
+      setDrag({ value: finalValue, isReleased: true });
       onChange(finalValue, true);
     },
   };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -12,13 +12,14 @@ interface FieldValueProps {
 }
 
 export function FieldValue({ label, value, icon = 'chevron-down' }: FieldValueProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="min-h-[50px] flex-row items-center gap-1 px-3 py-1.5">
       <View className="flex-1 gap-0.5">
         <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
           {label}
         </Text>
-        <Text weight="semibold" numberOfLines={1}>
+        <Text weight="semibold" numberOfLines={Math.ceil(fontScale)}>
           {value}
         </Text>
       </View>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../accessibility';
 import { IsOnSurfaceContext } from '../layout/Card';
 import { Text } from '../Text';
 
@@ -21,8 +22,9 @@ export function FieldError({
 }: {
   message: string | null | undefined;
 }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
-    <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+    <Text role="alert" variant="secondary" color="danger">
       {message}
     </Text>
   ) : null;

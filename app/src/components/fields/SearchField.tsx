@@ -31,6 +31,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
           placeholder={label}
           placeholderTextColor={colors.muted}
           keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={2}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

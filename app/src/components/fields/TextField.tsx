@@ -1,9 +1,10 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useAutoFocus } from './useAutoFocus';
 
 /** The input extends under its label, so that a press anywhere in the frame focuses it. */
 const LABEL_CLEARANCE = 22;
@@ -13,17 +14,22 @@ interface TextFieldProps extends FieldProps, TextInputProps {
 }
 
 export function TextField({
+  ref,
   label,
   error,
   hint,
   className,
   style,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   const { fontScale } = useWindowDimensions();
   const fontClass = inputProps.value ? 'font-semibold' : 'font-medium';
   return (
@@ -39,7 +45,9 @@ export function TextField({
         {label}
       </Text>
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        autoFocus={isFocusedOnMount}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}

@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ObservedScrollView } from './ObservedScrollView';
 
 /** The `contentContainerStyle` of a list that fills a screen. It clears the floating controls. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 92 };
@@ -45,9 +47,12 @@ export function Screen({
         {notice}
         <View className="flex-1">
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+            <ObservedScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow"
+            >
               <View className={`grow gap-3 px-4 ${floating ? 'pb-24' : 'pb-4'}`}>{children}</View>
-            </ScrollView>
+            </ObservedScrollView>
           ) : (
             children
           )}

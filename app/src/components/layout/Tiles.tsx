@@ -1,10 +1,10 @@
-import { selectionAsync } from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -66,7 +66,7 @@ export function GradientTile({
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('moreOptions') }]}
       onAccessibilityAction={onLongPress}
       onPress={() => {
-        void selectionAsync();
+        playSelectionHaptic();
         onPress();
       }}
       onLongPress={onLongPress}

@@ -1,12 +1,14 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { ThemeScope, useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { IsOnSurfaceContext } from '../layout/Card';
+import { ScrollEventsContext } from '../layout/ObservedScrollView';
 import { Text } from '../Text';
+import { SheetPanBlocker } from './SheetPanBlocker';
 
 const LIST_HEIGHT_RATIO = 0.6;
 // ActionSheet repositions only when its content resizes, so the padding follows the window's height.
@@ -47,8 +49,13 @@ export function SheetFrame({
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => {
-    if (isOpen) sheetRef.current?.show();
-    else if (sheetRef.current?.isOpen()) sheetRef.current.hide();
+    if (isOpen) {
+      // ActionSheet avoids only a keyboard that appears after it has mounted.
+      Keyboard.dismiss();
+      sheetRef.current?.show();
+    } else if (sheetRef.current?.isOpen()) {
+      sheetRef.current.hide();
+    }
   }, [isOpen]);
 
   // ActionSheet memoizes its first `onClose`, so the handler is read through a ref.
@@ -59,6 +66,16 @@ export function SheetFrame({
       onHidden?.();
     };
   });
+
+  const body = isScrollable ? (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-3 px-4 pt-1">{children}</View>
+    </ScrollView>
+  ) : (
+    <View className="shrink gap-3 px-4" style={{ height: windowHeight * LIST_HEIGHT_RATIO }}>
+      {children}
+    </View>
+  );
 
   return (
     <ActionSheet
@@ -89,7 +106,12 @@ export function SheetFrame({
         borderTopRightRadius: 20,
       }}
     >
-      <ThemeScope colorScheme={colorScheme} className="shrink" onAccessibilityEscape={onClose}>
+      <ThemeScope
+        colorScheme={colorScheme}
+        className="shrink"
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+      >
         <IsOnSurfaceContext value>
           <View className="flex-row items-center pb-1 pl-4 pr-1.5">
             <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 py-1.5">
@@ -97,18 +119,9 @@ export function SheetFrame({
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </View>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <View className="gap-3 px-4 pt-1">{children}</View>
-            </ScrollView>
-          ) : (
-            <View
-              className="shrink gap-3 px-4"
-              style={{ height: windowHeight * LIST_HEIGHT_RATIO }}
-            >
-              {children}
-            </View>
-          )}
+          <ScrollEventsContext value={null}>
+            {isDraggable ? body : <SheetPanBlocker>{body}</SheetPanBlocker>}
+          </ScrollEventsContext>
           {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
         </IsOnSurfaceContext>
         <View style={{ height: windowHeight * BOTTOM_PADDING_RATIO }} />

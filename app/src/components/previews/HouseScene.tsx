@@ -98,7 +98,14 @@ export const HouseScene = memo(function HouseScene({ isLit }: { isLit: boolean }
           <Stop offset={0.46} stopColor="black" stopOpacity={0.4} />
           <Stop offset={1} stopColor="black" stopOpacity={0} />
         </RadialGradient>
-        <Mask id={`${id}holes`}>
+        <Mask
+          id={`${id}holes`}
+          maskUnits="userSpaceOnUse"
+          x={0}
+          y={0}
+          width={SCENE_WIDTH}
+          height={SCENE_HEIGHT}
+        >
           <Rect width={SCENE_WIDTH} height={SCENE_HEIGHT} fill="white" />
           {BULB_POSITIONS.map(({ x, y }) => (
             <G key={x}>

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { buildEffect, buildLightState } from '../../../../test/factories';
+import { ObservedScrollView } from '../layout/ObservedScrollView';
 import { PixelColumns } from './PixelColumns';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
@@ -16,7 +17,12 @@ beforeAll(async () => {
 });
 
 /** The distinct colors that the first pixel of a red and blue chase shows within two seconds. */
-function collectFirstPixelColors({ isFocused = true, isMotionReduced = false, isAnimated = true }) {
+function collectFirstPixelColors({
+  isFocused = true,
+  isMotionReduced = false,
+  isAnimated = true,
+  windowY = 100,
+}) {
   jest.mocked(useIsFocused).mockReturnValue(isFocused);
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
   render(
@@ -27,8 +33,11 @@ function collectFirstPixelColors({ isFocused = true, isMotionReduced = false, is
       pixelCount={4}
       unlitColor={{ r: 0, g: 0, b: 0 }}
     />,
+    { wrapper: ObservedScrollView },
   );
-  const [, column] = screen.UNSAFE_getAllByType('View');
+  View.prototype.measureInWindow.mockImplementation((callback) => callback(0, windowY, 300, 30));
+  fireEvent.scroll(screen.UNSAFE_getByType(ScrollView));
+  const [, column] = screen.UNSAFE_getByType(PixelColumns).findAllByType('View');
   const colors = new Set();
   for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
     act(() => jest.advanceTimersByTime(100));
@@ -44,9 +53,12 @@ test('a visible effect animates', () => {
   expect(collectFirstPixelColors({})).toEqual(expect.arrayContaining(['#ff0000', '#0000ff']));
 });
 
-test.each([{ isFocused: false }, { isMotionReduced: true }, { isAnimated: false }])(
-  'an effect keeps its first frame with %j',
-  (conditions) => {
-    expect(collectFirstPixelColors(conditions)).toEqual(['#ff0000']);
-  },
-);
+test.each([
+  { isFocused: false },
+  { isMotionReduced: true },
+  { isAnimated: false },
+  { windowY: -31 },
+  { windowY: 5_000 },
+])('an effect keeps its first frame with %j', (conditions) => {
+  expect(collectFirstPixelColors(conditions)).toEqual(['#ff0000']);
+});

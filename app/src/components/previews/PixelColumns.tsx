@@ -1,7 +1,7 @@
 import type { EffectDefinition, LightState } from '@eavelight/api';
 import { formatHexColor, isLightStateAnimated, renderLightState, type Rgb } from '@eavelight/core';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import Animated, {
   type DerivedValue,
@@ -12,6 +12,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { useIsInViewport } from '../layout/ObservedScrollView';
+
 const FRAME_INTERVAL_MS = 50;
 /** A real bulb at 1% is clearly lit at night, so previews map 1-100% to this value and above. */
 const MIN_PREVIEW_BRIGHTNESS = 55;
@@ -21,7 +23,7 @@ export interface LightPreviewProps {
   state: LightState;
   /** The definition shown when `state.mode` is `effect`. */
   effect?: EffectDefinition | null;
-  /** False for a preview that is scrolled out of view. */
+  /** False for a preview that is covered, or that a virtualized list has scrolled out of view. */
   isAnimated?: boolean;
 }
 
@@ -83,13 +85,15 @@ export function PixelColumns({
   pixelCount,
   unlitColor,
 }: LightPreviewProps & Pick<FrameSource, 'pixelCount' | 'unlitColor'>): ReactElement {
-  const isFocused = useIsFocused();
+  const viewRef = useRef<View>(null);
+  const isInViewport = useIsInViewport(viewRef);
+  const isVisible = useIsFocused() && isInViewport;
   const isMotionReduced = useReducedMotion();
   const source = { state, effect, pixelCount, unlitColor };
   const isPlaying =
-    isAnimated && isFocused && !isMotionReduced && isLightStateAnimated(state, effect);
+    isAnimated && isVisible && !isMotionReduced && isLightStateAnimated(state, effect);
   return (
-    <View className="flex-1 flex-row">
+    <View ref={viewRef} className="flex-1 flex-row">
       {isPlaying ? (
         <AnimatedColumns source={source} />
       ) : (

@@ -4,12 +4,18 @@ import {
   PREVIEW_EFFECT_ID,
   suggestEffectName,
 } from '@eavelight/core';
-import { selectionAsync } from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, LedRow, promptForName, runWithErrorToast, SectionCard } from '../../components';
+import {
+  Button,
+  LedRow,
+  playSelectionHaptic,
+  promptForName,
+  runWithErrorToast,
+  SectionCard,
+} from '../../components';
 import { useControlPath, useLightCommands } from '../../control';
 import { useSaveSceneSheet } from '../scenes/useSaveSceneSheet';
 import { getGroupTarget } from './getGroupTarget';
@@ -32,7 +38,7 @@ export function RandomizeCard({ groupId, isVisible }: RandomizeCardProps): React
 
   function rerollEffect(): void {
     const previewEffect = createRandomEffect(effect);
-    void selectionAsync();
+    playSelectionHaptic();
     setEffect(previewEffect);
     if (controlPath === 'none') return;
     registerUnsavedEffect(previewEffect);

@@ -1,6 +1,5 @@
 import type { Device } from '@eavelight/api';
 import { FlashList } from '@shopify/flash-list';
-import { selectionAsync } from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import {
   Card,
   CardGap,
   IconButton,
+  playSelectionHaptic,
   runWithErrorToast,
   Screen,
   Text,
@@ -76,7 +76,7 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const disableGuard = useDiscardGuard(hasChanges);
 
   function moveDevice(sourceIndex: number, targetIndex: number): void {
-    void selectionAsync();
+    playSelectionHaptic();
     setDevices(moveItem(devices, sourceIndex, targetIndex));
   }
 

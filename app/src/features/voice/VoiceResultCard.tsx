@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Text } from '../../components';
+import { Button, Icon, Text, useAnnouncement } from '../../components';
 import { useControlPath } from '../../control';
 import type { VoiceResult } from './useVoiceCommands';
 
@@ -25,18 +25,18 @@ export function VoiceResultCard({
   const { t } = useTranslation('voice');
   const hasPath = useControlPath() !== 'none';
   const outcome = result.isUnderstood ? result.outcome : 'rejected';
+  const message = result.isUnderstood
+    ? result.summary
+    : t(`failures.${result.errorCode}`, { name: result.name ?? '' });
+  useAnnouncement(message);
   return (
     <View className="flex-row items-center gap-2.5 rounded-card bg-inset p-3">
       <Icon {...OUTCOME_ICONS[outcome]} size={26} />
-      <View aria-live="polite" className="flex-1 gap-0.5">
+      <View className="flex-1 gap-0.5">
         <Text variant="secondary" color="muted" numberOfLines={2}>
           {t('quotedPhrase', { phrase: result.phrase })}
         </Text>
-        <Text weight="semibold">
-          {result.isUnderstood
-            ? result.summary
-            : t(`failures.${result.errorCode}`, { name: result.name ?? '' })}
-        </Text>
+        <Text weight="semibold">{message}</Text>
         {outcome !== 'rejected' && (
           <Text variant="secondary" color="muted">
             {t(`outcomes.${outcome === 'unsent' && !hasPath ? 'noPath' : outcome}`)}

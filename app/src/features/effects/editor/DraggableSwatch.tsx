@@ -1,8 +1,9 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { playSelectionHaptic } from '../../../components';
 
 const LONG_PRESS_DURATION_MS = 200;
 const DRAGGED_SCALE = 1.25;
@@ -13,10 +14,6 @@ interface DraggableSwatchProps {
   children: ReactNode;
 }
 
-function playHaptic(): void {
-  void selectionAsync();
-}
-
 /** Follows the finger after a long press, so that a plain swipe still scrolls the form. */
 export function DraggableSwatch({ onDrop, children }: DraggableSwatchProps): ReactElement {
   const offset = useSharedValue<{ x: number; y: number } | null>(null);
@@ -24,7 +21,7 @@ export function DraggableSwatch({ onDrop, children }: DraggableSwatchProps): Rea
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
     .onStart(() => {
       offset.set({ x: 0, y: 0 });
-      scheduleOnRN(playHaptic);
+      scheduleOnRN(playSelectionHaptic);
     })
     .onUpdate(({ translationX, translationY }) => offset.set({ x: translationX, y: translationY }))
     .onEnd(({ translationX, translationY }, isCompleted) => {
