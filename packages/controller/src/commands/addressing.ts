@@ -5,6 +5,7 @@ import {
   getGroupDevices,
   getTargetDevices,
   memoizeByIdentity,
+  getExpectedGroupAddresses,
 } from '@eavelight/core';
 
 /** Beyond this, devices that await a subscription get only their group's message. */
@@ -56,6 +57,21 @@ export function getAddressedDevices(records: NetworkRecords, address: number): r
   return device ? [device] : [];
 }
 
+/** By group address, the devices that have left the group and still subscribe to it. */
+export const getFormerMembers = memoizeByIdentity((records: NetworkRecords) => {
+  const devicesByAddress = new Map<number, Device[]>();
+  for (const device of Object.values(records.devices)) {
+    const expectedAddresses = getExpectedGroupAddresses(records, device.id);
+    for (const address of records.configurations[device.id]?.groupAddresses ?? []) {
+      if (expectedAddresses.includes(address)) continue;
+      const devices = devicesByAddress.get(address) ?? [];
+      devices.push(device);
+      devicesByAddress.set(address, devices);
+    }
+  }
+  return devicesByAddress;
+});
+
 /** Addresses whose affected members are all in `devices`: largest first, groups before zones. */
 function getCandidates(
   records: NetworkRecords,
@@ -79,16 +95,18 @@ function getCandidates(
     );
 }
 
-/**
- * The fewest addresses that reach `devices` and no other device for which `isAffected` holds. A
- * device that lacks a subscription is reached through a smaller group, or else by unicast.
- */
-export function getAddresses(
+function computeAddresses(
   records: NetworkRecords,
   devices: readonly Device[],
   isAffected: DevicePredicate,
 ): number[] {
-  const candidates = getCandidates(records, devices, isAffected);
+  const candidates = getCandidates(records, devices, isAffected).filter(
+    ({ address }) =>
+      devices.length > MAX_UNICAST_FALLBACK_COUNT ||
+      !getFormerMembers(records)
+        .get(address)
+        ?.some((device) => isAffected(device) && !devices.includes(device)),
+  );
   const remainingDevices = new Map(devices.map((device) => [device.id, device]));
   const addresses = new Set<number>();
 
@@ -113,4 +131,29 @@ export function getAddresses(
     if (configurations[id]?.isSetUp !== false) addresses.add(meshAddress);
   }
   return [...addresses];
+}
+
+/** A drag asks for the same devices with each of its values. */
+const getLastResults = memoizeByIdentity(
+  (_records: NetworkRecords) =>
+    new WeakMap<DevicePredicate, { devices: readonly Device[]; addresses: number[] }>(),
+);
+
+/**
+ * The fewest addresses that reach `devices` and no other device for which `isAffected` holds. A
+ * device that lacks a subscription is reached through a smaller group, or else by unicast.
+ */
+export function getAddresses(
+  records: NetworkRecords,
+  devices: readonly Device[],
+  isAffected: DevicePredicate,
+): number[] {
+  const lastResults = getLastResults(records);
+  const last = lastResults.get(isAffected);
+  const isRepeated =
+    last?.devices.length === devices.length &&
+    devices.every((device, index) => device === last.devices[index]);
+  const addresses = isRepeated ? last.addresses : computeAddresses(records, devices, isAffected);
+  lastResults.set(isAffected, { devices, addresses });
+  return addresses;
 }

@@ -31,7 +31,7 @@ export const LEVEL_OFFSET = 0x8000;
 /** Firmware that stores 8 bits echoes a 16-bit value this inexactly. */
 const ECHO_TOLERANCE = 0x100;
 
-/** The fields that all Sets of one command share. */
+/** The fields that end a Set. Some firmware ignores a Set that repeats another model's `tid`. */
 export interface Transaction {
   tid: number;
   transitionTime: number;
@@ -53,6 +53,8 @@ function isEcho(reportedValue: number | undefined, expectedValue: number): boole
   return reportedValue !== undefined && Math.abs(reportedValue - expectedValue) <= ECHO_TOLERANCE;
 }
 
+const hasPowerSwitch = (): boolean => true;
+
 export function createPowerMessage(onOff: boolean, transaction: Transaction): CommandMessage {
   return {
     acknowledged: GenericOnOffSet.encode({ onOff, ...transaction }),
@@ -61,7 +63,7 @@ export function createPowerMessage(onOff: boolean, transaction: Transaction): Co
       const status = GenericOnOffStatus.decode(payload);
       return (status?.targetOnOff ?? status?.presentOnOff) === onOff;
     },
-    appliesTo: () => true,
+    appliesTo: hasPowerSwitch,
   };
 }
 
@@ -126,16 +128,19 @@ function createLightnessMessage(brightness: number, transaction: Transaction): C
 }
 
 /** The messages, in order, that bring every type of dimmable light closest to a color or white. */
-export function createLightMessages(state: LightState, transaction: Transaction): CommandMessage[] {
-  const lightnessMessage = createLightnessMessage(state.brightness, transaction);
+export function createLightMessages(
+  state: LightState,
+  createTransaction: () => Transaction,
+): CommandMessage[] {
+  const lightnessMessage = createLightnessMessage(state.brightness, createTransaction());
   if (state.mode === 'color') {
-    return [createHslMessage(state, state.brightness, transaction), lightnessMessage];
+    return [createHslMessage(state, state.brightness, createTransaction()), lightnessMessage];
   }
   const isRequiredBy = (device: Device): boolean => !hasTemperature(device);
   const white = convertKelvinToRgb(state.kelvin);
   return [
-    { ...createHslMessage(white, state.brightness, transaction), isRequiredBy },
-    createCtlMessage(state, transaction),
+    { ...createHslMessage(white, state.brightness, createTransaction()), isRequiredBy },
+    createCtlMessage(state, createTransaction()),
     { ...lightnessMessage, isRequiredBy },
   ];
 }

@@ -11,6 +11,10 @@ export function isStandardColorLight(device: Device): boolean {
   return !isPixelLight(device) && device.capabilities.includes('rgb');
 }
 
+export function isWhiteOnlyLight({ capabilities }: Device): boolean {
+  return capabilities.includes('dim') && !capabilities.includes('rgb');
+}
+
 /**
  * The group whose device order an effect on `devices` follows: the smallest one that contains all
  * of them, preferring one that starts with the same light.

@@ -27,7 +27,8 @@ import {
   getEffectChecksum,
   splitBytes,
 } from '../vendor';
-import { isPixelLight, isStandardColorLight } from './lightSelection';
+import { isPixelLight, isStandardColorLight, isWhiteOnlyLight } from './lightSelection';
+import { hasColor, isDimmable } from '../commands/stateMessages';
 
 const KEYFRAME_TRANSITION = { transitionTime: 0, delay: KEYFRAME_DELAY };
 
@@ -60,7 +61,9 @@ export function createPlayMessage(
       const status = EffectStatus.decode(payload);
       return status?.checksum === values.checksum && status.brightness === brightness;
     },
-    appliesTo: isPixelLight,
+    // Other controllers display and stream the effect on every light at its address.
+    appliesTo: isDimmable,
+    isRequiredBy: isPixelLight,
   };
 }
 
@@ -78,7 +81,9 @@ export function createFirstColorMessage(
     unacknowledged: LightHslSetUnacknowledged.encode(values),
     acknowledged: LightHslSet.encode(values),
     isAcknowledgment: (payload) => LightHslStatus.decode(payload) !== null,
-    appliesTo: isStandardColorLight,
+    // Pixel lights obey it too, so it must not go to a group that has other pixel lights.
+    appliesTo: hasColor,
+    isRequiredBy: isStandardColorLight,
   };
 }
 
@@ -96,6 +101,6 @@ export function createSteadyWhiteMessage(
     unacknowledged: LightLightnessSetUnacknowledged.encode(values),
     acknowledged: LightLightnessSet.encode(values),
     isAcknowledgment: (payload) => LightLightnessStatus.decode(payload) !== null,
-    appliesTo: ({ capabilities }) => capabilities.includes('dim') && !capabilities.includes('rgb'),
+    appliesTo: isWhiteOnlyLight,
   };
 }

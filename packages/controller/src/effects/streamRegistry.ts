@@ -57,6 +57,7 @@ export class StreamRegistry {
 
   /** The other lights of each affected stream continue in a new one. */
   removeLights(deviceIds: readonly string[]): void {
+    if (this.streams.size === 0) return;
     const removedIds = new Set(deviceIds);
     for (const stream of new Set(deviceIds.flatMap((id) => this.streamsByDeviceId.get(id) ?? []))) {
       this.removeStream(stream);

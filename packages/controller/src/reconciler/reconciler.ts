@@ -183,7 +183,7 @@ export class Reconciler {
       radioSignal: radio.signal,
     });
 
-    const hasPendingDevices = isConnected && pass.getPendingDevices().length > 0;
+    const hasPendingDevices = isConnected && (await pass.getPendingDevices()).length > 0;
     if (hasPendingDevices && host.isOnline()) {
       // Another controller may have done the work. If the pull fails, the cached records apply.
       await host.pullChanges().catch(() => undefined);

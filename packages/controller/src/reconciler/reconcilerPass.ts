@@ -1,5 +1,5 @@
 import type { Device, DeviceConfiguration, DeviceState, NetworkRecords } from '@eavelight/api';
-import { memoizeByIdentity } from '@eavelight/core';
+import { visitInTimeSlices } from '@eavelight/core';
 import { isMeshError, type ProxyClient } from '@eavelight/mesh';
 
 import { runConcurrently } from '../async';
@@ -53,13 +53,6 @@ type DeviceFilter = (
   records: NetworkRecords,
 ) => boolean;
 
-const getConfiguredDevices = memoizeByIdentity(({ devices, configurations }: NetworkRecords) =>
-  Object.values(devices).flatMap((device) => {
-    const configuration = configurations[device.id];
-    return configuration ? { device, configuration } : [];
-  }),
-);
-
 const isOperational: DeviceFilter = (device, configuration, { network }) =>
   configuration.isSetUp && !device.isRemovalPending && !isLateDevice(network, configuration);
 
@@ -86,14 +79,14 @@ export class ReconcilerPass {
     );
   }
 
-  getPendingDevices(): Device[] {
+  getPendingDevices(): Promise<Device[]> {
     return this.selectDevices(({ id }) => this.hasWork(id));
   }
 
   /** Setup, keys, subscriptions and removals through the proxy. */
   async configureDevices(): Promise<void> {
     const { link, connectionSignal, progress } = this.options;
-    const devices = this.getPendingDevices();
+    const devices = await this.getPendingDevices();
     progress.addDevices(getIds(devices));
     await this.runPlanner(this.configurationPlanner, devices, () => false);
 
@@ -119,17 +112,16 @@ export class ReconcilerPass {
     const { getFeaturePlanners, connectionSignal, isPreempted, reportError } = this.options;
     for (const planner of getFeaturePlanners()) {
       if (connectionSignal.aborted || isPreempted()) return;
-      await planner
-        .preparePass?.(this.selectDevices(isOperational), connectionSignal)
-        .catch(reportError);
-      await this.runPlanner(planner, this.selectDevices(isOperational), isPreempted);
+      const devices = await this.selectDevices(isOperational);
+      await planner.preparePass?.(devices, connectionSignal).catch(reportError);
+      await this.runPlanner(planner, devices, isPreempted);
     }
   }
 
   /** Devices that missed a Key Refresh, over direct connections. It needs no proxy. */
   async updateLateDevices(): Promise<void> {
     const { configurator, radioSignal, retryPolicy, progress } = this.options;
-    const devices = this.selectDevices(
+    const devices = await this.selectDevices(
       ({ id }, configuration, { network }) =>
         isLateDevice(network, configuration) && this.hasWork(id),
     );
@@ -163,14 +155,22 @@ export class ReconcilerPass {
     }));
   }
 
-  private selectDevices(filter: DeviceFilter): Device[] {
-    const records = this.options.host.getRecords();
-    return getConfiguredDevices(records)
-      .filter(
-        ({ device, configuration }) =>
-          this.options.isEligible(device, configuration) && filter(device, configuration, records),
-      )
-      .map(({ device }) => device);
+  private async selectDevices(
+    filter: DeviceFilter,
+    candidateIds?: readonly string[],
+  ): Promise<Device[]> {
+    const { host, isEligible, radioSignal } = this.options;
+    const devices: Device[] = [];
+    function addIfSelected(deviceId: string): void {
+      const records = host.getRecords();
+      const device = records.devices[deviceId];
+      const configuration = records.configurations[deviceId];
+      if (!device || !configuration || !isEligible(device, configuration)) return;
+      if (filter(device, configuration, records)) devices.push(device);
+    }
+    const deviceIds = candidateIds ?? Object.keys(host.getRecords().devices);
+    await visitInTimeSlices(deviceIds, addIfSelected, radioSignal);
+    return devices;
   }
 
   private async runPlanner(
@@ -178,13 +178,12 @@ export class ReconcilerPass {
     candidates: readonly Device[],
     isPreempted: () => boolean,
   ): Promise<void> {
-    const { host, configurator, connectionSignal, progress } = this.options;
-    const records = host.getRecords();
-    const devices = candidates.filter((device) => {
-      const configuration = records.configurations[device.id];
-      if (!configuration || device.isRemovalPending) return false;
-      return planner.getSteps(device, configuration, records).length > 0;
-    });
+    const { configurator, connectionSignal, progress } = this.options;
+    const devices = await this.selectDevices(
+      (device, configuration, records) =>
+        !device.isRemovalPending && planner.getSteps(device, configuration, records).length > 0,
+      getIds(candidates),
+    );
     progress.addDevices(getIds(devices));
     await runConcurrently(devices, DEVICE_CONCURRENCY, async (device) => {
       if (connectionSignal.aborted || isPreempted()) return;

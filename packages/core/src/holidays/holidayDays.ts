@@ -1,5 +1,5 @@
 import { type EpochDay, getDateFields } from '../location';
-import { memoizeByKey } from '../location/memoizeByKey';
+import { memoizeByKey } from '../records/memoize';
 import { type Holiday, HOLIDAYS } from './catalog';
 
 /** Longer than any interval between two dates of one holiday. */

@@ -2,7 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { EpochDay } from './epochDay';
-import { memoizeByKey } from './memoizeByKey';
+import { memoizeByKey } from '../records/memoize';
 
 export interface ZoneRules {
   /** Minutes east of UTC at `time`. */

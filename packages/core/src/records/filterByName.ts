@@ -1,9 +1,15 @@
+import { memoizeByIdentity } from './memoize';
+
 function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase();
 }
+
+const getSearchNames = memoizeByIdentity((items: readonly { name: string }[]) =>
+  items.map(({ name }) => normalizeSearchText(name)),
+);
 
 /** Keeps the items whose name has every word of `query`, ignoring case, accents and apostrophes. */
 export function filterByName<Item extends { name: string }>(
@@ -12,8 +18,6 @@ export function filterByName<Item extends { name: string }>(
 ): readonly Item[] {
   const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
-  return items.filter((item) => {
-    const name = normalizeSearchText(item.name);
-    return words.every((word) => name.includes(word));
-  });
+  const names = getSearchNames(items);
+  return items.filter((_, index) => words.every((word) => names[index]?.includes(word)));
 }

@@ -7,3 +7,4 @@ export * from './limits';
 export * from './memoize';
 export * from './names';
 export * from './targets';
+export * from './timeSlices';

@@ -4,7 +4,31 @@ export function memoizeByIdentity<Key extends object, Value>(
 ): (key: Key) => Value {
   const cache = new WeakMap<Key, Value>();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as Value;
+    let value = cache.get(key);
+    if (value === undefined && !cache.has(key)) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value as Value;
+  };
+}
+
+/**
+ * Caches `compute` by its primitive argument. `compute` must not return undefined. The cache is
+ * emptied when it would exceed `maxEntryCount`.
+ */
+export function memoizeByKey<Key extends string | number, Value>(
+  compute: (key: Key) => Value,
+  maxEntryCount = Infinity,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      if (cache.size >= maxEntryCount) cache.clear();
+      cache.set(key, value);
+    }
+    return value;
   };
 }

@@ -62,18 +62,22 @@ const getGroupsByDeviceId = memoizeByIdentity((groups: GroupRecords['groups']) =
       Number(first.kind === 'zone') - Number(second.kind === 'zone') ||
       first.meshGroupAddress - second.meshGroupAddress,
   );
-  const groupsByDeviceId = new Map<string, Group[]>();
+  const groupsByDeviceId = new Map<string, readonly Group[]>();
   for (const group of orderedGroups) {
+    const onlyGroup = [group];
+    const appendGroup = memoizeByIdentity((others: readonly Group[]) => [...others, group]);
     for (const deviceId of getGroupDeviceIds({ groups }, group)) {
-      const deviceGroups = groupsByDeviceId.get(deviceId);
-      if (deviceGroups) deviceGroups.push(group);
-      else groupsByDeviceId.set(deviceId, [group]);
+      const others = groupsByDeviceId.get(deviceId);
+      groupsByDeviceId.set(deviceId, others ? appendGroup(others) : onlyGroup);
     }
   }
   return groupsByDeviceId;
 });
 
-/** A device's groups, then the zones that contain them, each in address order. */
+/**
+ * A device's groups, then the zones that contain them, each in address order. Devices with the same
+ * groups share one array.
+ */
 export function getDeviceGroups({ groups }: GroupRecords, deviceId: string): readonly Group[] {
   return getGroupsByDeviceId(groups).get(deviceId) ?? NO_GROUPS;
 }

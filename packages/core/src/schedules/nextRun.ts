@@ -53,10 +53,10 @@ function comparePrecedence(first: Segment, second: Segment): number {
 }
 
 /** A group without devices still has schedules to show. */
-function getTargetSets(records: NetworkRecords, target: CommandTarget): ScheduleSet[] {
-  const { getDeviceSet, getGroupSet } = getSchedulePlan(records);
+function getTargetSets(records: NetworkRecords, target: CommandTarget): readonly ScheduleSet[] {
+  const { getDeviceSets, getGroupSet } = getSchedulePlan(records);
   const devices = getTargetDevices(records, target);
-  if (devices.length > 0) return devices.map(({ id }) => getDeviceSet(id));
+  if (devices.length > 0) return getDeviceSets(devices);
   return (target.kind === 'network' ? Object.keys(records.groups) : [target.id]).map(getGroupSet);
 }
 

@@ -1,12 +1,14 @@
 import type { Group } from '@eavelight/api';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { EpochDay } from '../location';
+import { type EpochDay, getLocalDay } from '../location';
 import { getGroupDeviceIds } from '../records';
 import {
   getCombinedOccurrences,
+  getOccurrences,
   hasPrecedence,
   type Occurrence,
+  OCCURRENCE_MARGIN_DAYS,
   type ScheduleCalendar,
   type ScheduleTiming,
   SEARCH_DAY_COUNT,
@@ -28,23 +30,31 @@ export interface ScheduleOverlap {
   reason: PrecedenceReason;
 }
 
-/** Searching in steps ends early for the usual overlap, which is in the first days. */
-const SEARCH_STEP_MS = 25 * millisecondsInDay;
-
 export function getPrecedenceReason(first: Occurrence, second: Occurrence): PrecedenceReason {
   if (first.schedule.priority !== second.schedule.priority) return 'higherPriority';
   return first.createdAt === second.createdAt ? 'startsLater' : 'createdLater';
 }
 
+/** Searches only around the occurrences of `other`, in steps that double in length. */
 function findFirstOverlap(
   schedule: ScheduleTiming,
   other: ScheduleTiming,
   calendar: ScheduleCalendar,
   now: number,
 ): Omit<ScheduleOverlap, 'other' | 'group'> | null {
-  const searchEnd = now + SEARCH_DAY_COUNT * millisecondsInDay;
-  for (let stepStart = now; stepStart < searchEnd; stepStart += SEARCH_STEP_MS) {
-    const stepEnd = stepStart + SEARCH_STEP_MS;
+  const today = getLocalDay(calendar.zone, now);
+  let stepEnd = now;
+  let stepMs = millisecondsInDay;
+  for (const candidate of getOccurrences(
+    other,
+    calendar,
+    today - OCCURRENCE_MARGIN_DAYS,
+    today + SEARCH_DAY_COUNT,
+  )) {
+    if (candidate.endsAt <= stepEnd) continue;
+    const stepStart = Math.max(stepEnd, candidate.startsAt);
+    stepEnd = Math.max(candidate.endsAt, stepStart + stepMs);
+    stepMs *= 2;
     let own: Occurrence | undefined;
     let competing: Occurrence | undefined;
     for (const occurrence of getCombinedOccurrences(

@@ -1,7 +1,6 @@
-import type { NetworkRecords, Schedule, ScheduleWrite } from '@eavelight/api';
+import type { Device, Group, NetworkRecords, Schedule, ScheduleWrite } from '@eavelight/api';
 
-import { memoizeByKey } from '../location/memoizeByKey';
-import { getDeviceGroups, getGroupDeviceIds, memoizeByIdentity } from '../records';
+import { getDeviceGroups, getGroupDeviceIds, memoizeByIdentity, memoizeByKey } from '../records';
 import { getAppearanceKey, resolveAction, type ResolvedAction } from './actions';
 import {
   createTimeline,
@@ -33,6 +32,8 @@ export interface ScheduleSet {
 export interface SchedulePlan {
   calendar: ScheduleCalendar;
   getDeviceSet: (deviceId: string) => ScheduleSet;
+  /** The distinct sets of `devices`. */
+  getDeviceSets: (devices: readonly Device[]) => readonly ScheduleSet[];
   /** The schedules that name the group or its zone, or that reach every one of its devices. */
   getGroupSet: (groupId: string) => ScheduleSet;
   /** The set of exactly these schedules, which must be in ID order. */
@@ -43,17 +44,44 @@ export function isScheduleActive({ enabled, isRemovalPending }: Schedule): boole
   return enabled && !isRemovalPending;
 }
 
-function resolveSchedule(records: ScheduleRecords, schedule: Schedule): ResolvedSchedule {
+const getResolutionCache = memoizeByIdentity(
+  (_calendar: ScheduleCalendar) => new WeakMap<Schedule, ResolvedSchedule>(),
+);
+
+/** Keeps its identity until the schedule, its scene, its effect or the location changes. */
+function resolveSchedule(
+  records: ScheduleRecords,
+  calendar: ScheduleCalendar,
+  schedule: Schedule,
+): ResolvedSchedule {
   const action = resolveAction(records, schedule.action);
+  const cache = getResolutionCache(calendar);
+  const cached = cache.get(schedule);
+  if (cached?.scene === action.scene && cached.effect === action.effect) return cached;
   const appearanceKey = getAppearanceKey(action);
-  return {
+  const resolved = {
     ...schedule,
     ...action,
     fingerprint: computeFingerprint(schedule, appearanceKey, records.network),
     // An effect's palette is spread by position in the schedule's groups.
     actionKey: action.effect ? [appearanceKey, ...schedule.groupIds].join() : appearanceKey,
   };
+  cache.set(schedule, resolved);
+  return resolved;
 }
+
+/** A node of a trie whose edges are schedules. */
+interface SetNode {
+  set?: ScheduleSet;
+  getChild: (schedule: ResolvedSchedule) => SetNode;
+}
+
+function createSetNode(): SetNode {
+  return { getChild: memoizeByIdentity(createSetNode) };
+}
+
+/** Plans share their sets, so an edit discards only the timelines and tables that it affects. */
+const getRootSetNode = memoizeByIdentity<ScheduleCalendar, SetNode>(createSetNode);
 
 /** Maps each group and zone to the indexes of the schedules that name it or a zone containing it. */
 function indexByGroup(
@@ -76,24 +104,19 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
   const schedules = Object.values(records.schedules)
     .filter(isScheduleActive)
     .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .map((schedule) => resolveSchedule(records, schedule));
+    .map((schedule) => resolveSchedule(records, calendar, schedule));
   const indexesByGroupId = indexByGroup(records, schedules);
-  const setsByKey = new Map<string, ScheduleSet>();
 
   function getSharedSet(members: readonly ResolvedSchedule[]): ScheduleSet {
-    const key = members.map(({ fingerprint }) => fingerprint).join();
-    const set = setsByKey.get(key) ?? {
-      schedules: members,
-      timeline: createTimeline(members, calendar),
-    };
-    setsByKey.set(key, set);
-    return set;
+    const node = members.reduce(
+      (parent, member) => parent.getChild(member),
+      getRootSetNode(calendar),
+    );
+    return (node.set ??= { schedules: members, timeline: createTimeline(members, calendar) });
   }
 
-  const getUnionSet = memoizeByKey((joinedGroupIds: string) => {
-    const indexes = new Set(
-      joinedGroupIds.split(',').flatMap((id) => indexesByGroupId.get(id) ?? []),
-    );
+  const getUnionSet = memoizeByIdentity((unitedGroups: readonly Pick<Group, 'id'>[]) => {
+    const indexes = new Set(unitedGroups.flatMap(({ id }) => indexesByGroupId.get(id) ?? []));
     return getSharedSet(
       [...indexes]
         .sort((first, second) => first - second)
@@ -101,20 +124,19 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
     );
   });
 
-  const getDeviceSet = memoizeByKey((deviceId: string) =>
-    getUnionSet(
-      getDeviceGroups({ groups }, deviceId)
-        .map(({ id }) => id)
-        .join(),
-    ),
-  );
+  const getDeviceSet = (deviceId: string): ScheduleSet =>
+    getUnionSet(getDeviceGroups(records, deviceId));
+
+  const getDeviceSets = memoizeByIdentity((devices: readonly Device[]) => [
+    ...new Set(devices.map(({ id }) => getDeviceSet(id))),
+  ]);
 
   const getGroupSet = memoizeByKey((groupId: string) => {
     const group = groups[groupId];
     const [firstSet, ...otherSets] = new Set(
-      group ? getGroupDeviceIds({ groups }, group).map(getDeviceSet) : [],
+      group ? getGroupDeviceIds(records, group).map(getDeviceSet) : [],
     );
-    if (!firstSet) return getUnionSet(groupId);
+    if (!firstSet) return getUnionSet([{ id: groupId }]);
     return getSharedSet(
       firstSet.schedules.filter((schedule) =>
         otherSets.every((set) => set.schedules.includes(schedule)),
@@ -122,7 +144,7 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
     );
   });
 
-  return { calendar, getDeviceSet, getGroupSet, getSharedSet };
+  return { calendar, getDeviceSet, getDeviceSets, getGroupSet, getSharedSet };
 }
 
 interface PlanCache {
@@ -147,19 +169,21 @@ export function getSchedulePlan(records: ScheduleRecords): SchedulePlan {
   return cache.plan;
 }
 
+const convertDraft = memoizeByIdentity((draft: ScheduleWrite) =>
+  memoizeByKey((networkId: string): Schedule => ({
+    ...draft,
+    networkId,
+    syncState: 'pending',
+    isRemovalPending: false,
+  })),
+);
+
 /** The records as they would be after saving `drafts`, for the editor's previews. */
 export function applyScheduleDrafts<R extends ScheduleRecords>(
   records: R,
   drafts: readonly ScheduleWrite[],
 ): R {
   const schedules = { ...records.schedules };
-  for (const draft of drafts) {
-    schedules[draft.id] = {
-      ...draft,
-      networkId: records.network.id,
-      syncState: 'pending',
-      isRemovalPending: false,
-    };
-  }
+  for (const draft of drafts) schedules[draft.id] = convertDraft(draft)(records.network.id);
   return { ...records, schedules };
 }

@@ -56,32 +56,43 @@ interface DeviceBatch {
   deviceIds: string[];
 }
 
-const joinFingerprints = memoizeByIdentity((fingerprints: readonly string[]) =>
-  fingerprints.join(),
-);
-
 function hasFailed(configuration: DeviceConfiguration | undefined): boolean {
   return (configuration?.scheduleFailureCount ?? 0) >= MAX_SCHEDULE_ATTEMPT_COUNT;
 }
 
-function getDeviceBatches(records: NetworkRecords, plan: SchedulePlan): DeviceBatch[] {
-  const batchesBySet = new Map<ScheduleSet, Map<string, DeviceBatch>>();
-  for (const device of getTargetDevices(records, { kind: 'network' })) {
+function isInBatch(
+  batch: DeviceBatch,
+  device: Device,
+  configuration: DeviceConfiguration | undefined,
+): boolean {
+  const other = batch.configuration;
+  const fingerprints = configuration?.scheduleFingerprints ?? [];
+  return (
+    device.scheduleSupport === batch.device.scheduleSupport &&
+    configuration?.isSetUp === other?.isSetUp &&
+    configuration?.scheduleValidUntil === other?.scheduleValidUntil &&
+    hasFailed(configuration) === hasFailed(other) &&
+    fingerprints.length === (other?.scheduleFingerprints.length ?? 0) &&
+    fingerprints.every((fingerprint, index) => fingerprint === other?.scheduleFingerprints[index])
+  );
+}
+
+function getDeviceBatches(
+  plan: SchedulePlan,
+  devices: readonly Device[],
+  configurations: NetworkRecords['configurations'],
+): DeviceBatch[] {
+  const batchesBySet = new Map<ScheduleSet, DeviceBatch[]>();
+  for (const device of devices) {
     const set = plan.getDeviceSet(device.id);
-    const configuration = records.configurations[device.id];
-    const key = [
-      device.scheduleSupport,
-      configuration?.isSetUp,
-      hasFailed(configuration),
-      configuration?.scheduleValidUntil,
-      configuration && joinFingerprints(configuration.scheduleFingerprints),
-    ].join();
-    const batches = batchesBySet.get(set) ?? new Map<string, DeviceBatch>();
-    const batch = batches.get(key) ?? { set, device, configuration, deviceIds: [] };
-    batch.deviceIds.push(device.id);
-    batchesBySet.set(set, batches.set(key, batch));
+    const configuration = configurations[device.id];
+    const batches = batchesBySet.get(set) ?? [];
+    const batch = batches.find((candidate) => isInBatch(candidate, device, configuration));
+    if (batch) batch.deviceIds.push(device.id);
+    else
+      batchesBySet.set(set, [...batches, { set, device, configuration, deviceIds: [device.id] }]);
   }
-  return [...batchesBySet.values()].flatMap((batches) => [...batches.values()]);
+  return [...batchesBySet.values()].flat();
 }
 
 function createCounts(): DeviceCounts {
@@ -132,17 +143,24 @@ function countBatch(
   }
 }
 
-const getCountsByIdPrefix = memoizeByIdentity((records: NetworkRecords) => {
+function countBatches(batches: readonly DeviceBatch[]): Map<string, DeviceCounts> {
   const countsByIdPrefix = new Map<string, DeviceCounts>();
   const getCounts = (idPrefix: string): DeviceCounts => {
     const counts = countsByIdPrefix.get(idPrefix) ?? createCounts();
     countsByIdPrefix.set(idPrefix, counts);
     return counts;
   };
-  for (const batch of getDeviceBatches(records, getSchedulePlan(records)))
-    countBatch(batch, getCounts);
+  for (const batch of batches) countBatch(batch, getCounts);
   return countsByIdPrefix;
-});
+}
+
+const getCountsByIdPrefix = memoizeByIdentity((plan: SchedulePlan) =>
+  memoizeByIdentity((devices: readonly Device[]) =>
+    memoizeByIdentity((configurations: NetworkRecords['configurations']) =>
+      countBatches(getDeviceBatches(plan, devices, configurations)),
+    ),
+  ),
+);
 
 function getSyncState(
   { failedDeviceIds, pendingDeviceCount, gatewayDeviceCount }: DeviceCounts,
@@ -167,14 +185,17 @@ function getStatusKind(
   return counts.validUntil !== null && counts.validUntil <= now ? 'expired' : 'synced';
 }
 
-/** Derived from the devices' acknowledgments, which are counted once for each `records` object. */
+/** Derived from the devices' acknowledgments, which are counted once for all schedules. */
 export function getScheduleSyncStatus(
   records: NetworkRecords,
   schedule: Schedule,
   now: number,
 ): ScheduleSyncStatus {
-  const counts =
-    getCountsByIdPrefix(records).get(getScheduleIdPrefix(schedule.id)) ?? createCounts();
+  const devices = getTargetDevices(records, { kind: 'network' });
+  const countsByIdPrefix = getCountsByIdPrefix(getSchedulePlan(records))(devices)(
+    records.configurations,
+  );
+  const counts = countsByIdPrefix.get(getScheduleIdPrefix(schedule.id)) ?? createCounts();
   const hasGateway = records.network.gatewayId !== null;
   return {
     ...counts,

@@ -1,13 +1,21 @@
 import type { Device, DeviceConfiguration, NetworkRecords } from '@eavelight/api';
-import { getToday } from '@eavelight/core';
+import { getToday, visitInTimeSlices } from '@eavelight/core';
 
 import type { ControllerContext } from '../../context';
 import type { ConfigurationChange, ReconcilerStep } from '../../reconciler/step';
-import { applyWrittenSchedules, restoreDisplayedState } from '../transitions/restoreState';
+import { applyWrittenSchedules } from '../transitions/restoreState';
 import type { WriteMode } from './deviceTable';
 import { multicastRules } from './multicastRules';
-import { getTableRecord } from './tableRecord';
-import { getTableTarget, getWriteAheadChange, type TableTarget } from './tableTarget';
+import { getTableRecord, type TableRecord } from './tableRecord';
+import {
+  getTableTarget,
+  getWriteAheadChange,
+  type TableTarget,
+  isDeferredToDaytime,
+} from './tableTarget';
+import { type WriterElection } from './writerElection';
+import { getLastAction } from './schedulerRegister';
+import { shallow } from 'zustand/vanilla/shallow';
 
 /** Keeps one upload far below the server's body limit. */
 const SAVE_BATCH_SIZE = 250;
@@ -23,18 +31,25 @@ export class TablePlanner {
   /** Lights on which an offline gateway found another controller's table. */
   private readonly foreignTableIds = new Set<string>();
 
-  constructor(private readonly context: ControllerContext) {}
+  constructor(
+    private readonly context: ControllerContext,
+    private readonly election: WriterElection,
+  ) {}
 
   /** Records all pending edits at once, then multicasts the rules tables that lights share. */
   async prepareWrites(devices: readonly Device[], signal: AbortSignal): Promise<void> {
     const { host } = this.context;
     if (host.isOnline()) this.foreignTableIds.clear();
-    const records = host.getRecords();
-    const writes = devices.flatMap((device) => {
+    const writes: PendingWrite[] = [];
+    await visitInTimeSlices(devices, (device) => {
+      const records = host.getRecords();
       const configuration = records.configurations[device.id];
-      return (configuration && this.getPendingWrite(device, configuration, records)) ?? [];
+      const write = configuration && this.getPendingWrite(device, configuration, records);
+      if (write) writes.push(write);
     });
-    await this.saveWriteAhead(writes);
+    for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
+      await this.saveWriteAhead(writes.slice(start, start + SAVE_BATCH_SIZE));
+    }
 
     const bytesByDeviceId = new Map<string, Uint8Array>();
     for (const { device, configuration, target } of writes) {
@@ -54,10 +69,22 @@ export class TablePlanner {
     const write = this.getPendingWrite(device, configuration, records);
     if (!write) return null;
     const { table, setDigest } = write.target;
+    const sceneDigests = { ...getTableRecord(configuration).sceneDigests };
     return {
       key: `schedules:${setDigest}:${table.digest}:${getTableRecord(configuration).sceneCapacity}`,
-      execute: ({ signal }) => this.executeWrite(write, signal),
+      execute: ({ signal }) => this.executeWrite(write, sceneDigests, signal),
+      getInterruptionChange: () => this.getSceneProgressChange(write, sceneDigests),
     };
+  }
+
+  /** Records the scenes of an interrupted write, so that the next attempt does not show them again. */
+  private getSceneProgressChange(
+    { device, configuration }: PendingWrite,
+    sceneDigests: TableRecord['sceneDigests'],
+  ): ConfigurationChange {
+    const saved = this.context.host.getRecords().configurations[device.id];
+    if (!saved || shallow(sceneDigests, getTableRecord(configuration).sceneDigests)) return {};
+    return { scheduleTable: JSON.stringify({ ...getTableRecord(saved), sceneDigests }) };
   }
 
   private getPendingWrite(
@@ -65,10 +92,12 @@ export class TablePlanner {
     configuration: DeviceConfiguration,
     records: NetworkRecords,
   ): PendingWrite | null {
-    if (this.foreignTableIds.has(device.id)) return null;
-    const today = getToday(records.network.timezone, this.context.clock.getTime());
-    const target = getTableTarget(records, device, configuration, today);
-    return target && { device, configuration, target };
+    if (this.foreignTableIds.has(device.id) || this.election.isSuspended()) return null;
+    const { timezone } = records.network;
+    const now = this.context.clock.getTime();
+    const target = getTableTarget(records, device, configuration, getToday(timezone, now));
+    if (!target || isDeferredToDaytime(target, configuration, timezone, now)) return null;
+    return { device, configuration, target };
   }
 
   private getWriteMode({ isEdit }: TableTarget): WriteMode {
@@ -85,27 +114,23 @@ export class TablePlanner {
       const acknowledgedAt = new Date(Date.parse(configuration.acknowledgedAt) + 1).toISOString();
       return change ? { ...configuration, ...change, acknowledgedAt, controllerId } : [];
     });
-    while (configurations.length > 0)
-      await host.saveConfigurations(configurations.splice(0, SAVE_BATCH_SIZE));
+    if (configurations.length > 0) await host.saveConfigurations(configurations);
   }
 
   private async executeWrite(
     write: PendingWrite,
-    signal: AbortSignal,
+    sceneDigests: TableRecord['sceneDigests'],
+    stepSignal: AbortSignal,
   ): Promise<ConfigurationChange> {
     const { context } = this;
     const { device, configuration, target } = write;
     const { set, storedSet, table, fingerprints, isEdit } = target;
     const record = getTableRecord(configuration);
     await this.saveWriteAhead([write]);
-    const result = await table.writeToDevice({
-      context,
-      device,
-      signal,
-      record,
-      mode: this.getWriteMode(target),
-      restoreState: () => restoreDisplayedState(context, device),
-    });
+    const mode = this.getWriteMode(target);
+    const result = await this.election.runWrite(stepSignal, (signal) =>
+      table.writeToDevice({ context, device, signal, record, mode, sceneDigests }),
+    );
     if (result.kind === 'foreignTable') {
       this.foreignTableIds.add(device.id);
       return {};
@@ -126,8 +151,15 @@ export class TablePlanner {
       scheduleValidUntil !== null && Date.parse(scheduleValidUntil) <= context.clock.getTime();
     const isLeftToGateway =
       storedSet !== set && context.host.getRecords().network.gatewayId !== null;
-    if (!isLeftToGateway)
-      await applyWrittenSchedules(context, device, storedSet, isEdit || hadExpired);
+    const [previousAction, action] = [record.entries, result.changes.entries ?? []].map((entries) =>
+      getLastAction(entries, context.host.getRecords().network.timezone, context.clock.getTime()),
+    );
+    if (!isLeftToGateway) {
+      await applyWrittenSchedules(context, device, storedSet, {
+        wasOutdated: isEdit || hadExpired,
+        hasOtherLastAction: action !== previousAction,
+      });
+    }
     const writtenRecord = {
       ...record,
       ...result.changes,

@@ -1,6 +1,8 @@
 import type { DeviceConfiguration } from '@eavelight/api';
-import { MAX_COMPILED_ENTRY_COUNT, memoizeByIdentity } from '@eavelight/core';
+import { MAX_COMPILED_ENTRY_COUNT, memoizeByIdentity, memoizeByKey } from '@eavelight/core';
 import { z } from 'zod';
+
+const MAX_CACHED_RECORD_COUNT = 2_000;
 
 const tableRecordSchema = z.object({
   /** Identifies the acknowledged table; null for an empty one. */
@@ -24,14 +26,17 @@ export type TableRecord = z.infer<typeof tableRecordSchema>;
 
 export const EMPTY_TABLE_RECORD: TableRecord = tableRecordSchema.parse({});
 
+/** Lights with the same table have the same text, and share its record. */
+const parseTableRecord = memoizeByKey((text: string): TableRecord => {
+  try {
+    return tableRecordSchema.parse(JSON.parse(text));
+  } catch {
+    return { ...EMPTY_TABLE_RECORD, pendingDigest: 'unreadable' };
+  }
+}, MAX_CACHED_RECORD_COUNT);
+
 /** An unreadable record counts as an interrupted write, so that the table is written again. */
 export const getTableRecord = memoizeByIdentity(
-  ({ scheduleTable }: DeviceConfiguration): TableRecord => {
-    if (scheduleTable === null) return EMPTY_TABLE_RECORD;
-    try {
-      return tableRecordSchema.parse(JSON.parse(scheduleTable));
-    } catch {
-      return { ...EMPTY_TABLE_RECORD, pendingDigest: 'unreadable' };
-    }
-  },
+  ({ scheduleTable }: DeviceConfiguration): TableRecord =>
+    scheduleTable === null ? EMPTY_TABLE_RECORD : parseTableRecord(scheduleTable),
 );

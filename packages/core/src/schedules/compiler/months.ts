@@ -9,7 +9,7 @@ import {
   type SunTimes,
   type ZoneRules,
 } from '../../location';
-import { memoizeByKey } from '../../location/memoizeByKey';
+import { memoizeByKey } from '../../records/memoize';
 import type { ScheduleCalendar } from '../evaluator';
 
 /** One of the twelve months from today, with one wall-clock minute for each sun event. */

@@ -8,7 +8,7 @@ import {
   type SunTimes,
   type ZoneRules,
 } from '../../location';
-import { memoizeByKey } from '../../location/memoizeByKey';
+import { memoizeByKey } from '../../records/memoize';
 
 /** The evaluator's inputs besides the schedules. Lights and the compiler supply their own. */
 export interface ScheduleCalendar {

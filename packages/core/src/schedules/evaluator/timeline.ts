@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { memoizeByKey } from '../../location/memoizeByKey';
+import { memoizeByKey } from '../../records/memoize';
 import type { ScheduleCalendar } from './calendar';
 import { computeSegments, OCCURRENCE_MARGIN_DAYS, type Segment } from './segments';
 import type { ScheduleTiming } from './timing';

@@ -1,7 +1,7 @@
 import type { Schedule } from '@eavelight/api';
 
 import { type EpochDay, getDateFields } from '../../location';
-import { memoizeByKey } from '../../location/memoizeByKey';
+import { memoizeByKey } from '../../records/memoize';
 
 /** The fields that decide when a schedule runs, apart from `id`, `enabled` and `createdAt`. */
 export const TIMING_FIELDS = [
