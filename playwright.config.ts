@@ -1,6 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+const PHONE_VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 430, height: 932 },
+];
+
 function findChromium() {
   const path =
     process.env.CHROMIUM_PATH ??
@@ -30,6 +35,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    ...PHONE_VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
+      testDir: 'test/screenshots',
+      testIgnore: 'console.spec.ts',
+      use: { viewport },
+    })),
+    { name: 'screenshots-console', testDir: 'test/screenshots', testMatch: 'console.spec.ts' },
   ],
 });

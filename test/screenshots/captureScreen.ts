@@ -4,21 +4,42 @@ import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/runner/childProcess';
 
-const PHONE_VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 430, height: 932 },
-];
-const LAYOUT_DELAY_MS = 500;
+const STABLE_FRAME_COUNT = 6;
 
-/** Writes screenshots/NAME-THEME-WIDTH.png for both themes and each viewport. */
-export async function captureScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
+/** Resolves once no text has appeared or moved for `STABLE_FRAME_COUNT` frames in a row. */
+function waitForStableLayout(page: Page) {
+  return page.evaluate(async (requiredFrameCount) => {
+    await document.fonts.ready;
+    let previousLayout = '';
+    for (let frameCount = 0; frameCount < requiredFrameCount;) {
+      await new Promise(requestAnimationFrame);
+      // Spinners and light previews animate forever, but hold no text.
+      const layout = JSON.stringify(
+        Array.from(document.querySelectorAll('body *'))
+          .filter((element) => element.childElementCount === 0 && element.textContent)
+          .map((element) => element.getBoundingClientRect()),
+      );
+      frameCount = layout === previousLayout ? frameCount + 1 : 0;
+      previousLayout = layout;
+    }
+  }, STABLE_FRAME_COUNT);
+}
+
+/**
+ * Writes screenshots/NAME-THEME-WIDTH.png for both themes. Only the console passes `viewports`:
+ * resizing misplaces the app's open sheets, so each phone size is a Playwright project.
+ */
+export async function captureScreen(page: Page, name: string, viewports = [page.viewportSize()!]) {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await waitForStableLayout(page);
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({ path: join(ROOT_DIRECTORY, 'screenshots', fileName) });
+      await page.screenshot({
+        path: join(ROOT_DIRECTORY, 'screenshots', fileName),
+        animations: 'disabled',
+      });
     }
   }
 }
