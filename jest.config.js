@@ -50,9 +50,10 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('node', ['packages', 'gateway', 'dev', 'test'], {
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(bluez|integration)/'],
     }),
     createNodeProject('integration', ['test/integration']),
+    createNodeProject('bluez', ['test/bluez']),
     createNodeProject('web', ['web'], { testEnvironment: 'jsdom' }),
     createPhoneProject('ios'),
     createPhoneProject('android'),
