@@ -81,3 +81,22 @@ export function deriveGroupState(
   if (!light || !fan) return (light ?? fan)?.state ?? DEFAULT_LIGHT_STATE;
   return { ...light.state, on: light.state.on || fan.state.on, fanSpeed: fan.state.fanSpeed };
 }
+
+/** Ignores brightness, and the fields of the modes that are not in use. */
+function haveSameColors(first: LightState, second: LightState): boolean {
+  if (!first.on || !second.on) return first.on === second.on;
+  if (first.mode !== second.mode) return false;
+  if (first.mode === 'white') return first.kelvin === second.kelvin;
+  if (first.mode === 'effect') return first.effectId === second.effectId;
+  return first.r === second.r && first.g === second.g && first.b === second.b;
+}
+
+/** Whether `lights` differ in power, color, white or effect. */
+export function hasMixedStates(
+  lights: readonly Pick<Device, 'id'>[],
+  getDisplayedState: (deviceId: string) => DisplayedState | undefined,
+): boolean {
+  const states = lights.map(({ id }) => getDisplayedState(id)?.state ?? DEFAULT_LIGHT_STATE);
+  const [firstState = DEFAULT_LIGHT_STATE] = states;
+  return states.some((state) => !haveSameColors(firstState, state));
+}

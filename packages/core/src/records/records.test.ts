@@ -6,7 +6,7 @@ import {
   buildRecords,
 } from '../../../../test/factories';
 import { ALL_LIGHTS_ADDRESS, getDeviceSyncStatus } from './deviceSync';
-import { applyLightStateChange, deriveGroupState } from './lightState';
+import { applyLightStateChange, deriveGroupState, hasMixedStates } from './lightState';
 import { createNumberedNames, sortByName } from './names';
 import {
   getDeviceGroups,
@@ -58,6 +58,23 @@ describe('light state', () => {
       kelvin: 1800,
       brightness: 1,
     });
+  });
+
+  it.each([
+    [{ on: true }, { on: false }, true],
+    [{ mode: 'white' }, { mode: 'color' }, true],
+    [{ mode: 'white', kelvin: 2700 }, { mode: 'white', kelvin: 4000 }, true],
+    [{ mode: 'color', r: 0 }, { mode: 'color', r: 9 }, true],
+    [{ mode: 'effect', effectId: 'first' }, { mode: 'effect', effectId: 'second' }, true],
+    [{ brightness: 10 }, { brightness: 90 }, false],
+    [{ mode: 'white', r: 0 }, { mode: 'white', r: 9 }, false],
+    [{ on: false, mode: 'white' }, { on: false, mode: 'color' }, false],
+  ])('%j beside %j is mixed: %s', (first, second, expected) => {
+    const getDisplayedState = (deviceId) => ({
+      state: buildLightState({ on: true, ...(deviceId === colorLight.id ? first : second) }),
+    });
+
+    expect(hasMixedStates([colorLight, whiteLight], getDisplayedState)).toBe(expected);
   });
 
   it('of a group is that of the last changed light that is on', () => {
