@@ -9,6 +9,7 @@ import {
   expect,
   getCheckbox,
   getRow,
+  getRows,
   test,
 } from '../support/consoleFixtures';
 
@@ -35,6 +36,8 @@ test('a color reaches groups across networks, with a result for each and a retry
   await expect.poll(() => getColor(plaza.getGroup('Arches').deviceUuids[11])).toBe('#ff0000');
   expect(await getColor(plaza.getGroup('Paths').deviceUuids[0])).not.toBe('#ff0000');
 
+  await clickButton(page, 'Show only those');
+  await expect(getRows(page, 'Groups')).toHaveText([/^Dock/]);
   await startGateway(cabin.id);
   await clickButton(page, 'Try those again');
 

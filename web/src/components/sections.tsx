@@ -10,7 +10,7 @@ interface PageHeaderProps {
 
 export function PageHeader({ title, subtitle, children }: PageHeaderProps): ReactElement {
   return (
-    <header className="flex items-center gap-4">
+    <header className="mb-1 flex items-center gap-4">
       <title>{`${title} · Eavelight`}</title>
       <div className="min-w-0 flex-1">
         <h1 className="truncate text-title font-bold">{title}</h1>

@@ -3,7 +3,18 @@ import type { ReactElement } from 'react';
 import { Banner, ProgressBar } from '../../components';
 import type { Batch } from '../targets/useBatch';
 
-export function BatchProgress({ batch }: { batch: Batch }): ReactElement | null {
+interface BatchProgressProps {
+  batch: Batch;
+  /** Whether the table lists only the failed and stopped groups. */
+  isFiltered: boolean;
+  onFilterChange: (isFiltered: boolean) => void;
+}
+
+export function BatchProgress({
+  batch,
+  isFiltered,
+  onFilterChange,
+}: BatchProgressProps): ReactElement | null {
   const { taskCount, doneCount, unfinishedCount, summary } = batch;
   if (taskCount === 0) return null;
   if (batch.isRunning) {
@@ -39,12 +50,22 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement | null 
     <Banner
       tone="warning"
       trailing={
-        <button type="button" className="chip text-foreground" onClick={batch.retry}>
-          Try those again
-        </button>
+        <div className="flex gap-2 text-foreground">
+          <button
+            type="button"
+            className="chip"
+            aria-pressed={isFiltered}
+            onClick={() => onFilterChange(!isFiltered)}
+          >
+            Show only those
+          </button>
+          <button type="button" className="chip" onClick={batch.retry}>
+            Try those again
+          </button>
+        </div>
       }
     >
-      <b>{summary}.</b> Each group’s result is in the table.
+      <b>{summary}.</b>
     </Banner>
   );
 }

@@ -63,7 +63,9 @@ function LightControls(): ReactElement {
   const [searchParams] = useSearchParams();
   const [values, setValues] = useState(() => getInitialValues(searchParams.get('effect')));
   const [selectedIds, setSelectedIds] = useState(NO_IDS);
+  const [showsUnfinishedOnly, setShowsUnfinishedOnly] = useState(false);
   const batch = useBatch(batchStore);
+  const isFiltered = showsUnfinishedOnly && !batch.isRunning && batch.unfinishedCount > 0;
   const rows = useMemo(() => catalogs.flatMap(getNetworkRows), [catalogs]);
   const customEffects = useMemo(
     () =>
@@ -86,13 +88,18 @@ function LightControls(): ReactElement {
       <div className="flex min-h-96 min-w-0 flex-col gap-3">
         <ErrorBanner error={error} />
         <TargetTable
-          rows={rows}
+          key={String(isFiltered)}
+          rows={isFiltered ? rows.filter(({ id }) => batch.isUnfinished(id)) : rows}
           columns={COLUMNS}
           isLoading={isPending}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
         />
-        <BatchProgress batch={batch} />
+        <BatchProgress
+          batch={batch}
+          isFiltered={isFiltered}
+          onFilterChange={setShowsUnfinishedOnly}
+        />
       </div>
       <SectionCard icon={IoColorPalette} title="What to show">
         <BulbRow

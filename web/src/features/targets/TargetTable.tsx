@@ -5,9 +5,12 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { IoLayersOutline } from 'react-icons/io5';
 
 import {
+  Button,
   defineColumn,
   EmptyState,
+  formatNumber,
   LoadingState,
+  NO_IDS,
   NoMatches,
   SearchField,
   SelectField,
@@ -82,6 +85,11 @@ export function TargetTable({
               </option>
             ))}
           </SelectField>
+        )}
+        {selectedIds.size > 0 && (
+          <Button variant="link" onClick={() => onSelectionChange(NO_IDS)}>
+            Clear {formatNumber(selectedIds.size)}
+          </Button>
         )}
       </div>
       <VirtualTable

@@ -27,6 +27,7 @@ export interface Batch {
   start: (tasks: readonly Task[]) => void;
   retry: () => void;
   stop: () => void;
+  isUnfinished: (taskId: string) => boolean;
 }
 
 export function createBatchStore(): BatchStore {
@@ -49,6 +50,8 @@ export function useBatch(store: BatchStore): Batch {
     failed = 0,
     stopped = 0,
   } = countBy([...results.values()], ({ status }) => status);
+  const isUnfinished = (taskId: string): boolean =>
+    results.has(taskId) && results.get(taskId)?.status !== 'done';
   useBeforeUnload((event) => {
     if (abortController) event.preventDefault();
   });
@@ -70,8 +73,9 @@ export function useBatch(store: BatchStore): Batch {
     retry: () =>
       void runTasks(
         store,
-        tasks.filter(({ id }) => results.get(id)?.status !== 'done'),
+        tasks.filter(({ id }) => isUnfinished(id)),
       ),
     stop: () => abortController?.abort(),
+    isUnfinished,
   };
 }
