@@ -20,6 +20,7 @@ import {
   getSchedulePlan,
   getTargetDevices,
   getTargetKey,
+  hasMixedStates,
 } from '@eavelight/core';
 import { Emitter } from '@eavelight/mesh';
 
@@ -35,10 +36,13 @@ export class TargetStatus {
   /** A new function whenever the health of a device changes. */
   getDeviceState = this.createDeviceStateGetter();
   private derivedStates = new WeakMap<readonly Device[], LightState>();
+  private mixedFlags = new WeakMap<readonly Device[], boolean>();
   private offlineCounts = new WeakMap<readonly Device[], number>();
+  private readonly lastDeviceStates = new Map<string, DeviceState | undefined>();
   private readonly returnedStates = new Map<string, LightState>();
   private readonly pendingChanges = new Map<string, LightStateChange>();
   private readonly subscriptions: (() => void)[];
+  private isNotificationQueued = false;
 
   constructor(
     private readonly host: Pick<ControllerHost, 'getRecords' | 'subscribe'>,
@@ -46,14 +50,16 @@ export class TargetStatus {
   ) {
     this.subscriptions = [
       host.subscribe(() => this.changes.emit()),
-      status.subscribe(({ kind }) => {
+      status.subscribe(({ kind, deviceIds }) => {
         if (kind === 'lightState') {
           this.derivedStates = new WeakMap();
+          this.mixedFlags = new WeakMap();
         } else {
+          if (!this.updateDeviceStates(deviceIds)) return;
           this.offlineCounts = new WeakMap();
           this.getDeviceState = this.createDeviceStateGetter();
         }
-        this.changes.emit();
+        this.queueNotification();
       }),
     ];
   }
@@ -74,6 +80,14 @@ export class TargetStatus {
     if (returnedState && areLightStatesEqual(returnedState, state)) return returnedState;
     this.returnedStates.set(stateKey, state);
     return state;
+  }
+
+  hasMixedLights(target: CommandTarget): boolean {
+    const lights = splitByKind(this.getDevices(target)).light;
+    const isMixed =
+      this.mixedFlags.get(lights) ?? hasMixedStates(lights, this.status.getDisplayedState);
+    this.mixedFlags.set(lights, isMixed);
+    return isMixed;
   }
 
   /** Whether a command overrides the schedules of any device. */
@@ -110,6 +124,28 @@ export class TargetStatus {
 
   dispose(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Returns whether a state changed. Most health reports only confirm one. */
+  private updateDeviceStates(deviceIds: readonly string[]): boolean {
+    const { devices } = this.host.getRecords();
+    const getState = (deviceId: string): DeviceState | undefined =>
+      this.status.getHealth(deviceId)?.state;
+    const hasChange = deviceIds.some(
+      (id) => getState(id) !== (this.lastDeviceStates.get(id) ?? devices[id]?.state),
+    );
+    for (const id of deviceIds) this.lastDeviceStates.set(id, getState(id));
+    return hasChange;
+  }
+
+  /** A merge reports thousands of changes at once, and each listener may visit every device. */
+  private queueNotification(): void {
+    if (this.isNotificationQueued) return;
+    this.isNotificationQueued = true;
+    queueMicrotask(() => {
+      this.isNotificationQueued = false;
+      this.changes.emit();
+    });
   }
 
   private getDevices(target: CommandTarget): readonly Device[] {

@@ -2,16 +2,21 @@ import type { Device } from '@eavelight/api';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   BarHeader,
   Button,
   Card,
   CardGap,
+  filterByName,
   IconButton,
+  NoMatches,
   playSelectionHaptic,
   runWithErrorToast,
   Screen,
+  SEARCH_THRESHOLD,
+  SearchField,
   Text,
   useDiscardGuard,
 } from '../../components';
@@ -72,12 +77,25 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const networkSync = useNetworkSync();
   const [initialDevices] = useState(useGroupContents(groupId).devices);
   const [devices, setDevices] = useState(initialDevices);
+  const [query, setQuery] = useState('');
   const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
   const disableGuard = useDiscardGuard(hasChanges);
 
   function moveDevice(sourceIndex: number, targetIndex: number): void {
     playSelectionHaptic();
     setDevices(moveItem(devices, sourceIndex, targetIndex));
+  }
+
+  function renderRow({ item }: { item: Device }): ReactElement {
+    const index = devices.indexOf(item);
+    return (
+      <DeviceOrderRow
+        device={item}
+        index={index}
+        isLast={index === devices.length - 1}
+        onMove={(targetIndex) => moveDevice(index, targetIndex)}
+      />
+    );
   }
 
   async function saveOrder(): Promise<void> {
@@ -100,22 +118,20 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
       }
     >
       <FlashList
-        data={devices}
+        data={filterByName(devices, query)}
         keyExtractor={(device) => device.id}
-        renderItem={({ item, index }) => (
-          <DeviceOrderRow
-            device={item}
-            index={index}
-            isLast={index === devices.length - 1}
-            onMove={(targetIndex) => moveDevice(index, targetIndex)}
-          />
-        )}
+        renderItem={renderRow}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
-          <Text color="muted" className="pb-3">
-            {t('explanation')}
-          </Text>
+          <View className="gap-3 pb-3">
+            <Text color="muted">{t('explanation')}</Text>
+            {devices.length > SEARCH_THRESHOLD && (
+              <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+            )}
+          </View>
         }
+        ListEmptyComponent={<NoMatches query={query} />}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16 }}
         maintainVisibleContentPosition={{ disabled: true }}
       />

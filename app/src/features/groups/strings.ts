@@ -1,6 +1,7 @@
 export const groupsStrings = {
   off: 'Off',
   on: 'On',
+  mixed: 'Mixed',
   fanOn: 'Fan on',
   customColor: 'Custom color',
   open: 'Open {{name}}',
@@ -48,6 +49,7 @@ export const groupsStrings = {
   limitReached: 'A network holds up to {{count, number}} groups and zones. Delete one first.',
   noAddress: 'Connect to the internet once to create more groups on this phone.',
   order: {
+    search: 'Search devices',
     title: 'Reorder devices',
     explanation: 'Effects run from the first light to the last. Put them in the order they hang.',
     moveUp: 'Move {{name}} up',
@@ -61,6 +63,7 @@ export const groupsStrings = {
     rename: 'Rename group',
     nameLabel: 'Group name',
     namePlaceholder: 'For example, Roofline',
+    duplicateName: 'You already have a group named “{{name}}”. Choose another name.',
     editMembers: 'Add or remove devices',
     search: 'Search devices',
     noCandidates:
@@ -78,6 +81,7 @@ export const groupsStrings = {
     rename: 'Rename zone',
     nameLabel: 'Zone name',
     namePlaceholder: 'For example, Front Yard',
+    duplicateName: 'You already have a zone named “{{name}}”. Choose another name.',
     editMembers: 'Add or remove groups',
     search: 'Search groups',
     noCandidates: 'This network has no groups yet. You can create the zone now and fill it later.',

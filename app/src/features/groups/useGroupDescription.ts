@@ -1,12 +1,17 @@
-import type { CommandTarget } from '@eavelight/api';
-import { findActiveScene, getGroupScenes, getWhiteName } from '@eavelight/core';
-import { useMemo } from 'react';
+import type { CommandTarget, NetworkRecords } from '@eavelight/api';
+import { findActiveScene, getWhiteName, memoizeByIdentity } from '@eavelight/core';
+import { groupBy, sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { useLightState } from '../../control';
+import { useHasMixedLights, useLightState } from '../../control';
 import { useRecords } from '../../sync';
 import { useGroupContents } from './useGroupContents';
 import { useLightPreview } from './useLightPreview';
+
+/** A scan of all scenes for each card would slow the scrolling of a large site. */
+const getScenesByGroupId = memoizeByIdentity((scenes: NetworkRecords['scenes']) =>
+  groupBy(Object.values(scenes), ({ groupId }) => groupId),
+);
 
 /** What a group shows and contains, such as "Candy Cane · 3 lights, 1 fan". */
 export function useGroupDescription(groupId: string): string {
@@ -14,13 +19,14 @@ export function useGroupDescription(groupId: string): string {
   const target: CommandTarget = { kind: 'group', id: groupId };
   const { devices, fans, lightCount, capabilities } = useGroupContents(groupId);
   const { state, effect } = useLightPreview(target);
+  const isMixed = useHasMixedLights(target);
   const fanState = useLightState(target, 'fan');
-  const sceneTable = useRecords((records) => records.scenes);
-  const scenes = useMemo(() => getGroupScenes(sceneTable, groupId), [sceneTable, groupId]);
+  const scenes = useRecords((records) => getScenesByGroupId(records.scenes)[groupId] ?? []);
 
   function describeState(): string {
     if (!state.on) return t(fanState.on ? 'fanOn' : 'off');
-    const name = findActiveScene(scenes, state)?.name ?? effect?.name;
+    if (isMixed) return t('mixed');
+    const name = findActiveScene(sortBy(scenes, ['order']), state)?.name ?? effect?.name;
     if (name) return name;
     if (state.mode === 'color' && capabilities.rgb) return t('customColor');
     if (state.mode === 'white') return t(`common:white.names.${getWhiteName(state.kelvin)}`);

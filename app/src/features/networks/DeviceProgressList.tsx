@@ -1,9 +1,20 @@
 import type { Device } from '@eavelight/api';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider, LIST_CONTENT_STYLE, StatusDot, Text, type Tone } from '../../components';
+import {
+  Divider,
+  filterByName,
+  LIST_CONTENT_STYLE,
+  NoMatches,
+  SEARCH_THRESHOLD,
+  SearchField,
+  StatusDot,
+  Text,
+  type Tone,
+} from '../../components';
 import { DeviceAvatar } from '../devices/DeviceAvatar';
 
 export interface DeviceProgressRow {
@@ -38,13 +49,29 @@ export function DeviceProgressList({
   header: ReactElement;
   rows: readonly DeviceProgressRow[];
 }): ReactElement {
+  const { t } = useTranslation('devices');
+  const [query, setQuery] = useState('');
+  const isSearching = query !== '';
+  const namedRows = useMemo(
+    () => (isSearching ? rows.map((row) => ({ ...row, name: row.device.name })) : null),
+    [rows, isSearching],
+  );
   return (
     <FlashList
-      data={rows}
+      data={namedRows ? filterByName(namedRows, query) : rows}
       keyExtractor={({ device }) => device.id}
       renderItem={renderRow}
       ItemSeparatorComponent={Divider}
-      ListHeaderComponent={<View className="pb-2">{header}</View>}
+      ListHeaderComponent={
+        <View className="gap-3 pb-2">
+          {header}
+          {(rows.length > SEARCH_THRESHOLD || isSearching) && (
+            <SearchField label={t('list.search')} value={query} onChangeText={setQuery} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={isSearching ? <NoMatches query={query} /> : null}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={LIST_CONTENT_STYLE}
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -6,6 +6,9 @@ import { Button, Card, ListRow, runWithErrorToast, Sheet, showToast, Text } from
 import { getErrorMessage } from '../../i18n';
 import { type SyncNotice, useSyncEngine, useSyncState } from '../../sync';
 
+/** A rejected move of many devices leaves one notice for each of their groups. */
+const MAX_VISIBLE_NOTICE_COUNT = 10;
+
 function RejectedEditCard({ notice }: { notice: SyncNotice }): ReactElement {
   const { t } = useTranslation(['networks', 'common']);
   const engine = useSyncEngine();
@@ -69,6 +72,10 @@ export function SyncSheet({
     if (!isSynchronized) showToast({ tone: 'info', message: t('stillOffline') });
   }
 
+  async function dismissNotices(): Promise<void> {
+    for (const { id } of notices) await engine.dismissNotice(id);
+  }
+
   return (
     <Sheet
       title={t('title')}
@@ -98,9 +105,16 @@ export function SyncSheet({
       {isSettled && notices.length === 0 && (
         <ListRow icon="cloud-done" title={t('upToDate')} subtitle={t('upToDateDetail')} />
       )}
-      {notices.map((notice) => (
+      {notices.slice(0, MAX_VISIBLE_NOTICE_COUNT).map((notice) => (
         <RejectedEditCard key={notice.id} notice={notice} />
       ))}
+      {notices.length > MAX_VISIBLE_NOTICE_COUNT && (
+        <Button
+          variant="secondary"
+          label={t('dismissAll', { count: notices.length })}
+          onPress={() => runWithErrorToast(dismissNotices)}
+        />
+      )}
     </Sheet>
   );
 }

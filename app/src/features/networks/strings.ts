@@ -41,6 +41,7 @@ export const networksStrings = {
     upToDate: 'Up to date',
     upToDateDetail: 'Nothing is waiting to upload.',
     offlineDetail: 'Lights in Bluetooth range still respond, and you can keep editing.',
+    dismissAll: 'Dismiss all {{count, number}}',
     waitingDetail: 'Saved on this phone. Uploading continues by itself.',
     syncNow: 'Sync now',
     stillOffline: 'Still offline. We’ll keep trying.',

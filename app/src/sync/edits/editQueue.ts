@@ -11,6 +11,8 @@ import type { NoticeList, Rejection } from './noticeList';
 
 /** A configuration takes up to 10 KB, and Android cannot read a value above 2 MB. */
 const MAX_CONFIGURATIONS_PER_EDIT = 100;
+/** A schedule can name 2,000 groups, and a shortcut saves dozens of schedules. */
+const MAX_GROUP_IDS_PER_EDIT = 10_000;
 
 type NewEdit = Pick<QueuedEdit, 'edit' | 'subjectName'>;
 
@@ -30,6 +32,11 @@ function coalesceEdits(earlier: Edit, later: Edit): Edit | null {
 }
 
 function splitEdit(edit: Edit): Edit[] {
+  if (edit.kind === 'saveSchedules') {
+    const groupCount = Math.max(1, ...edit.schedules.map(({ groupIds }) => groupIds.length));
+    const batchSize = Math.ceil(MAX_GROUP_IDS_PER_EDIT / groupCount);
+    return chunk(edit.schedules, batchSize).map((schedules) => ({ ...edit, schedules }));
+  }
   if (edit.kind !== 'saveConfigurations') return [edit];
   const batches = chunk(edit.configurations, MAX_CONFIGURATIONS_PER_EDIT);
   return batches.map((configurations) => ({ ...edit, configurations }));

@@ -1,5 +1,5 @@
 import { type KeyGeneration, type NetworkKeys, networkKeysSchema } from '@eavelight/api';
-import { groupBy, isEqual, omit } from 'es-toolkit';
+import { groupBy, omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../dependencies';
@@ -29,9 +29,8 @@ interface KeyStorage {
   localDeviceKeys: KeyValueStorage;
 }
 
-function splitDeviceKeys(deviceKeys: DeviceKeys): Map<string, DeviceKeys> {
-  const entriesByName = groupBy(Object.entries(deviceKeys), ([deviceId]) => deviceId.charAt(0));
-  return new Map(CHUNK_NAMES.map((name) => [name, Object.fromEntries(entriesByName[name] ?? [])]));
+function groupDeviceIds(deviceKeys: DeviceKeys): Partial<Record<string, string[]>> {
+  return groupBy(Object.keys(deviceKeys), (deviceId) => deviceId.charAt(0));
 }
 
 /** One network's keys. */
@@ -40,7 +39,8 @@ export class KeyStore {
   keys: NetworkKeys | null = null;
   private serverKeys: NetworkKeys | null = null;
   private localDeviceKeys: DeviceKeys = {};
-  private storedChunks = new Map<string, DeviceKeys>();
+  /** The chunks in storage that match `serverKeys`. */
+  private currentChunkNames = new Set<string>();
 
   constructor(private readonly storage: KeyStorage) {}
 
@@ -77,21 +77,26 @@ export class KeyStore {
   /** Writes `keyVersion` last, so that an interrupted save is repeated. */
   async saveServerKeys(keys: NetworkKeys): Promise<void> {
     const { cipher, cachedKeys, networkKeysItem } = this.storage;
-    const chunks = splitDeviceKeys(keys.deviceKeys);
-    const entries: [string, string][] = [
-      [GENERATIONS_KEY, await cipher.encryptValue(keys.generations)],
-    ];
-    for (const [name, chunk] of chunks) {
-      if (isEqual(chunk, this.storedChunks.get(name))) continue;
-      entries.push([name, await cipher.encryptValue(chunk)]);
+    const previousKeys = this.serverKeys?.deviceKeys ?? {};
+    const previousIdsByName = groupDeviceIds(previousKeys);
+    const idsByName = groupDeviceIds(keys.deviceKeys);
+    for (const name of CHUNK_NAMES) {
+      const deviceIds = idsByName[name] ?? [];
+      const isUnchanged =
+        deviceIds.length === (previousIdsByName[name]?.length ?? 0) &&
+        deviceIds.every((deviceId) => keys.deviceKeys[deviceId] === previousKeys[deviceId]);
+      if (isUnchanged && this.currentChunkNames.has(name)) continue;
+      this.currentChunkNames.delete(name);
+      // One write for each chunk lets the app handle input between them.
+      await cachedKeys.setItem(name, await cipher.encryptValue(pick(keys.deviceKeys, deviceIds)));
     }
-    await cachedKeys.multiSet(entries);
-    this.storedChunks = chunks;
+    await cachedKeys.setItem(GENERATIONS_KEY, await cipher.encryptValue(keys.generations));
     await networkKeysItem.write({
       keyVersion: keys.keyVersion,
       generations: keys.generations.slice(-SECURE_GENERATION_COUNT),
     });
     this.serverKeys = keys;
+    this.currentChunkNames = new Set(CHUNK_NAMES);
     this.mergeKeys();
   }
 
@@ -115,12 +120,12 @@ export class KeyStore {
     const deviceKeys: DeviceKeys = {};
     for (const name of CHUNK_NAMES) {
       const chunk = await cipher.decryptValue(await cachedKeys.getItem(name), deviceKeysSchema);
-      if (chunk) this.storedChunks.set(name, chunk);
+      if (chunk) this.currentChunkNames.add(name);
       Object.assign(deviceKeys, chunk);
     }
     const generationsText = await cachedKeys.getItem(GENERATIONS_KEY);
     const generations = await cipher.decryptValue(generationsText, generationsSchema);
-    const isIntact = generations !== null && this.storedChunks.size === CHUNK_NAMES.length;
+    const isIntact = generations !== null && this.currentChunkNames.size === CHUNK_NAMES.length;
     return {
       keyVersion: isIntact ? networkKeys.keyVersion : UNKNOWN_KEY_VERSION,
       generations: generations ?? networkKeys.generations,
@@ -129,9 +134,10 @@ export class KeyStore {
   }
 
   private mergeKeys(): void {
-    this.keys = this.serverKeys && {
-      ...this.serverKeys,
-      deviceKeys: { ...this.serverKeys.deviceKeys, ...this.localDeviceKeys },
-    };
+    const { serverKeys, localDeviceKeys } = this;
+    this.keys =
+      serverKeys && Object.keys(localDeviceKeys).length > 0
+        ? { ...serverKeys, deviceKeys: { ...serverKeys.deviceKeys, ...localDeviceKeys } }
+        : serverKeys;
   }
 }
