@@ -13,6 +13,7 @@ export {
   useDeviceHealth,
   useGetDeviceState,
   useHasManualChange,
+  useHasMixedLights,
   useLightState,
   useOfflineDeviceCount,
 } from './statusHooks';

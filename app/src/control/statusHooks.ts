@@ -21,6 +21,10 @@ export function useLightState(target: CommandTarget, deviceKind?: ControlledKind
   return useTargetStatus((status) => status.getLightState(target, deviceKind), DEFAULT_LIGHT_STATE);
 }
 
+export function useHasMixedLights(target: CommandTarget): boolean {
+  return useTargetStatus((status) => status.hasMixedLights(target), false);
+}
+
 export function useHasManualChange(target: CommandTarget): boolean {
   return useTargetStatus((status) => status.hasManualChange(target), false);
 }
