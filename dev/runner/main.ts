@@ -2,13 +2,14 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { TEST_LOGINS } from '../seed/accounts';
+import { GATEWAY_NAMES, getGatewayDirectory } from '../seed/sampleGateways';
 import { seedSampleData } from '../seed/seedSampleData';
 import { createSimulatorControl } from '../simulator/client';
 import { startApiProcess } from './apiProcess';
 import { ROOT_DIRECTORY, type RunningProcess, startProcess } from './childProcess';
 import { checkPort, checkServerPackages } from './prerequisites';
 
-const HOST = process.env.DEV_HOST || '127.0.0.1';
+const HOST = String(process.env.DEV_HOST || '127.0.0.1');
 const PORTS = { api: 5050, simulator: 5060, console: 5070, app: 8081 };
 const API_URL = `http://${HOST}:${PORTS.api}`;
 const SIMULATOR_URL = `http://${HOST}:${PORTS.simulator}`;
@@ -33,6 +34,21 @@ function startSimulator(): Promise<RunningProcess> {
     ],
     readyPattern: /Simulator listening/,
     onOutput: createLogger('simulator'),
+  });
+}
+
+function startGateways(): Promise<RunningProcess> {
+  return startProcess({
+    command: process.execPath,
+    args: [
+      '--import=tsx',
+      'dev/gateway/main.ts',
+      `--server-url=${API_URL}`,
+      `--simulator-url=${SIMULATOR_URL}`,
+      ...Object.values(GATEWAY_NAMES).map((name) => getGatewayDirectory(STATE_DIRECTORY, name)),
+    ],
+    readyPattern: /Gateways started/,
+    onOutput: createLogger('gateway'),
   });
 }
 
@@ -105,6 +121,7 @@ async function main(): Promise<void> {
     startConsole(),
   ]);
   await seedSampleData(API_URL, createSimulatorControl(SIMULATOR_URL), STATE_DIRECTORY);
+  services.push(await startGateways());
   printSummary();
 
   await Promise.race(services.map(({ exit }) => exit));

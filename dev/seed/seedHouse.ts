@@ -42,8 +42,9 @@ function buildEffectState(effect: EffectWrite): LightState {
 export async function seedHouse(
   api: ApiClient,
   simulator: SimulatorControl,
+  plan = HOUSE_PLAN,
 ): Promise<SeededNetwork> {
-  const house = await seedNetwork(api, simulator, HOUSE_PLAN);
+  const house = await seedNetwork(api, simulator, plan);
   const getGroupId = (name: string): string => house.getGroup(name).id;
 
   const gameDay = buildEffect({

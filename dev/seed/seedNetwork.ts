@@ -1,18 +1,19 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { AddressKind, ApiClient, DeviceState } from '@eavelight/api';
+import type { AddressKind, ApiClient, DeviceState, LightStateChange } from '@eavelight/api';
 import { createPreloadedScenes } from '@eavelight/core';
 
 import { type DeviceSpec, getDeviceComposition } from '../simulator';
 import type { SimulatorControl } from '../simulator/client';
 import { buildCommissionedDevice, type CommissionedDevice } from './commissionedDevice';
+import { buildInitialState, convertToSimulatedLight } from './initialStates';
 
 // Keeps each request well inside the client's timeout on a slow machine.
 const DEVICES_PER_REQUEST = 1_000;
 
 export const DENVER = { latitude: 39.7392, longitude: -104.9903, timezone: 'America/Denver' };
 
-export interface DevicePlan extends Omit<DeviceSpec, 'provisioned' | 'isPowered'> {
+export interface DevicePlan extends Omit<DeviceSpec, 'provisioned' | 'isPowered' | 'light'> {
   name: string;
   /** A device in any state but `online`, the default, has no power. */
   state?: DeviceState;
@@ -26,6 +27,8 @@ export interface NetworkPlan {
   groups: Record<string, DevicePlan[]>;
   /** The group names of each zone, by zone name. */
   zones?: Record<string, string[]>;
+  /** The groups that start on, by group name. */
+  initialStates?: Record<string, LightStateChange>;
 }
 
 export interface SeededGroup {
@@ -100,7 +103,7 @@ async function uploadDevices(
 export async function seedNetwork(
   api: ApiClient,
   simulator: SimulatorControl,
-  { name, groups, zones = {}, hasCoordinates = true }: NetworkPlan,
+  { name, groups, zones = {}, initialStates = {}, hasCoordinates = true }: NetworkPlan,
 ): Promise<SeededNetwork> {
   const networkId = randomUUID();
   const controllerId = randomUUID();
@@ -146,9 +149,11 @@ export async function seedNetwork(
   for (const [groupName, devicePlans] of Object.entries(groups)) {
     const zoneNames = Object.keys(zones).filter((zoneName) => zones[zoneName]?.includes(groupName));
     const targets = [groupName, ...zoneNames].map(getGroup);
+    const initialState = initialStates[groupName] && buildInitialState(initialStates[groupName]);
     for (const { state = 'online', ...spec } of devicePlans) {
       const commissioned = buildCommissionedDevice({
         ...spec,
+        light: initialState && convertToSimulatedLight(initialState, spec.type),
         isPowered: state === 'online',
         networkId,
         networkName: name,
@@ -169,5 +174,13 @@ export async function seedNetwork(
     await uploadDevices(api, networkId, batch);
     await simulator.addDevices(batch.map(({ spec }) => spec));
   }
+  const changedAt = new Date().toISOString();
+  const lightStates = Object.entries(initialStates).map(([groupName, change]) => ({
+    deviceIds: getGroup(groupName).deviceIds,
+    state: buildInitialState(change),
+    changedAt,
+    isManual: true,
+  }));
+  await api.reportStatus(networkId, { health: [], lightStates });
   return { id: networkId, name, getGroup };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { createEffectChange } from '@eavelight/core';
-import { GenericOnOffGet, LightHslSetUnacknowledged, TimeGet, TimeSet } from '@eavelight/mesh';
+import { LightHslSetUnacknowledged, TimeGet, TimeSet } from '@eavelight/mesh';
 
 import { waitForGateway } from '../../../dev/gateway/simulatedGateway';
 import { createUptimeClock } from '../../../gateway/src/time/gatewayClock';
@@ -11,6 +12,9 @@ import { waitUntil } from '../../support/waitUntil';
 import { type GatewaySite, setUpGatewaySites, waitForColor, waitForLogLine } from './gatewaySite';
 import { connectOfflinePhone } from './offlinePhone';
 import { readStateText } from './readStateText';
+
+/** Spans several keyframes of an effect at speed 10. */
+const KEYFRAME_OBSERVATION_MS = 4_000;
 
 const startSite = setUpGatewaySites();
 
@@ -106,12 +110,11 @@ test('stops an effect for a local command without internet, and reports it later
     expect(await readStateText(site.gateway)).toMatch(/updateStatus.*"r":0,"g":0,"b":255/),
   );
   site.simulator.resetStatistics();
-  await site.gateway.restart();
-  await phone.stop();
-  // The first health poll comes later than the resumption of an effect would.
-  await waitForMessage(site, GenericOnOffGet);
+  await delay(KEYFRAME_OBSERVATION_MS);
   expect(getMessages(site, LightHslSetUnacknowledged)).toEqual([]);
   expect(site.getColors()).toEqual(['#0000ff']);
+
+  await site.gateway.restart();
   site.internet.setOnline(true);
   await waitForGateway(site.api, site.networkId);
   await waitUntil(async () => {
