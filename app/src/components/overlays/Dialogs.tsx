@@ -72,13 +72,14 @@ export function NameDialog({
   placeholder,
   hint,
   submitLabel,
+  getError,
   resolve,
 }: DialogProps<'name'>): ReactElement {
   const { t } = useTranslation();
   const { sheetProps, closeDialog } = useDialog(resolve);
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const error = getNameError(name);
+  const error = getNameError(name) ?? getError?.(name);
 
   function submitName(): void {
     setIsSubmitted(true);

@@ -19,6 +19,8 @@ export interface NamePromptOptions {
   placeholder?: string;
   hint?: string;
   submitLabel?: string;
+  /** Validates a name that passes the rules for all names. */
+  getError?: (name: string) => string | undefined;
 }
 
 export interface MenuOption {

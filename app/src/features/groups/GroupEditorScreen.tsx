@@ -17,12 +17,14 @@ import { getGroupFormValues, getGroupUpdate, type GroupFormValues } from './grou
 import { GroupUnavailableScreen } from './GroupUnavailableScreen';
 import { MemberChecklist } from './MemberChecklist';
 import { getGroupErrorMessage, useCreateGroup } from './useCreateGroup';
+import { useDuplicateNameCheck } from './useDuplicateNameCheck';
 
 export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEditor'>): ReactElement {
   const { kind, groupId } = route.params;
   const { t } = useTranslation('groups');
   const networkSync = useNetworkSync();
   const createGroup = useCreateGroup();
+  const getDuplicateNameError = useDuplicateNameCheck(groupId);
   const canCommission = usePermission('commission');
   const group = useRecords((records) => (groupId ? records.groups[groupId] : undefined));
   const isDeleted = groupId !== undefined && !group;
@@ -32,7 +34,7 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<'GroupEdito
   const { field: nameField } = useController({
     control,
     name: 'name',
-    rules: { validate: getNameError },
+    rules: { validate: (name) => getNameError(name) ?? getDuplicateNameError(name) },
   });
   const { field: membersField } = useController({ control, name: 'memberIds' });
   const changes = getGroupUpdate(kind, initialValues, {

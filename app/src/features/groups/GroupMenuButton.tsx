@@ -11,12 +11,14 @@ import {
   showOptionsMenu,
 } from '../../components';
 import { useNetworkSync, useRecords } from '../../sync';
+import { useDuplicateNameCheck } from './useDuplicateNameCheck';
 
 export function GroupMenuButton({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const navigation = useNavigation();
   const networkSync = useNetworkSync();
   const { id: groupId, kind } = group;
+  const getDuplicateNameError = useDuplicateNameCheck(groupId);
   const scheduleCount = useRecords(
     ({ schedules }) =>
       Object.values(schedules).filter(
@@ -29,6 +31,7 @@ export function GroupMenuButton({ group }: { group: Group }): ReactElement {
       title: t(`${kind}.rename`),
       label: t(`${kind}.nameLabel`),
       initialName: group.name,
+      getError: getDuplicateNameError,
     });
     if (name === null || name === group.name) return;
     await networkSync.submitEdit({ kind: 'updateGroup', groupId, changes: { name } });
@@ -57,7 +60,7 @@ export function GroupMenuButton({ group }: { group: Group }): ReactElement {
         onSelect: () => runWithErrorToast(renameGroup),
       },
       {
-        icon: 'checkbox-outline',
+        icon: 'checkbox',
         label: t(`${kind}.editMembers`),
         onSelect: () => navigation.navigate('GroupEditor', { kind, groupId }),
       },

@@ -44,6 +44,41 @@ test('a new group subscribes its devices', async () => {
   );
 });
 
+test('a new group cannot take the name of another', async () => {
+  const app = await renderApp();
+
+  await createGroup(' roofline ', 'Light 2');
+
+  expect(await screen.findByText(/^You already have a group named “Roofline”/)).toBeVisible();
+  expect(Object.keys(app.getRecords().groups)).toHaveLength(1);
+});
+
+test('a group cannot be renamed to the name of a zone', async () => {
+  await renderApp({
+    layout: {
+      devices: { Eave: 'colorWhite' },
+      groups: { Roofline: ['Eave'] },
+      zones: { Yard: ['Roofline'] },
+    },
+  });
+  await selectRooflineOption('Rename group');
+
+  await fillField('Group name', 'yard');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^You already have a zone named “Yard”/)).toBeOnTheScreen();
+});
+
+test('a group can change the case of its own name', async () => {
+  const app = await renderApp();
+  await selectRooflineOption('Rename group');
+
+  await fillField('Group name', 'ROOFLINE');
+  await pressButton('Save');
+
+  await waitFor(() => expect(findGroup(app, 'ROOFLINE')).toBeDefined());
+});
+
 test('a full subscription list names the device and the remedy', async () => {
   await renderApp({
     layout: {
