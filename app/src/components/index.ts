@@ -25,6 +25,7 @@ export * from './fields/TargetPicker';
 export * from './fields/TextField';
 export * from './haptics';
 export * from './Icon';
+export * from './layout/BottomFade';
 export { Card, Divider } from './layout/Card';
 export * from './layout/Headers';
 export * from './layout/ListRow';

@@ -7,11 +7,11 @@ import {
   sortByName,
 } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
-import { maxBy, sumBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  BottomFade,
   FloatingAddButton,
   LIST_CONTENT_STYLE,
   Screen,
@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useLightCommands, useLightState } from '../../control';
 import { useRecords } from '../../sync';
+import { useMainGroupId } from '../groups/useMainGroupId';
 import { EffectList } from './EffectList';
 import { getGroupTarget } from './getGroupTarget';
 import { MotionNotice } from './MotionNotice';
@@ -30,30 +31,24 @@ import { useEffectOptions } from './useEffectOptions';
 /** Past this scroll offset the bulbs of the Randomize card are out of view. */
 const RANDOMIZE_HIDDEN_OFFSET = 120;
 
-/** The groups and zones that have lights, and the group with the most color bulbs. */
-function useLightGroups(): { groups: readonly Group[]; defaultGroupId: string | null } {
+/** The groups and zones that have lights. */
+function useLightGroups(): readonly Group[] {
   const records = useRecords(({ devices, groups }) => ({ devices, groups }));
-  return useMemo(() => {
-    const groups = sortByName(Object.values(records.groups)).filter(
-      ({ id }) => getGroupCapabilities(getGroupDevices(records, id)).dim,
-    );
-    const defaultGroup = maxBy(
-      groups.filter(({ kind }) => kind === 'group'),
-      ({ id }) =>
-        sumBy(
-          getGroupDevices(records, id),
-          (device) => device.pixelCount ?? Number(device.capabilities.includes('rgb')),
-        ),
-    );
-    return { groups, defaultGroupId: defaultGroup?.id ?? null };
-  }, [records]);
+  return useMemo(
+    () =>
+      sortByName(Object.values(records.groups)).filter(
+        ({ id }) => getGroupCapabilities(getGroupDevices(records, id)).dim,
+      ),
+    [records],
+  );
 }
 
 export function EffectsScreen(): ReactElement {
   const { t } = useTranslation('effects');
   const navigation = useNavigation();
   const commands = useLightCommands();
-  const { groups, defaultGroupId } = useLightGroups();
+  const groups = useLightGroups();
+  const defaultGroupId = useMainGroupId();
   const [selectedGroupId, setSelectedGroupId] = useState<string | null>();
   const [isRandomizeVisible, setIsRandomizeVisible] = useState(true);
   const groupId =
@@ -84,6 +79,7 @@ export function EffectsScreen(): ReactElement {
       }
       floating={
         <>
+          {activeEffect && <BottomFade />}
           {activeEffect && (
             <NowPlayingBar
               state={state}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { Group } from '@eavelight/api';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +16,18 @@ import { LightControlCard } from './LightControlCard';
 import { SubscriptionFullBanner } from './SubscriptionFullBanner';
 import { TargetPowerButton } from './TargetControls';
 import { useGroupContents } from './useGroupContents';
+import { useGroupDescription } from './useGroupDescription';
 import { ZoneGroupsCard } from './ZoneGroupsCard';
+
+/** Subscribes to the light state itself, so that a drag does not render the whole screen. */
+function GroupHeader({ group, children }: { group: Group; children: ReactNode }): ReactElement {
+  const description = useGroupDescription(group.id);
+  return (
+    <BarHeader title={group.name} subtitle={description}>
+      {children}
+    </BarHeader>
+  );
+}
 
 export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetail'>): ReactElement {
   const { groupId } = route.params;
@@ -26,12 +38,12 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetai
   if (!group) return <GroupUnavailableScreen reason="deleted" />;
 
   const header = (
-    <BarHeader title={group.name}>
+    <GroupHeader group={group}>
       {devices.length > 0 && (
         <TargetPowerButton target={{ kind: 'group', id: groupId }} name={group.name} />
       )}
       {canCommission ? <GroupMenuButton group={group} /> : <View className="w-1.5" />}
-    </BarHeader>
+    </GroupHeader>
   );
 
   if (devices.length === 0) {

@@ -7,6 +7,12 @@ import { ListRow, SectionCard } from '../../components';
 import { useRecords } from '../../sync';
 import { EditMembersButton } from './EditMembersButton';
 import { TruncatedList } from './TruncatedList';
+import { useGroupDescription } from './useGroupDescription';
+
+function MemberGroupRow({ group, onPress }: { group: Group; onPress: () => void }): ReactElement {
+  const description = useGroupDescription(group.id);
+  return <ListRow icon="grid" title={group.name} subtitle={description} onPress={onPress} />;
+}
 
 interface ZoneGroupsCardProps {
   zone: Group;
@@ -14,7 +20,7 @@ interface ZoneGroupsCardProps {
 }
 
 export function ZoneGroupsCard({ zone, onSelect }: ZoneGroupsCardProps): ReactElement {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation('groups');
   const groups = useRecords((records) => getMemberGroups(records, zone));
   return (
     <SectionCard
@@ -27,14 +33,7 @@ export function ZoneGroupsCard({ zone, onSelect }: ZoneGroupsCardProps): ReactEl
         title={t('groups')}
         searchLabel={t('zone.search')}
         items={groups}
-        renderItem={(group, onPress) => (
-          <ListRow
-            icon="grid"
-            title={group.name}
-            value={t('common:deviceCount', { count: group.deviceIds.length })}
-            onPress={onPress}
-          />
-        )}
+        renderItem={(group, onPress) => <MemberGroupRow group={group} onPress={onPress} />}
         onSelect={onSelect}
       />
       <EditMembersButton group={zone} />

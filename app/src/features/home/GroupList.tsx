@@ -1,7 +1,7 @@
 import type { Group } from '@eavelight/api';
 import { LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
 import { FlashList, type ViewToken } from '@shopify/flash-list';
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { openURL } from 'expo-linking';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,13 +28,15 @@ import { LiveHouseCard } from './LiveHouseCard';
 /** Past this scroll offset the house is out of view, even below two banners. */
 const HOUSE_HIDDEN_OFFSET = 340;
 
-/** Zones, then groups, each sorted by name. */
+/** A short list keeps the order of creation. A long one has zones, then groups, each by name. */
 function useSortedGroups(): readonly Group[] {
   const groupTable = useRecords((records) => records.groups);
-  return useMemo(
-    () => partition(sortByName(Object.values(groupTable)), ({ kind }) => kind === 'zone').flat(),
-    [groupTable],
-  );
+  return useMemo(() => {
+    const groups = sortByName(Object.values(groupTable));
+    return groups.length > SEARCH_THRESHOLD
+      ? partition(groups, ({ kind }) => kind === 'zone').flat()
+      : sortBy(groups, [({ createdAt }) => Date.parse(createdAt)]);
+  }, [groupTable]);
 }
 
 function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactElement {

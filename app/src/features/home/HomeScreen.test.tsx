@@ -64,6 +64,16 @@ test('a card names the active scene', async () => {
   expect(await screen.findByText('Dinner · 2 lights')).toBeOnTheScreen();
 });
 
+test('a zone is mixed while its groups differ', async () => {
+  await renderApp({ layout: { ...TWO_GROUPS, zones: { Yard: ['Roofline', 'Porch'] } } });
+
+  await pressControl('switch', 'Roofline power');
+  expect(await screen.findByText(/Mixed · 2 lights/)).toBeOnTheScreen();
+
+  await pressControl('switch', 'Porch power');
+  await waitFor(() => expect(screen.queryByText(/Mixed/)).toBeNull());
+});
+
 test('a toggle without a control path is kept until "Try again"', async () => {
   const { lights } = await renderApp({ central: { bluetoothState: 'poweredOff' } });
   await pressControl('switch', 'Roofline power');

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { Card, House } from '../../components';
+import { getGroupTarget } from '../effects/getGroupTarget';
 import { useLightPreview } from '../groups/useLightPreview';
+import { useMainGroupId } from '../groups/useMainGroupId';
 import { HomeScheduleRow } from '../schedules/HomeScheduleRow';
 
+/** The house shows the main group, or any other light while that group is off. */
 export function LiveHouseCard({ isVisible }: { isVisible: boolean }): ReactElement {
-  const preview = useLightPreview({ kind: 'network' });
+  const mainPreview = useLightPreview(getGroupTarget(useMainGroupId()));
+  const networkPreview = useLightPreview({ kind: 'network' });
+  const preview = mainPreview.state.on ? mainPreview : networkPreview;
   return (
     <Card isPadded={false}>
       <House {...preview} isAnimated={isVisible} />

@@ -12,7 +12,7 @@ import {
   Text,
   TileGrid,
 } from '../../components';
-import { useLightCommands } from '../../control';
+import { useHasMixedLights, useLightCommands } from '../../control';
 import { useNetworkSync, useRecords } from '../../sync';
 import { moveItem } from '../effects/moveItem';
 import { useLightPreview } from '../groups/useLightPreview';
@@ -30,7 +30,8 @@ export function ScenesCard({ groupId }: { groupId: string }): ReactElement {
   const target: CommandTarget = { kind: 'group', id: groupId };
   const preview = useLightPreview(target);
   const scenes = useRecords((records) => getGroupScenes(records.scenes, groupId));
-  const activeScene = findActiveScene(scenes, preview.state);
+  const isMixed = useHasMixedLights(target);
+  const activeScene = isMixed ? null : findActiveScene(scenes, preview.state);
   const isFull = scenes.length >= MAX_SCENES_PER_GROUP;
 
   function saveCurrentState(): void {
@@ -46,12 +47,12 @@ export function ScenesCard({ groupId }: { groupId: string }): ReactElement {
     showOptionsMenu(scene.name, [
       {
         label: t('common:rename'),
-        icon: 'create-outline',
+        icon: 'pencil',
         onSelect: () => runWithErrorToast(() => renameScene(scene)),
       },
       {
         label: t('replaceWithCurrent'),
-        icon: 'sync-outline',
+        icon: 'sync',
         onSelect: () =>
           runWithErrorToast(() => overwriteScene(scene, createSceneDraft(groupId, preview))),
       },
@@ -67,7 +68,7 @@ export function ScenesCard({ groupId }: { groupId: string }): ReactElement {
       },
       {
         label: t('common:delete'),
-        icon: 'trash-outline',
+        icon: 'trash',
         isDestructive: true,
         onSelect: () => runWithErrorToast(() => deleteScene(scene)),
       },
