@@ -45,6 +45,15 @@ test('Done opens the group of the new lights', async () => {
   await waitFor(() => expect(simulator.getOutput(uuids[0]).isOn).toBe(true));
 });
 
+test('the first lights lead to the first schedule', async () => {
+  await renderAddLights(LIGHTS);
+  await startBatch(['Left']);
+
+  await pressButton('Put your lights on a schedule');
+
+  expect(await screen.findByText('Holidays all year')).toBeVisible();
+});
+
 test('the list shows signal strength', async () => {
   await renderAddLights([{ rssi: -40 }, { rssi: -95 }]);
 

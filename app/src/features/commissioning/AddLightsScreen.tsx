@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/paramLists';
 import { type GroupChoice, useAssignableGroups } from '../devices/groupChoice';
 import { useGroupForm } from '../devices/useGroupForm';
 import { useCreateGroup } from '../groups/useCreateGroup';
+import { FirstScheduleRow } from '../schedules/FirstScheduleRow';
 import { BlockerScreen } from './BlockerScreen';
 import type { DeviceDraft, DeviceInput, DeviceInputs } from './naming/deviceDrafts';
 import { NamingStep } from './naming/NamingStep';
@@ -108,6 +109,7 @@ export function AddLightsScreen({ route, navigation }: ScreenProps<'AddLights'>)
       finishedTitle={group ? t('progress.finishedTitle', { name: group.name }) : t('title')}
       commissioning={commissioning}
       blocker={blocker}
+      nextStep={<FirstScheduleRow />}
       onDone={leaveScreen}
       onAddMore={commissioning.clear}
     />

@@ -1,7 +1,7 @@
 import type { CommissioningJob } from '@eavelight/controller';
 import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
 import { meanBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,7 +37,13 @@ export function BatchProgress({
   );
 }
 
-export function BatchSuccess({ deviceCount }: { deviceCount: number }): ReactElement {
+export function BatchSuccess({
+  deviceCount,
+  children,
+}: {
+  deviceCount: number;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation('commissioning', { keyPrefix: 'progress' });
   const message = t('complete', { count: deviceCount });
   useAnnouncement(message);
@@ -53,6 +59,7 @@ export function BatchSuccess({ deviceCount }: { deviceCount: number }): ReactEle
       >
         {message}
       </Text>
+      {children}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { CommissioningJob } from '@eavelight/controller';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,8 @@ interface ProgressStepProps extends BatchActionsProps {
   /** Replaces `title` once every job is done. */
   finishedTitle: string;
   blocker: Blocker | null;
+  /** A row of the card that appears once every job is done. */
+  nextStep?: ReactNode;
   /** Shown below the jobs once every job is done. */
   finishedNotice?: ReactElement;
 }
@@ -28,6 +30,7 @@ export function ProgressStep({
   title,
   finishedTitle,
   blocker,
+  nextStep,
   finishedNotice,
   ...actionProps
 }: ProgressStepProps): ReactElement {
@@ -88,7 +91,9 @@ export function ProgressStep({
           <JobCard job={item} onBlink={blink} onRetry={retry} onEnterCode={setCodeJob} />
         )}
         ItemSeparatorComponent={CardGap}
-        ListHeaderComponent={isComplete ? <BatchSuccess deviceCount={jobs.length} /> : null}
+        ListHeaderComponent={
+          isComplete ? <BatchSuccess deviceCount={jobs.length}>{nextStep}</BatchSuccess> : null
+        }
         ListFooterComponent={isComplete ? finishedNotice : null}
         ListFooterComponentStyle={{ paddingTop: 12 }}
         contentContainerStyle={{ paddingHorizontal: 16 }}
