@@ -70,9 +70,9 @@ test('Randomize gives two palettes, and one becomes a scene @acceptance-10', asy
   await openEffectsTab(page);
   const palette = page.getByRole('img', { name: /^Palette: / });
 
-  await getTopButton(page, 'Reroll').click();
+  await getTopButton(page, 'Randomize').click();
   const firstPalette = await palette.getAttribute('aria-label');
-  await getTopButton(page, 'Reroll').click();
+  await getTopButton(page, 'Randomize').click();
   await expect(palette).not.toHaveAttribute('aria-label', firstPalette!);
   await expect
     .poll(() => simulator.getOutput(lightId))

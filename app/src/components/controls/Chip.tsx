@@ -30,10 +30,10 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-48 justify-center active:opacity-60"
+      className="min-h-11 min-w-11 max-w-48 justify-center active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${fillClass}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${fillClass}`}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text

@@ -8,6 +8,8 @@ import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
+const MAX_LABEL_WORD_LENGTH = 11;
+
 interface GradientSwatchProps {
   colors: readonly string[];
   /** The side length. Without it the swatch fills its parent's width. */
@@ -28,9 +30,12 @@ export function GradientSwatch({ colors, size }: GradientSwatchProps): ReactElem
   );
 }
 
+/** A first word that is wider than the tile is truncated instead of broken across two lines. */
 function TileLabel({ label }: { label: string }): ReactElement {
+  const breakIndex = label.search(/[\s-]/);
+  const canWrap = breakIndex >= 0 && breakIndex <= MAX_LABEL_WORD_LENGTH;
   return (
-    <Text variant="caption" numberOfLines={2} className="text-center">
+    <Text variant="caption" numberOfLines={canWrap ? 2 : 1} className="text-center">
       {label}
     </Text>
   );

@@ -60,9 +60,9 @@ it("adds a favorite to the user's account", async () => {
 
 it('shows two palettes for two rerolls, and saves the second as a scene with its effect', async () => {
   const app = await openEffects();
-  await pressButton('Reroll');
+  await pressButton('Randomize');
   const firstPalette = getPalette();
-  await pressButton('Reroll');
+  await pressButton('Randomize');
   const secondPalette = getPalette();
   expect(secondPalette).not.toBe(firstPalette);
 

@@ -85,7 +85,7 @@ export function RandomizeCard({ groupId, isVisible }: RandomizeCardProps): React
             isCompact
             variant="secondary"
             icon="shuffle"
-            label={t('randomize.reroll')}
+            label={t('randomize.action')}
             className="flex-1"
             onPress={rerollEffect}
           />

@@ -24,22 +24,22 @@ export function useEffectOptions(groupId: string | null): (effect: Effect) => vo
     showOptionsMenu(effect.name, [
       {
         label: t(isFavorite ? 'options.removeFavorite' : 'options.addFavorite'),
-        icon: isFavorite ? 'heart-dislike-outline' : 'heart-outline',
+        icon: isFavorite ? 'heart-dislike' : 'heart',
         onSelect: () => runWithErrorToast(() => engine.updateUser({ favoriteEffectIds })),
       },
       isCustom && {
         label: t('common:edit'),
-        icon: 'create-outline',
+        icon: 'pencil',
         onSelect: () => navigation.navigate('EffectEditor', { groupId, effectId: effect.id }),
       },
       {
         label: t('options.duplicate'),
-        icon: 'copy-outline',
+        icon: 'copy',
         onSelect: () => navigation.navigate('EffectEditor', { groupId, sourceEffectId: effect.id }),
       },
       isCustom && {
         label: t('common:delete'),
-        icon: 'trash-outline',
+        icon: 'trash',
         isDestructive: true,
         onSelect: () => runWithErrorToast(() => deleteEffect(effect)),
       },

@@ -49,7 +49,7 @@ function NoNetworks(): ReactElement {
       message={t('empty.message')}
       illustration={
         <Card isPadded={false}>
-          <House state={DEFAULT_LIGHT_STATE} />
+          <House state={{ ...DEFAULT_LIGHT_STATE, on: true }} />
         </Card>
       }
     />
