@@ -1,18 +1,19 @@
 import type { BleCentral } from '@eavelight/mesh';
 
 import { PhoneGattConnection } from './connection';
-import { Scanner } from './scanner';
+import { startScan } from './scanner';
 import { StateMonitor } from './stateMonitor';
 
 /** The phone's radio. Create one per process: react-native-ble-plx has a single manager and scan. */
 export function createPhoneBleCentral(): BleCentral {
   const stateMonitor = new StateMonitor();
-  const scanner = new Scanner(() => stateMonitor.getManager());
+
   return {
     getState: () => stateMonitor.readState(),
     subscribeToState: (listener) => stateMonitor.subscribe(listener),
     requestPermission: () => stateMonitor.requestPermission(),
-    startScan: (onAdvertisement, onError) => scanner.addListener({ onAdvertisement, onError }),
+    startScan: (onAdvertisement, onError) =>
+      startScan(stateMonitor.getManager(), onAdvertisement, onError),
     async connect(peripheralId, options) {
       const connection = new PhoneGattConnection(stateMonitor.getManager(), peripheralId, options);
       await connection.open();
