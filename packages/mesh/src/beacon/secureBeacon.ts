@@ -36,12 +36,16 @@ export function encodeSecureBeacon(beacon: SecureBeacon, networkKey: NetworkKey)
   );
 }
 
+export function isSecureBeacon(data: Uint8Array): boolean {
+  return data.length === SECURE_BEACON_LENGTH && data[0] === SECURE_BEACON_TYPE;
+}
+
 /** Returns null unless one of `networkKeys` authenticates the beacon. */
 export function decodeSecureBeacon(
   data: Uint8Array,
   networkKeys: readonly NetworkKey[],
 ): DecodedSecureBeacon | null {
-  if (data.length !== SECURE_BEACON_LENGTH || data[0] !== SECURE_BEACON_TYPE) return null;
+  if (!isSecureBeacon(data)) return null;
   const body = data.slice(1, AUTHENTICATION_OFFSET);
   const networkKey = networkKeys.find(
     (key) =>

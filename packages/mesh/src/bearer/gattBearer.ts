@@ -123,7 +123,8 @@ export class GattBearer {
     return this.connection;
   }
 
-  private fail(error: MeshError): void {
+  /** Closes the bearer and reports `error` to `onFailure`. */
+  fail(error: MeshError): void {
     if (this.closeReason) return;
     void this.close(error);
     this.handlers.onFailure(error);

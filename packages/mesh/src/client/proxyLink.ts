@@ -1,5 +1,10 @@
 import { Deferred } from '../async/deferred';
-import { decodeSecureBeacon, encodeSecureBeacon, type SecureBeacon } from '../beacon/secureBeacon';
+import {
+  decodeSecureBeacon,
+  encodeSecureBeacon,
+  type SecureBeacon,
+  isSecureBeacon,
+} from '../beacon/secureBeacon';
 import type { BleCentral } from '../bearer/bleCentral';
 import { type BearerOptions, GattBearer } from '../bearer/gattBearer';
 import type { NetworkKey } from '../crypto/keys';
@@ -154,6 +159,12 @@ export class ProxyLink {
       this.localNode.handleBeacon(beacon);
       this.pendingBeacon?.resolve(true);
       return;
+    }
+    // A node has one subnet, so the proxy has moved to keys that this node lacks.
+    if (this.proxyAddress !== UNASSIGNED_ADDRESS && isSecureBeacon(data)) {
+      this.bearer.fail(
+        new MeshError('disconnected', 'The proxy changed to an unknown network key.'),
+      );
     }
   }
 
