@@ -16,6 +16,8 @@ const adjustableSettingsSchema = z.object({
   rssi: z.int(),
   subscriptionCapacity: count,
   sceneCapacity: count,
+  /** A device with this many GATT connections stops advertising. */
+  maxConnectionCount: count,
 });
 
 const deviceSettingsSchema = adjustableSettingsSchema.extend({
@@ -49,7 +51,22 @@ export const deviceChangesSchema = adjustableSettingsSchema.partial().strict();
 export const deviceSpecSchema = deviceSettingsSchema
   .partial()
   .required({ type: true })
-  .extend({ provisioned: provisioningSchema.optional() });
+  .extend({
+    provisioned: provisioningSchema.optional(),
+    /** The initial output. */
+    light: z
+      .object({
+        mode: z.enum(['color', 'white']),
+        lightness: count,
+        hue: count,
+        saturation: count,
+        kelvin: count,
+      })
+      .partial()
+      .optional(),
+    /** With it, the device already knows the time. */
+    utcOffsetMinutes: z.int().optional(),
+  });
 
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;

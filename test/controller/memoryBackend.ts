@@ -70,7 +70,10 @@ export class MemoryBackend {
     const { keyRefresh } = network;
     if (!keyRefresh) return;
     const isPhaseComplete = Object.values(configurations).every(
-      (each) => keyRefresh.skippedDeviceIds.includes(each.id) || hasCurrentKeys(network, each),
+      (each) =>
+        keyRefresh.skippedDeviceIds.includes(each.id) ||
+        (keyRefresh.phase > 1 && each.keyGeneration < network.keyGeneration) ||
+        hasCurrentKeys(network, each),
     );
     if (!isPhaseComplete) return;
     const phase = keyRefresh.phase === 1 ? 2 : 3;

@@ -1,4 +1,3 @@
-import { getModelKey } from '../node/modelKeys';
 import type { ModelRequest } from './messageHandler';
 
 const TRANSACTION_DURATION_MS = 6_000;
@@ -10,17 +9,20 @@ export interface Transaction {
   startedAt: number;
 }
 
-/** Returns false if the Set repeats the model's previous one and must not be applied again. */
+/**
+ * Returns false if the Set repeats the previous one and must not be applied again. As in Telink's
+ * SDK, the models of an element share the previous TID.
+ */
 export function beginTransaction(
-  { node, elementIndex, model, message }: ModelRequest,
+  { node, elementIndex, message }: ModelRequest,
   tid: number,
 ): boolean {
   const { src, dst } = message;
-  const modelKey = getModelKey(elementIndex, model);
-  const previous = node.transactions[modelKey];
+
+  const previous = node.transactions[elementIndex];
   const now = performance.now();
   const isRepeated = previous?.src === src && previous.dst === dst && previous.tid === tid;
   if (isRepeated && now - previous.startedAt < TRANSACTION_DURATION_MS) return false;
-  node.transactions[modelKey] = { src, dst, tid, startedAt: now };
+  node.transactions[elementIndex] = { src, dst, tid, startedAt: now };
   return true;
 }

@@ -143,11 +143,21 @@ export function createDeviceState(spec: DeviceSpec, uuid: string): DeviceState {
     supportsHmac: spec.supportsHmac ?? true,
     replayListSize: spec.replayListSize ?? DEFAULT_REPLAY_LIST_SIZE,
     subscriptionCapacity: spec.subscriptionCapacity ?? 8,
+    maxConnectionCount: spec.maxConnectionCount ?? 8,
     sceneCapacity: spec.sceneCapacity ?? 16,
     temperatureRange: spec.temperatureRange ?? (type === 'white' ? [2200, 6500] : [1800, 6800]),
     pixelCount: spec.pixelCount ?? (type === 'pixel' ? 50 : 1),
   });
   if (provisioned) state.configuration = createCommissionedConfiguration(type, provisioned);
   if (provisioned?.appKey) state.onPowerUp = OnPowerUp.restore;
+  Object.assign(state.light, spec.light);
+  if (spec.utcOffsetMinutes !== undefined && state.settings.isPowered) {
+    state.time = {
+      ...state.time,
+      offsetMs: 0,
+      utcOffsetMinutes: spec.utcOffsetMinutes,
+      evaluatedUntil: Date.now(),
+    };
+  }
   return state;
 }

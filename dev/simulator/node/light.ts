@@ -63,7 +63,8 @@ export class Light {
   recallScene(sceneNumber: number, transition: TransitionFields): void {
     const scene = this.state.scenes[sceneNumber];
     if (!scene) return;
-    this.setState(scene, transition);
+    // No standard state holds the mode, so a scene has only saturation to tell color from white.
+    this.setState({ ...scene, mode: scene.saturation > 0 ? 'color' : scene.mode }, transition);
     this.state.currentScene = sceneNumber;
   }
 }

@@ -44,8 +44,8 @@ export class NodeClock {
     if (time !== null) this.node.vendorModel?.onTimeSet?.(previousTime);
   }
 
+  /** As in nRF Connect SDK, replacing a past change restores the offset of the last Time Set. */
   setZoneChange(zoneChange: NodeTimeState['zoneChange']): void {
-    this.node.state.time.utcOffsetMinutes = this.getUtcOffsetMinutes();
     this.node.state.time.zoneChange = zoneChange;
     this.invalidatePlan();
   }

@@ -25,7 +25,7 @@ export class SimulatedNode {
   stack: MeshStack | null = null;
   vendorModel: VendorModel | null = null;
   links: GattLink[] = [];
-  /** The previous Set of each model, by model key. */
+  /** The previous Set of each element, by element index. */
   transactions: Record<number, Transaction> = {};
   pendingDropCount = 0;
   /** The environment's revision at the last change of this node. */

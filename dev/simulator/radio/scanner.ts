@@ -17,6 +17,7 @@ const TIMER_TOLERANCE_MS = 2;
 const MAX_PROXIES_PER_NETWORK = 16;
 
 export function isAdvertising(node: SimulatedNode): boolean {
+  if (node.links.length >= node.settings.maxConnectionCount) return false;
   return node.isConnectable && !node.links.some((link) => link.service === 'provisioning');
 }
 

@@ -27,6 +27,7 @@ import { createScheduleRunner } from './schedules';
 import { observeCommands } from './status/commandObserver';
 import { HealthMonitor } from './status/healthMonitor';
 import { StatusStore } from './status/statusStore';
+import { restoreState } from './commands/restoreState';
 
 export interface ControllerOptions {
   kind: ControllerKind;
@@ -40,7 +41,6 @@ export interface ControllerOptions {
 }
 
 export interface ControllerComponents extends Omit<CommissioningDependencies, 'commissioningHost'> {
-  context: ControllerContext;
   commandExecutor: CommandExecutor;
   effectPlayer: EffectPlayer;
   disposeComponents: () => void;
@@ -73,9 +73,9 @@ export function createComponents(
   const status = new StatusStore(clock);
   const credentials = new NetworkCredentials(host);
   const [initialTid = 0] = getRandomBytes(1);
-  const link = new ProxyConnection({ host, scanner, credentials, initialTid, reportError });
+  const link = new ProxyConnection({ kind, host, scanner, credentials, initialTid, reportError });
   const shared = { kind, controllerId, host, link, status, isDeferringToGateway, reportError };
-  const healthMonitor = new HealthMonitor(shared);
+  const healthMonitor = new HealthMonitor({ ...shared, clock });
   const recordHealth = (deviceId: string, state: DeviceState): void =>
     healthMonitor.recordHealth(deviceId, state);
   const delivery = new MessageDelivery({
@@ -106,6 +106,7 @@ export function createComponents(
       const { retries } = await sendState(devices, state, UNDISPLAYED_DELAY);
       await retries;
     },
+    restoreState: (device) => restoreState(context, sender, device),
     async applyState(devices, displayed) {
       await sendState(
         devices,

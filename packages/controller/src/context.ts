@@ -53,6 +53,8 @@ export interface ControllerContext {
   ): Promise<void>;
   /** Sends a complete state and awaits its retries, without changing the displayed state. */
   sendState(devices: readonly Device[], state: LightState): Promise<void>;
+  /** Sends a device its displayed state, without overwriting a concurrent command. */
+  restoreState(device: Device): Promise<void>;
   /** `sendState`, and records `displayed` as the devices' state. */
   applyState(devices: readonly Device[], displayed: DisplayedState): Promise<void>;
   /** Ends effect streaming to these devices without sending anything. */

@@ -11,7 +11,7 @@ import { reportSyncStates } from './schedules/reportSyncStates';
 import type { StatusStore } from './status/statusStore';
 
 /** A phone is suspended a few seconds after it enters the background. */
-const FINISH_STREAMING_TIMEOUT_MS = 3_000;
+const RELEASE_TIMEOUT_MS = 3_000;
 
 export interface ControllerState extends ReconcilerState {
   /** Whether a mesh proxy is connected. */
@@ -67,10 +67,9 @@ export function createController(options: ControllerOptions): Controller {
     for (const commissioner of commissioners) commissioner.abortJobs();
     const reconcilerStop = reconciler.stop();
     if (link.isConnected()) {
-      await waitAtMost(
-        effectPlayer.finishStreaming().catch(reportError),
-        FINISH_STREAMING_TIMEOUT_MS,
-      );
+      // An interrupted Scene Store needs the connection to restore its light, which can start a stream.
+      const lastMessages = reconcilerStop.then(() => effectPlayer.finishStreaming());
+      await waitAtMost(lastMessages.catch(reportError), RELEASE_TIMEOUT_MS);
     }
     await Promise.all([link.stop(), reconcilerStop]);
     options.scanner.stopIdleScan();

@@ -10,6 +10,8 @@ import {
 
 /** Beyond this, devices that await a subscription get only their group's message. */
 const MAX_UNICAST_FALLBACK_COUNT = 50;
+/** Beyond this, avoiding a group's former member, which may be offline for good, is too slow. */
+const MAX_EXACT_DEVICE_COUNT = 8;
 
 /** Commands treat every device that is not a fan as a light. */
 export type ControlledKind = 'light' | 'fan';
@@ -102,7 +104,7 @@ function computeAddresses(
 ): number[] {
   const candidates = getCandidates(records, devices, isAffected).filter(
     ({ address }) =>
-      devices.length > MAX_UNICAST_FALLBACK_COUNT ||
+      devices.length > MAX_EXACT_DEVICE_COUNT ||
       !getFormerMembers(records)
         .get(address)
         ?.some((device) => isAffected(device) && !devices.includes(device)),

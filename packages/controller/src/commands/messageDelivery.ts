@@ -1,11 +1,11 @@
-import type { Device } from '@eavelight/api';
-import { countPdus, delay } from '@eavelight/mesh';
+import type { Device, NetworkRecords } from '@eavelight/api';
+import { countPdus, delay, isGroupAddress } from '@eavelight/mesh';
 
 import { waitUntil } from '../async';
 import type { CommandMessage, DeliveryOptions } from '../context';
 import type { ControllerHost } from '../host';
 import type { MeshLink, MessageOptions } from '../link/meshLink';
-import { getAddresses } from './addressing';
+import { getAddresses, getDevicesByAddress } from './addressing';
 
 /** More replies than this to one multicast would collide. */
 const MAX_ACKNOWLEDGED_DEVICE_COUNT = 50;
@@ -30,6 +30,21 @@ export interface MessageDeliveryOptions {
 
 function isRequired(message: CommandMessage, device: Device): boolean {
   return message.appliesTo(device) && (message.isRequiredBy?.(device) ?? true);
+}
+
+function getMessageAddresses(
+  records: NetworkRecords,
+  devices: readonly Device[],
+  message: CommandMessage,
+): number[] {
+  return getAddresses(records, devices.filter(message.appliesTo), message.appliesTo).filter(
+    (address) => {
+      const device = isGroupAddress(address)
+        ? undefined
+        : getDevicesByAddress(records.devices).get(address);
+      return !device || isRequired(message, device);
+    },
+  );
 }
 
 /** Multicasts a command's messages, then repeats them or retries the devices that missed them. */
@@ -84,7 +99,7 @@ export class MessageDelivery {
   ): Promise<void> {
     const records = this.options.host.getRecords();
     for (const message of messages) {
-      const addresses = getAddresses(records, devices.filter(message.appliesTo), message.appliesTo);
+      const addresses = getMessageAddresses(records, devices, message);
       const payloads = [...(message.preamble ?? []), message[plan.variant]];
       for (let index = 0; index < plan.transmissionCount; index++) {
         if (index > 0) await delay(TRANSMISSION_INTERVAL_MS, plan.messageOptions.signal);

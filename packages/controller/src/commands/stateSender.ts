@@ -29,24 +29,51 @@ export interface StateSenderOptions {
 
 /** Turns a state operation into messages for each type of device. */
 export class StateSender {
+  private readonly runningOperations = new Set<StateOperation>();
+
   constructor(private readonly options: StateSenderOptions) {}
 
   async sendOperation(operation: StateOperation, options: OperationOptions): Promise<Delivery> {
+    this.runningOperations.add(operation);
+    try {
+      return await this.transmitOperation(operation, options);
+    } finally {
+      this.runningOperations.delete(operation);
+    }
+  }
+
+  isSendingTo(deviceId: string): boolean {
+    return [...this.runningOperations].some(({ devices }) =>
+      devices.some(({ id }) => id === deviceId),
+    );
+  }
+
+  private async transmitOperation(
+    operation: StateOperation,
+    options: OperationOptions,
+  ): Promise<Delivery> {
     const { delivery, link, onSend } = this.options;
-    const transaction = { tid: link.createTid(), transitionTime: 0, delay: options.delay };
+    const createTransaction = (): Transaction => ({
+      tid: link.createTid(),
+      transitionTime: 0,
+      delay: options.delay,
+    });
     onSend();
     delivery.cancelRetries(operation.devices);
     if (operation.kind === 'power' || !operation.change.on) {
-      const message = createPowerMessage(operation.change.on, transaction);
+      const message = createPowerMessage(operation.change.on, createTransaction());
       return this.sendMessages(operation.devices, [message], options);
     }
     const { devices, change: state } = operation;
     const deliveries = [
-      await this.sendToLights(devices.filter(isDimmable), state, transaction, options),
+      await this.sendToLights(devices.filter(isDimmable), state, createTransaction, options),
       // Fans, and devices with only a power switch.
       await this.sendMessages(
         devices.filter((device) => !isDimmable(device) && (options.isFinal || isFan(device))),
-        [createPowerMessage(true, transaction), createFanSpeedMessage(state.fanSpeed, transaction)],
+        [
+          createPowerMessage(true, createTransaction()),
+          createFanSpeedMessage(state.fanSpeed, createTransaction()),
+        ],
         options,
       ),
     ];
@@ -56,11 +83,11 @@ export class StateSender {
   private async sendToLights(
     devices: readonly Device[],
     state: LightState,
-    transaction: Transaction,
+    createTransaction: () => Transaction,
     options: OperationOptions,
   ): Promise<Delivery> {
     if (state.mode !== 'effect') {
-      return this.sendMessages(devices, createLightMessages(state, transaction), options);
+      return this.sendMessages(devices, createLightMessages(state, createTransaction), options);
     }
     if (devices.length > 0) {
       const { isFinal, signal, previewEffect = null } = options;

@@ -11,7 +11,7 @@ import { waitUntil } from '../async';
 import { BLINK_SECONDS } from '../commands/commandExecutor';
 import { getUnprovisionedUuid } from '../link/scanner';
 import { getPermanentFailure } from './commissioningError';
-import { configureNode, type NewNode } from './configureNode';
+import { configureNode, type NewNode, sendMissedCommand } from './configureNode';
 import { Discovery } from './discovery';
 import { provisionNode } from './provisionNode';
 import type {
@@ -174,6 +174,7 @@ export class Commissioner {
       try {
         const node = await this.jobQueue.run(() => this.ensureProvisioned(request, signal), signal);
         await configureNode(this.dependencies, node, signal);
+        await sendMissedCommand(this.dependencies, node);
         return { stage: 'done', failure: null };
       } catch (error) {
         if (signal.aborted) return { stage: 'stopped', failure: null };

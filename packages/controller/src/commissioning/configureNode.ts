@@ -55,3 +55,13 @@ export async function configureNode(
     await configureOverDirectConnection(dependencies, node, signal);
   }
 }
+
+/** Gives a new light the state of a command that its group received during commissioning. */
+export async function sendMissedCommand(
+  { context, host }: CommissioningDependencies,
+  { deviceId }: NewNode,
+): Promise<void> {
+  const device = host.getRecords().devices[deviceId];
+  if (device?.kind !== 'light' || !context.status.getDisplayedState(deviceId)?.isManual) return;
+  await context.restoreState(device).catch((error: unknown) => context.reportError(error));
+}

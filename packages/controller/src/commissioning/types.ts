@@ -7,6 +7,7 @@ import type { ProxyConnection } from '../link/proxyConnection';
 import type { Scanner } from '../link/scanner';
 import type { DeviceConfigurator } from '../reconciler/deviceConfigurator';
 import type { Reconciler } from '../reconciler/reconciler';
+import type { ControllerContext } from '../context';
 
 export interface DiscoveredDevice {
   /** The mesh device UUID in hex. */
@@ -55,6 +56,7 @@ export interface CommissioningState {
 export interface CommissioningDependencies {
   host: ControllerHost;
   commissioningHost: CommissioningHost;
+  context: ControllerContext;
   scanner: Scanner;
   link: ProxyConnection;
   credentials: NetworkCredentials;

@@ -4,7 +4,8 @@ import { getDeviceGroups, getGroupDevices } from '@eavelight/core';
 import { getIds } from '../collections';
 
 export function isPixelLight(device: Device): boolean {
-  return device.pixelCount !== null;
+  // A new light's `pixelCount` is read only after its setup.
+  return device.scheduleSupport === 'rules' || device.pixelCount !== null;
 }
 
 export function isStandardColorLight(device: Device): boolean {

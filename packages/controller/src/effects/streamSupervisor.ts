@@ -1,15 +1,18 @@
-import type { LightState, NetworkRecords } from '@eavelight/api';
+import type { LightState, NetworkRecords, Device } from '@eavelight/api';
 import {
   findEffect,
   getTargetDevices,
   isLightStateAnimated,
   PREVIEW_EFFECT_ID,
+  type DisplayedState,
 } from '@eavelight/core';
 
 import { getIds, groupBy } from '../collections';
 import type { ControllerContext, ControllerKind } from '../context';
 import type { StreamSettings } from './keyframeStream';
 import type { StreamRegistry } from './streamRegistry';
+import { readPower } from '../status/readPower';
+import { isStandardColorLight } from './lightSelection';
 
 /**
  * How long a controller listens for another one's keyframes before it streams an effect that it did
@@ -18,6 +21,8 @@ import type { StreamRegistry } from './streamRegistry';
 const RESUME_DELAYS_MS: Record<ControllerKind, number> = { gateway: 1_000, phone: 5_000 };
 /** A gateway ignores keyframes this soon after a state change: they are the command's retries. */
 const COMMAND_RETRY_WINDOW_MS = 10_000;
+
+const MAX_TRUSTED_STATE_AGE_MS = 60_000;
 
 function isStreamCurrent(settings: StreamSettings, state: LightState | undefined): boolean {
   return (
@@ -142,11 +147,27 @@ export class StreamSupervisor {
       status.getDisplayedState(id),
     )) {
       if (!displayed) continue;
-      const { state } = displayed;
-      const effect = findEffect(state.effectId, records.effects);
-      if (effect && isLightStateAnimated(state, effect)) {
-        this.registry.startStream(lights, effect.id, { effect, brightness: state.brightness });
-      }
+      this.resumeStream(lights, displayed).catch((error: unknown) =>
+        this.context.reportError(error),
+      );
     }
+  }
+
+  private async resumeStream(lights: readonly Device[], displayed: DisplayedState): Promise<void> {
+    const { clock, host, link, status } = this.context;
+    const { state, changedAt } = displayed;
+    const effect = findEffect(state.effectId, host.getRecords().effects);
+    if (!effect || !isLightStateAnimated(state, effect)) return;
+
+    // Keyframes would turn on lights that a phone without internet has turned off since.
+    const sample = lights.find(
+      (light) => isStandardColorLight(light) && status.getHealth(light.id)?.state !== 'offline',
+    );
+    if (sample && clock.getTime() - changedAt > MAX_TRUSTED_STATE_AGE_MS) {
+      const isOn = await readPower(link, sample).catch(() => link.isConnected());
+      if (!isOn) return;
+    }
+    const unchangedLights = lights.filter(({ id }) => status.getDisplayedState(id) === displayed);
+    this.registry.startStream(unchangedLights, effect.id, { effect, brightness: state.brightness });
   }
 }

@@ -15,6 +15,7 @@ import type { MeshLink, MessageOptions, ResponseDecoder } from './meshLink';
 import type { NetworkCredentials } from './networkCredentials';
 import { ProxySelector } from './proxySelector';
 import type { Scanner } from './scanner';
+import type { ControllerKind } from '../context';
 
 const INITIAL_RECONNECTION_DELAY_MS = 500;
 const MAX_RECONNECTION_DELAY_MS = 15_000;
@@ -22,6 +23,7 @@ const MAX_RECONNECTION_DELAY_MS = 15_000;
 export const REQUEST_ATTEMPT_COUNT = 5;
 
 export interface ProxyConnectionOptions {
+  kind: ControllerKind;
   host: ControllerHost;
   scanner: Scanner;
   credentials: NetworkCredentials;
@@ -43,7 +45,12 @@ export class ProxyConnection implements MeshLink {
   private tid: number;
 
   constructor(private readonly options: ProxyConnectionOptions) {
-    this.selector = new ProxySelector(options.scanner, options.host, options.credentials);
+    this.selector = new ProxySelector(
+      options.scanner,
+      options.host,
+      options.credentials,
+      options.kind === 'phone',
+    );
     this.tid = options.initialTid;
   }
 

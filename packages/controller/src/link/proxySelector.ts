@@ -30,6 +30,8 @@ export class ProxySelector {
     private readonly scanner: Scanner,
     private readonly host: ControllerHost,
     private readonly credentials: NetworkCredentials,
+    /** False on a gateway: a new device may accept one connection, which its phone needs. */
+    private readonly acceptsNewDevices: boolean,
   ) {}
 
   /** Scans until a proxy advertises, and returns its peripheral ID. */
@@ -71,7 +73,8 @@ export class ProxySelector {
         localNode.matchesNode(content, meshAddress),
       );
       const configuration = device && records.configurations[device.id];
-      if (configuration && !isLateDevice(records.network, configuration)) return true;
+      const isAvailable = configuration && (configuration.isSetUp || this.acceptsNewDevices);
+      if (isAvailable && !isLateDevice(records.network, configuration)) return true;
       getForeignIdentities(records).add(identity);
       return false;
     };

@@ -59,8 +59,9 @@ export function createConfigurationPlanner(
       if (!host.getKeys()?.deviceKeys[device.id]) return [];
       return getConfigurationSteps(device, configuration, records).map((step) => ({
         key: getStepKey(step),
-        interruptionChange:
-          'address' in step ? getPartialSubscriptionChange(step, configuration) : undefined,
+        getInterruptionChange: () =>
+          'address' in step ? getPartialSubscriptionChange(step, configuration) : {},
+
         execute: (context) => executeStep(step, host, createClient(device, context), configuration),
       }));
     },

@@ -1,4 +1,4 @@
-import type { Device, DeviceState } from '@eavelight/api';
+import { type Device, type DeviceState, type DeviceConfiguration } from '@eavelight/api';
 import { isMeshError, KeyedSerialQueue, throwIfAborted } from '@eavelight/mesh';
 
 import type { ControllerHost } from '../host';
@@ -28,6 +28,18 @@ const CONNECTION_ERROR_CODES = [
 /** Whether `error` is due to this controller's connection, and so says nothing about a device. */
 export function isConnectionError(error: unknown): boolean {
   return CONNECTION_ERROR_CODES.some((code) => isMeshError(error, code));
+}
+
+/** Keeps the unsubscriptions that another controller recorded between `before` and `after`. */
+function mergeConcurrentChange(
+  change: ConfigurationChange,
+  before: DeviceConfiguration,
+  after = before,
+): ConfigurationChange {
+  const groupAddresses = change.groupAddresses?.filter(
+    (address) => after.groupAddresses.includes(address) || !before.groupAddresses.includes(address),
+  );
+  return groupAddresses ? { ...change, groupAddresses } : change;
 }
 
 /** Executes a planner's steps on one device and records what the device acknowledged. */
@@ -81,10 +93,20 @@ export class DeviceConfigurator {
           }
           change = { ...change, ...(await step.execute({ configuration, signal })) };
         } catch (error) {
+          // A device can refuse a step that another controller has completed and gone beyond.
+          const latest = this.options.host.getRecords().configurations[deviceId];
+          if (
+            error instanceof ConfigurationError &&
+            latest?.keyGeneration !== savedConfiguration.keyGeneration
+          )
+            return;
           const isAttempt = !signal.aborted && !isConnectionError(error);
           const failureChange = isAttempt ? step.getFailureChange?.(configuration) : undefined;
-          change = { ...change, ...step.interruptionChange, ...failureChange };
+          change = { ...change, ...step.getInterruptionChange?.(), ...failureChange };
           throw error;
+        } finally {
+          const latest = this.options.host.getRecords().configurations[deviceId];
+          change = mergeConcurrentChange(change, savedConfiguration, latest);
         }
         previousStep = step;
         // Other steps can be repeated after a crash, but only under the keys that the device has.

@@ -18,7 +18,7 @@ export interface ReconcilerStep {
   /** Returns what the device acknowledged. Rejecting ends this planner's work on the device. */
   execute(context: StepContext): Promise<ConfigurationChange>;
   /** What to record when `execute` rejects for any reason. */
-  interruptionChange?: ConfigurationChange;
+  getInterruptionChange?(): ConfigurationChange;
   /** What to record when `execute` rejects while the mesh is still connected. */
   getFailureChange?(configuration: DeviceConfiguration): ConfigurationChange;
 }

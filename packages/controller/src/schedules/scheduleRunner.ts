@@ -11,10 +11,13 @@ import { createCoalescedTask, subscribeToMinutes } from './timers';
 import { displayTransitions } from './transitions/displayTransitions';
 import { resumeSchedule } from './transitions/restoreState';
 import { TransitionSender } from './transitions/transitionSender';
+import { WriterElection } from './tables/writerElection';
 
-function createPlanner(context: ControllerContext, clocks: ClockAuditor): StepPlanner {
-  const tables = new TablePlanner(context);
-
+function createPlanner(
+  context: ControllerContext,
+  clocks: ClockAuditor,
+  tables: TablePlanner,
+): StepPlanner {
   /** Only edits count: a light that misses an extension or a clock check still has its schedules. */
   function getFailureChange({ id }: DeviceConfiguration): ConfigurationChange {
     const saved = context.host.getRecords().configurations[id];
@@ -40,6 +43,7 @@ export function createScheduleRunner(context: ControllerContext): ScheduleRunner
   const { requestRun: requestUpdate, cancelRun: cancelUpdate } =
     createCoalescedTask(updateSchedules);
   const clocks = new ClockAuditor(context);
+  const election = new WriterElection(context);
   const sender = context.kind === 'gateway' ? new TransitionSender(context, requestUpdate) : null;
   const subscriptions = [
     host.subscribe(requestUpdate),
@@ -70,11 +74,12 @@ export function createScheduleRunner(context: ControllerContext): ScheduleRunner
   }
 
   return {
-    planner: createPlanner(context, clocks),
+    planner: createPlanner(context, clocks, new TablePlanner(context, election)),
     resumeSchedule: (target) => resumeSchedule(context, target),
     dispose() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       clocks.dispose();
+      election.dispose();
       sender?.dispose();
       cancelUpdate();
     },

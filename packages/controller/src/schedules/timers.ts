@@ -1,6 +1,7 @@
 import type { Clock } from '@eavelight/core';
 
 export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Keeps work that visits every device from running for each acknowledgment of a large sync. */
 const COALESCING_INTERVAL_MS = 1_000;

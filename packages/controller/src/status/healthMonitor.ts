@@ -1,12 +1,14 @@
 import type { Device, DeviceState } from '@eavelight/api';
-import { DEFAULT_LIGHT_STATE, getTargetDevices } from '@eavelight/core';
-import { delay, Emitter, GenericOnOffGet, GenericOnOffStatus, isMeshError } from '@eavelight/mesh';
+import { DEFAULT_LIGHT_STATE, getTargetDevices, type Clock } from '@eavelight/core';
+import { delay, Emitter, isMeshError } from '@eavelight/mesh';
 
 import { runConcurrently } from '../async';
 import { getDevicesByAddress } from '../commands/addressing';
 import type { ControllerHost } from '../host';
 import type { MeshLink } from '../link/meshLink';
 import type { StatusStore } from './statusStore';
+import { readPower } from './readPower';
+import { getTableRecord } from '../schedules/tables/tableRecord';
 
 const POLL_CONCURRENCY = 3;
 /** Each worker's pause before a request, so that polling takes under 20 PDUs in 10 s. */
@@ -18,6 +20,7 @@ const POLL_SUSPENSION_MS = 10_000;
 const HEALTH_REFRESH_INTERVAL_MS = 10 * 60_000;
 
 export interface HealthMonitorOptions {
+  clock: Clock;
   host: ControllerHost;
   link: MeshLink;
   status: StatusStore;
@@ -100,25 +103,24 @@ export class HealthMonitor {
   private async pollDevice(device: Device, signal: AbortSignal): Promise<void> {
     this.lastPollTimes.set(device.id, Date.now());
     try {
-      const { presentOnOff, targetOnOff } = await this.options.link.request(
-        device.meshAddress,
-        GenericOnOffGet.encode({}),
-        (payload) => GenericOnOffStatus.decode(payload),
-        { priority: 'background', signal },
-      );
-      if (!this.isSuspended()) this.correctPower(device, targetOnOff ?? presentOnOff);
+      const isOn = await readPower(this.options.link, device, signal);
+      if (!this.isSuspended()) this.correctPower(device, isOn);
     } catch (error) {
       if (isMeshError(error, 'responseTimeout')) this.recordHealth(device.id, 'offline');
       else this.options.reportError(error);
     }
   }
 
-  private correctPower({ id: deviceId, pixelCount }: Device, on: boolean): void {
-    const { status } = this.options;
+  private correctPower({ id: deviceId }: Device, on: boolean): void {
+    const { clock, host, status } = this.options;
     const displayed = status.getDisplayedState(deviceId);
     const { state = DEFAULT_LIGHT_STATE, changedAt = 0, isManual = false } = displayed ?? {};
-    // A standard light reports off during the dark phase of a strobe.
-    if (state.on === on || (state.on && state.mode === 'effect' && pixelCount === null)) return;
+    // A light runs a transition by its own clock, which can be seconds behind.
+    if (state.on === on || Math.abs(clock.getTime() - changedAt) < POLL_SUSPENSION_MS) return;
+    // An interrupted Scene Store leaves a light on until its write is repeated.
+    const configuration = host.getRecords().configurations[deviceId];
+    if (on && displayed && configuration && getTableRecord(configuration).pendingDigest !== null)
+      return;
     // The correction keeps its date, so any later command or transition still replaces it.
     const corrected = { state: { ...state, on }, changedAt: changedAt + 1, isManual };
     status.setDisplayedState([deviceId], corrected, 'local');

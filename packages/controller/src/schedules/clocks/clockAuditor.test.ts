@@ -127,3 +127,14 @@ describe('a network of 150 lights', () => {
     expect(network.errors).toEqual([]);
   });
 });
+
+test('a light keeps daylight saving time when it receives the next offset change', async () => {
+  const network = createScheduledNetwork({ A: 'colorWhite' });
+  network.addSchedule();
+  await network.syncOnce();
+
+  network.setTime('2027-03-20T12:00');
+  await network.syncOnce();
+
+  expect(network.getNode('A').utcOffsetMinutes).toBe(-360);
+});

@@ -7,8 +7,8 @@ import type { ReconcilerStep } from '../../reconciler/step';
 import type { StatusChange } from '../../status/statusStore';
 import type { DeviceSession } from '../requestFromDevice';
 import { MINUTE_MS } from '../timers';
-import { restoreAfterClockLoss } from '../transitions/restoreState';
-import { checkClock, setClock } from './deviceClock';
+import { applyMissedTransition } from '../transitions/restoreState';
+import { type ClockReading, readClock, setClock } from './deviceClock';
 
 /** An audit reads at most this many clocks, and all the others only if one of them is wrong. */
 export const CLOCK_SAMPLE_SIZE = 50;
@@ -76,6 +76,7 @@ export class ClockAuditor {
   getStep(device: Device): ReconcilerStep | null {
     const { audit, context } = this;
     if (!audit || device.scheduleSupport === 'none' || !this.isDue(device.id)) return null;
+    if (context.isDeferringToGateway()) return null;
     return {
       key: 'clock',
       execute: async ({ signal }) => {
@@ -102,18 +103,20 @@ export class ClockAuditor {
 
   private async correctClock(session: DeviceSession, audit: Audit): Promise<void> {
     const { context, device } = session;
+    let reading: ClockReading;
     try {
-      if (await checkClock(session)) return;
+      reading = await readClock(session);
     } catch (error) {
       if (!isMeshError(error, 'responseTimeout')) throw error;
       // An unpowered light is not a failure. It is checked when it next sends a message.
       this.silentIdsByAddress.set(device.meshAddress, device.id);
       return;
     }
+    if (reading.condition === 'accurate') return;
     if (audit.unsampledIds.size > 0) context.requestReconciliation();
     audit.unsampledIds.clear();
     const powerUpTime = Math.max(this.connectionTime, audit.startTime - DETECTION_DELAY_MS);
-    await restoreAfterClockLoss(context, device, powerUpTime);
+    await applyMissedTransition(context, device, reading, powerUpTime);
     await setClock(session);
   }
 

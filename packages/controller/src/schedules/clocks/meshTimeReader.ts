@@ -18,7 +18,14 @@ export function startMeshTimeReader(
   const abortController = new AbortController();
   const { signal } = abortController;
   const credentials = new NetworkCredentials(host);
-  const link = new ProxyConnection({ host, scanner, credentials, initialTid: 0, reportError });
+  const link = new ProxyConnection({
+    kind: 'gateway',
+    host,
+    scanner,
+    credentials,
+    initialTid: 0,
+    reportError,
+  });
 
   function reportError(error: unknown): void {
     if (!isMeshError(error)) onError(error);

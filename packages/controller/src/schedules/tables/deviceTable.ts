@@ -11,8 +11,8 @@ export interface TableWrite extends DeviceSession {
   mode: WriteMode;
   /** What the device last acknowledged. */
   record: TableRecord;
-  /** Undoes the change of the visible state that Scene Store needs. */
-  restoreState: () => Promise<void>;
+  /** Starts as a copy of the record's. The write updates it with each Scene Store. */
+  sceneDigests: TableRecord['sceneDigests'];
 }
 
 export type WriteResult =
@@ -27,5 +27,7 @@ export interface DeviceTable {
   validUntil: number | null;
   /** The rules table, which several pixel lights can receive at once. */
   rulesBytes?: Uint8Array;
+  /** The states that a standard light must show in order to store them. */
+  sceneDigests?: readonly string[];
   writeToDevice: (write: TableWrite) => Promise<WriteResult>;
 }

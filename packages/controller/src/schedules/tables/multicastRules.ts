@@ -1,20 +1,11 @@
-import type { NetworkRecords } from '@eavelight/api';
-import { getDeviceGroups, getGroupDevices } from '@eavelight/core';
+import { getGroupDevices } from '@eavelight/core';
 
 import type { ControllerContext } from '../../context';
 import { multicastTable } from '../../vendor';
+import { getFormerMembers } from '../../commands/addressing';
 
 /** Multicast segments are transmitted three times, so fewer lights are cheaper one by one. */
 const MIN_MULTICAST_LIGHT_COUNT = 4;
-
-/** A light that left the group but still subscribes to it would commit the group's table. */
-function hasFormerMember(records: NetworkRecords, address: number): boolean {
-  return Object.values(records.configurations).some(
-    ({ id, groupAddresses }) =>
-      groupAddresses.includes(address) &&
-      !getDeviceGroups(records, id).some(({ meshGroupAddress }) => meshGroupAddress === address),
-  );
-}
 
 /** Sends a table once to each group or zone whose pixel lights all need that same table. */
 export async function multicastRules(
@@ -37,7 +28,8 @@ export async function multicastRules(
 
   for (const { address, lights } of destinations) {
     const [bytes, ...otherTables] = new Set(lights.map(({ id }) => unsentBytes.get(id)));
-    if (!bytes || otherTables.length > 0 || hasFormerMember(records, address)) continue;
+    // A light that left the group but still subscribes to it would commit the group's table.
+    if (!bytes || otherTables.length > 0 || getFormerMembers(records).has(address)) continue;
     await multicastTable(link, address, { tableId: 'schedules', bytes }, signal);
     for (const { id } of lights) unsentBytes.delete(id);
   }

@@ -18,6 +18,8 @@ import {
   SceneRegisterStatus,
   SceneStatusCode,
   SceneStore,
+  throwIfAborted,
+  MeshError,
 } from '@eavelight/mesh';
 
 import { isFan } from '../../commands/addressing';
@@ -42,6 +44,7 @@ const MAX_SCENE_NUMBER = 0xffff;
 const MAX_STORE_ATTEMPT_COUNT = 3;
 /** A light acknowledges a Set before its `delay` field has elapsed, and only then changes. */
 const SET_COMPLETION_MS = 100;
+const COMMAND_PAUSE_MS = 5_000;
 
 /**
  * Returns the scene for each of `states`. Numbers derive from the state, so an entry means the same
@@ -79,7 +82,7 @@ async function checkVisibleState(
 ): Promise<boolean> {
   const transaction = { tid: 0, transitionTime: 0, delay: 0 };
   const messages = isDimmable(device)
-    ? createLightMessages(state, transaction)
+    ? createLightMessages(state, () => transaction)
     : [
         isFan(device)
           ? createFanSpeedMessage(state.fanSpeed, transaction)
@@ -95,17 +98,45 @@ async function checkVisibleState(
   return messages.some(({ isAcknowledgment }) => isAcknowledgment(status));
 }
 
+async function showScene(
+  { context, device, signal }: TableWrite,
+  state: LightState,
+): Promise<void> {
+  throwIfAborted(signal);
+  // A scene holds color and temperature but no mode, so a white one must not keep an old color.
+  if (state.mode === 'white' && hasColor(device) && hasTemperature(device)) {
+    await context.sendState([device], { ...state, mode: 'color', r: 255, g: 255, b: 255 });
+  }
+  await context.sendState([device], state);
+}
+
+/** Shows the user's commands, and resolves once they pause. */
+async function yieldToCommands({ context, device, signal }: TableWrite): Promise<void> {
+  await context.restoreState(device);
+  for (;;) {
+    const displayed = context.status.getDisplayedState(device.id);
+    await delay(COMMAND_PAUSE_MS, signal);
+    if (displayed === context.status.getDisplayedState(device.id)) return;
+  }
+}
+
 /** Scene Store saves the visible state. Returns false if the register is full. */
 async function storeScene(
   write: TableWrite,
-  { sceneNumber, state }: StoredScene,
+  { sceneNumber, digest, state }: StoredScene,
 ): Promise<boolean> {
   const { context, device } = write;
-  for (let attemptCount = 0; attemptCount < MAX_STORE_ATTEMPT_COUNT; attemptCount++) {
+  for (let failureCount = 0; failureCount < MAX_STORE_ATTEMPT_COUNT;) {
     const displayed = context.status.getDisplayedState(device.id);
-    await context.sendState([device], state);
-    if (context.status.getHealth(device.id)?.state === 'offline') continue;
+    await showScene(write, state);
+    if (context.status.getHealth(device.id)?.state === 'offline') {
+      throw new MeshError(
+        'responseTimeout',
+        `Device ${device.id} did not acknowledge scene ${sceneNumber}.`,
+      );
+    }
     await delay(SET_COMPLETION_MS, write.signal);
+    delete write.sceneDigests[sceneNumber];
     const { status } = await requestFromDevice(
       write,
       SceneStore.encode({ sceneNumber }),
@@ -116,7 +147,14 @@ async function storeScene(
     if (status === SceneStatusCode.registerFull) return false;
     // A command or one of the light's own entries may have changed the state before the Store.
     const isIntact = await checkVisibleState(write, state);
-    if (isIntact && displayed === context.status.getDisplayedState(device.id)) return true;
+    if (displayed !== context.status.getDisplayedState(device.id)) {
+      await yieldToCommands(write);
+    } else if (isIntact) {
+      write.sceneDigests[sceneNumber] = digest;
+      return true;
+    } else {
+      failureCount++;
+    }
   }
   throw new Error(`Device ${device.id} did not keep the state of scene ${sceneNumber}`);
 }
@@ -168,6 +206,6 @@ export async function storeMissingScenes(
     }
     return { obsoleteNumbers };
   } finally {
-    if (missingScenes.length > 0) await write.restoreState();
+    if (missingScenes.length > 0) await write.context.restoreState(write.device);
   }
 }

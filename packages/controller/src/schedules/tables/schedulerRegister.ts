@@ -1,4 +1,4 @@
-import type { CompiledEntry } from '@eavelight/core';
+import { type CompiledEntry, getZoneRules, replayEntries } from '@eavelight/core';
 import {
   bytesToHex,
   hexToBytes,
@@ -15,6 +15,7 @@ import {
 } from '@eavelight/mesh';
 
 import { type DeviceSession, requestFromDevice } from '../requestFromDevice';
+import { DAY_MS } from '../timers';
 
 /** A Scheduler Action Set with index 0, as hex, so that entries compare across indexes. */
 export type EncodedEntry = string;
@@ -53,6 +54,33 @@ export function encodeEntry(entry: CompiledEntry, sceneNumber: number | null): E
     sceneNumber: sceneNumber ?? 0,
   });
   return bytesToHex(payload);
+}
+
+function decodeEntry(encoded: EncodedEntry | null): CompiledEntry | null {
+  const entry = encoded === null ? null : SchedulerActionSet.decode(hexToBytes(encoded));
+  return (
+    entry && {
+      year: entry.year === SchedulerWildcard.year ? null : 2000 + entry.year,
+      monthMask: entry.month,
+      dayOfMonth: entry.day === SchedulerWildcard.day ? null : entry.day,
+      weekdayMask: entry.dayOfWeek,
+      minuteOfDay: entry.hour * 60 + entry.minute,
+      second: entry.second,
+      actionKey: entry.action === SchedulerAction.recallScene ? String(entry.sceneNumber) : null,
+    }
+  );
+}
+
+/** The scene that `register` last recalled in the day before `time`, or null if it left the light off. */
+export function getLastAction(
+  register: SchedulerRegister,
+  timezone: string,
+  time: number,
+): string | null {
+  const entries = register.flatMap((entry) => decodeEntry(entry) ?? []);
+  return (
+    replayEntries(entries, getZoneRules(timezone), time - DAY_MS, time).at(-1)?.actionKey ?? null
+  );
 }
 
 function encodeStatus(status: MessageValues<typeof SchedulerActionStatus>): EncodedEntry | null {

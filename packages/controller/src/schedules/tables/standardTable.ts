@@ -6,8 +6,8 @@ import {
   getCompiledTable,
   getScheduleCalendar,
   getStoredState,
-  memoizeByIdentity,
   type ScheduleSet,
+  type ResolvedSchedule,
 } from '@eavelight/core';
 
 import { writeOffsetChange } from '../clocks/deviceClock';
@@ -80,9 +80,21 @@ export const EMPTY_STANDARD_TABLE: DeviceTable = {
     writeContents(write, { entries: [], scenes: [], offsetChangeTime: null }),
 };
 
-const getActionKeys = memoizeByIdentity(
-  ({ entries }: CompiledTable) => new Set(entries.flatMap(({ actionKey }) => actionKey ?? [])),
-);
+/**
+ * The schedules whose scenes a light stores. If the register has room, that includes those that no
+ * entry recalls yet, so that the light flashes when they are saved and not months later.
+ */
+function selectStoredSchedules(
+  { schedules }: ScheduleSet,
+  { entries }: CompiledTable,
+  sceneCapacity: number,
+): ResolvedSchedule[] {
+  const withScene = schedules.filter(({ actionKey }) => actionKey !== null);
+  if (new Set(withScene.map(({ actionKey }) => actionKey)).size <= sceneCapacity) return withScene;
+  return withScene.filter(({ actionKey }) =>
+    entries.some((entry) => entry.actionKey === actionKey),
+  );
+}
 
 /** Returns null if the base of `set` does not fit the light. */
 export function getStandardTable(
@@ -99,30 +111,25 @@ export function getStandardTable(
     sceneCapacity,
   );
   if (!compiled) return null;
-  const recalledSchedules = set.schedules.filter(
-    ({ actionKey }) => actionKey !== null && getActionKeys(compiled).has(actionKey),
-  );
-  const states = recalledSchedules.map((schedule) => getStoredState(records, schedule, deviceId));
+  const storedSchedules = selectStoredSchedules(set, compiled, sceneCapacity);
+  const states = storedSchedules.map((schedule) => getStoredState(records, schedule, deviceId));
   const spreadColors = states.flatMap(({ r, g, b }) => [r, g, b]);
 
   return getCachedTable(set, today, `scheduler ${sceneCapacity} ${spreadColors.join()}`, () => {
     const scenes = numberScenes(states);
     const numbersByActionKey = new Map(
-      recalledSchedules.map(({ actionKey }, index) => [actionKey, scenes[index]?.sceneNumber]),
+      storedSchedules.map(({ actionKey }, index) => [actionKey, scenes[index]?.sceneNumber]),
     );
     const entries = compiled.entries.map((entry) =>
       encodeEntry(entry, numbersByActionKey.get(entry.actionKey) ?? null),
     );
     const offsetChangeTime = compiled.offsetChange?.time ?? null;
     const { validUntil } = compiled;
+    const sceneDigests = scenes.map(({ digest }) => digest);
     return {
-      digest: computeDigest([
-        entries,
-        scenes.map(({ digest }) => digest),
-        offsetChangeTime,
-        validUntil,
-      ]),
+      digest: computeDigest([entries, sceneDigests, offsetChangeTime, validUntil]),
       validUntil,
+      sceneDigests,
       writeToDevice: (write) =>
         writeContents(write, { entries, scenes: [...new Set(scenes)], offsetChangeTime }),
     };

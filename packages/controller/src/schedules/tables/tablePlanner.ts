@@ -13,7 +13,7 @@ import {
   type TableTarget,
   isDeferredToDaytime,
 } from './tableTarget';
-import { type WriterElection } from './writerElection';
+import type { WriterElection } from './writerElection';
 import { getLastAction } from './schedulerRegister';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -156,6 +156,7 @@ export class TablePlanner {
     );
     if (!isLeftToGateway) {
       await applyWrittenSchedules(context, device, storedSet, {
+        hadTable: record.digest !== null,
         wasOutdated: isEdit || hadExpired,
         hasOtherLastAction: action !== previousAction,
       });

@@ -8,6 +8,7 @@ import {
   markFingerprint,
   memoizeByIdentity,
   type ScheduleSet,
+  formatInTimezone,
 } from '@eavelight/core';
 
 import type { ConfigurationChange } from '../../reconciler/step';
@@ -15,6 +16,10 @@ import type { DeviceTable } from './deviceTable';
 import { EMPTY_PIXEL_TABLE, getPixelTable } from './pixelTable';
 import { EMPTY_STANDARD_TABLE, getStandardTable } from './standardTable';
 import { getTableRecord } from './tableRecord';
+import { DAY_MS } from '../timers';
+
+const FIRST_DAYTIME_HOUR = 9;
+const LAST_DAYTIME_HOUR = 20;
 
 /** A table that a device should hold and has not acknowledged. */
 export interface TableTarget {
@@ -108,4 +113,22 @@ export function getWriteAheadChange(
     scheduleFailureCount: 0,
     scheduleTable: JSON.stringify({ ...record, pendingDigest: digest }),
   };
+}
+
+/** An extension that would flash the light at night waits for the day, if the table lasts that long. */
+export function isDeferredToDaytime(
+  { isEdit, table }: TableTarget,
+  configuration: DeviceConfiguration,
+  timezone: string,
+  now: number,
+): boolean {
+  const { scheduleValidUntil } = configuration;
+  const validUntil = scheduleValidUntil === null ? Infinity : Date.parse(scheduleValidUntil);
+  const isExtension = !isEdit && validUntil < (table.validUntil ?? Infinity);
+  if (!isExtension || validUntil < now + DAY_MS) return false;
+
+  const storedDigests = Object.values(getTableRecord(configuration).sceneDigests);
+  if (!table.sceneDigests?.some((digest) => !storedDigests.includes(digest))) return false;
+  const hour = Number(formatInTimezone(now, timezone, 'H'));
+  return hour < FIRST_DAYTIME_HOUR || hour > LAST_DAYTIME_HOUR;
 }

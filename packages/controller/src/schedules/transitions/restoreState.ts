@@ -12,6 +12,8 @@ import type { ControllerContext } from '../../context';
 import { MINUTE_MS } from '../timers';
 import { displayLastTransition } from './displayTransitions';
 import { getRunningSet } from './scheduledState';
+import type { ClockReading } from '../clocks/deviceClock';
+import { readPower } from '../../status/readPower';
 
 /** The furthest that recompiling moves a sun entry: rounding, a month's drift and a DST change. */
 const MAX_ENTRY_SHIFT_MS = 150 * MINUTE_MS;
@@ -57,12 +59,13 @@ export async function resumeSchedule(
 }
 
 /**
- * Replaces the transitions that a light missed without its clock. An active occurrence also
- * replaces a manual change from before `powerUpTime`.
+ * Sends the last transition to a light whose clock made it miss that. After a power cut, an active
+ * occurrence also replaces a manual change from before `powerUpTime`.
  */
-export async function restoreAfterClockLoss(
+export async function applyMissedTransition(
   context: ControllerContext,
   device: Device,
+  reading: ClockReading,
   powerUpTime: number,
 ): Promise<void> {
   const scheduled = displayLastTransition(
@@ -71,40 +74,49 @@ export async function restoreAfterClockLoss(
     [device.id],
   );
   const displayed = context.status.getDisplayedState(device.id);
-  if (!scheduled || !displayed) return;
-  const needsState = displayed.isManual
-    ? scheduled.phase === 'active' && displayed.changedAt < powerUpTime
-    : // A pixel light restores itself on Time Set.
-      device.scheduleSupport !== 'rules' || displayed.state.on !== scheduled.state.on;
-  if (needsState) await applyScheduledState(context, [device], scheduled.state);
+  if (!scheduled || !displayed || scheduled.phase === 'expired') return;
+  if (reading.condition === 'drifted' && reading.time >= scheduled.changedAt) return;
+
+  // A pixel light applies the transition itself on Time Set, unless a Set has preceded that.
+  const isPixelLight = device.scheduleSupport === 'rules';
+  if (!displayed.isManual) {
+    if (!isPixelLight || displayed.state.on !== scheduled.state.on)
+      await applyScheduledState(context, [device], scheduled.state);
+  } else if (reading.condition === 'lost' && scheduled.phase === 'active') {
+    if (displayed.changedAt < powerUpTime)
+      await applyScheduledState(context, [device], scheduled.state);
+    else if (isPixelLight) await context.restoreState(device);
+  }
 }
 
-/** Sends the displayed state again, after a Scene Store replaced it. */
-export function restoreDisplayedState(context: ControllerContext, device: Device): Promise<void> {
-  return context.sendState(
-    [device],
-    context.status.getDisplayedState(device.id)?.state ?? DEFAULT_LIGHT_STATE,
-  );
+interface TableReplacement {
+  hadTable: boolean;
+  /** The previous table had other schedules, or had expired. */
+  wasOutdated: boolean;
+  /** The previous Scheduler entries and the new ones disagree about the present state. */
+  hasOtherLastAction: boolean;
 }
 
-/**
- * A light acts only on future transitions, so this gives it the state that `set` has now.
- * `wasOutdated`: its previous table had other schedules, or had expired.
- */
+/** A light acts only on future transitions, so this gives it the state that `set` has now. */
 export async function applyWrittenSchedules(
   context: ControllerContext,
   device: Device,
   set: ScheduleSet,
-  wasOutdated: boolean,
+  { hadTable, wasOutdated, hasOtherLastAction }: TableReplacement,
 ): Promise<void> {
   const scheduled = displayLastTransition(context, set, [device.id]);
-  if (context.status.getDisplayedState(device.id)?.isManual || scheduled?.phase === 'expired')
+  if (context.status.getDisplayedState(device.id)?.isManual) {
+    // The previous table may have turned the light on since, and nothing would turn it off.
+    if (wasOutdated && hadTable && (await readPower(context.link, device)))
+      await context.restoreState(device);
     return;
-  const mayHaveSkippedEntry =
-    device.scheduleSupport === 'scheduler' &&
+  }
+  if (scheduled?.phase === 'expired') return;
+  const hasSkippedEntry =
+    hasOtherLastAction &&
     scheduled?.followsSun === true &&
     context.clock.getTime() - scheduled.changedAt < MAX_ENTRY_SHIFT_MS;
-  if (wasOutdated || mayHaveSkippedEntry) {
+  if (wasOutdated || hasSkippedEntry) {
     await applyScheduledState(
       context,
       [device],

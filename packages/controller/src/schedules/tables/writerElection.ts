@@ -1,0 +1,82 @@
+import {
+  readOpcode,
+  SceneRegisterGet,
+  SceneStore,
+  SchedulerActionGet,
+  SchedulerActionSet,
+  SchedulerGet,
+  SchedulerStatus,
+  SchedulerActionStatus,
+  SceneRegisterStatus,
+} from '@eavelight/mesh';
+
+import type { ControllerContext } from '../../context';
+
+/** Longer than a writer can wait for its limiter. */
+const SILENCE_TIMEOUT_MS = 15_000;
+const WRITE_OPCODES = new Set<number | null>(
+  [
+    SchedulerGet,
+    SchedulerActionGet,
+    SchedulerActionSet,
+    SchedulerStatus,
+    SchedulerActionStatus,
+    SceneRegisterGet,
+    SceneStore,
+    SceneRegisterStatus,
+  ].map(({ opcode }) => opcode),
+);
+
+/**
+ * Lets one controller at a time write to standard lights: the one with the highest address. Two
+ * would store each other's visible states as scenes.
+ */
+export class WriterElection {
+  private readonly writes = new Set<AbortController>();
+  private readonly unsubscribe: () => void;
+  private silenceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly context: ControllerContext) {
+    this.unsubscribe = context.link.subscribeToMessages(({ src, dst, payload }) => {
+      // A proxy does not relay requests to itself, so replies count too.
+      const hasPrecedence = Math.max(src, dst) > (context.host.getLease()?.address ?? Infinity);
+      if (hasPrecedence && WRITE_OPCODES.has(readOpcode(payload))) this.suspendWrites();
+    });
+  }
+
+  isSuspended(): boolean {
+    return this.silenceTimer !== undefined;
+  }
+
+  /** The signal that `writeTable` receives also aborts when another controller takes over. */
+  async runWrite<Result>(
+    signal: AbortSignal,
+    writeTable: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const write = new AbortController();
+    const abortWrite = (): void => write.abort();
+    if (signal.aborted || this.isSuspended()) abortWrite();
+    signal.addEventListener('abort', abortWrite);
+    this.writes.add(write);
+    try {
+      return await writeTable(write.signal);
+    } finally {
+      signal.removeEventListener('abort', abortWrite);
+      this.writes.delete(write);
+    }
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+    clearTimeout(this.silenceTimer);
+  }
+
+  private suspendWrites(): void {
+    for (const write of this.writes) write.abort();
+    clearTimeout(this.silenceTimer);
+    this.silenceTimer = setTimeout(() => {
+      this.silenceTimer = undefined;
+      this.context.requestReconciliation();
+    }, SILENCE_TIMEOUT_MS);
+  }
+}
