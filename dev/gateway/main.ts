@@ -10,7 +10,7 @@ const { values, positionals: stateDirectories } = parseArgs({
   allowPositionals: true,
   options: {
     'server-url': { type: 'string' },
-    'simulator-url': { type: 'string', default: 'http://127.0.0.1:5060' },
+    'simulator-url': { type: 'string', default: 'http://127.0.0.1:5080' },
   },
 });
 

@@ -10,7 +10,7 @@ import { ROOT_DIRECTORY, type RunningProcess, startProcess } from './childProces
 import { checkPort, checkServerPackages } from './prerequisites';
 
 const HOST = String(process.env.DEV_HOST || '127.0.0.1');
-const PORTS = { api: 5050, simulator: 5060, console: 5070, app: 8081 };
+const PORTS = { api: 5050, simulator: 5080, console: 5070, app: 8081 };
 const API_URL = `http://${HOST}:${PORTS.api}`;
 const SIMULATOR_URL = `http://${HOST}:${PORTS.simulator}`;
 const CONSOLE_URL = `http://${HOST}:${PORTS.console}/console/`;

@@ -6,7 +6,7 @@ import { startSimulatorServer } from './server';
 import { getErrorMessage } from './server/getErrorMessage';
 
 const argumentsSchema = z.object({
-  port: z.coerce.number().int().min(0).max(65_535).default(5060),
+  port: z.coerce.number().int().min(0).max(65_535).default(5080),
   'api-url': z.url().optional(),
   'state-file': z.string().optional(),
   latency: z.enum(['realistic', 'none']).optional(),
