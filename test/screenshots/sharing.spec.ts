@@ -28,6 +28,11 @@ const test = baseTest.extend<{ network: SeededNetwork; phone: Page }>({
   },
 });
 
+async function captureWithText(phone: Page, text: string, name: string) {
+  await expect(phone.getByText(text).last()).toBeVisible();
+  await captureScreen(phone, name);
+}
+
 async function captureSection(phone: Page, heading: string, name: string) {
   await phone
     .getByRole('heading', { name: heading, exact: true })
@@ -40,7 +45,7 @@ test('settings and the photo', async ({ phone }) => {
   await phone.getByRole('switch', { name: 'Roofline power' }).click();
   const buffer = await phone.screenshot({ clip: { x: 90, y: 90, width: 200, height: 100 } });
   await openSettingsRow(phone, 'Photo');
-  await captureScreen(phone, 'photo-menu');
+  await captureWithText(phone, 'Take a photo', 'photo-menu');
   const fileChooser = phone.waitForEvent('filechooser');
   await phone.getByText('Choose from your photos').click();
   await (await fileChooser).setFiles({ name: 'house.png', mimeType: 'image/png', buffer });
@@ -55,20 +60,21 @@ test('settings and the photo', async ({ phone }) => {
   await phone.getByRole('tab', { name: 'Home' }).click();
   await getTopButton(phone, /^Switch network/).click();
   await getTopButton(phone, /networks$/).click();
+  await expect(phone.getByAltText('Photo of Maple House').first()).toBeVisible();
   await captureScreen(phone, 'networks-photo');
   await enterInviteCode(phone, 'abcd 2345');
-  await captureScreen(phone, 'join-error');
+  await captureWithText(phone, 'We don’t know that invite code', 'join-error');
 });
 
 test('people', async ({ phone, owner, network, createAccount }) => {
   await openSettingsRow(phone, 'People');
-  await captureScreen(phone, 'people-alone');
+  await captureWithText(phone, 'Share your lights', 'people-alone');
   await addMember(owner, network.id, await createAccount('Sam Rivera'), 'member');
   await addMember(owner, network.id, await createAccount(LONG_NAME), 'installer');
   await getTopButton(phone, 'Invite someone').click();
   await captureScreen(phone, 'people-invite');
   await getTopButton(phone, 'Create invite code').click();
-  await captureScreen(phone, 'people-code');
+  await captureWithText(phone, 'Revoke this code', 'people-code');
   await getTopButton(phone, 'Close').click();
   await captureScreen(phone, 'people-list');
   await phone.getByRole('button', { name: LONG_NAME }).click();
@@ -76,7 +82,7 @@ test('people', async ({ phone, owner, network, createAccount }) => {
   await getTopButton(phone, 'Close').click();
   await getTopButton(phone, 'Back').click();
   await openSettingsRow(phone, 'Activity');
-  await captureScreen(phone, 'activity');
+  await captureWithText(phone, 'Today', 'activity');
 });
 
 test('Key Refresh and deletion with a light that has no power', async ({
@@ -90,7 +96,7 @@ test('Key Refresh and deletion with a light that has no power', async ({
   await simulator.updateDevice(network.getGroup('Roofline').deviceUuids[3], { isPowered: false });
   await openSettingsRow(phone, 'People');
   await removePerson(phone, 'Sam Rivera');
-  await captureScreen(phone, 'key-refresh-people');
+  await captureWithText(phone, 'Securing your lights', 'key-refresh-people');
   await getTopButton(phone, 'Show each device').click();
   await expect(getTopButton(phone, 'Go on without this device')).toBeVisible();
   await captureScreen(phone, 'key-refresh-stalled');
@@ -115,11 +121,11 @@ test('handover', async ({ phone, apiUrl, createAccount }) => {
   const setOnline = await interceptInternet(phone, apiUrl);
   await setOnline(false);
   await openSettingsRow(phone, 'Activity');
-  await captureScreen(phone, 'activity-offline');
+  await captureWithText(phone, 'We couldn’t load this', 'activity-offline');
   await getTopButton(phone, 'Back').click();
   await phone.getByRole('switch', { name: 'A schedule fails' }).click();
   await openSettingsRow(phone, 'Hand over to customer');
-  await captureScreen(phone, 'handover-offline');
+  await captureWithText(phone, 'Connect to the internet to hand over', 'handover-offline');
   await setOnline(true);
   await getTopButton(phone, 'Get handover code').click();
   const code = await readCode(phone);
@@ -133,17 +139,18 @@ test('handover', async ({ phone, apiUrl, createAccount }) => {
 
 test('gateway, automation and notifications', async ({ phone, owner }) => {
   await openSettingsRow(phone, 'IFTTT');
-  await captureScreen(phone, 'ifttt-intro');
+  await captureWithText(phone, 'Create link', 'ifttt-intro');
   await getTopButton(phone, 'Set up').click();
   await getTopButton(phone, 'Get pairing code').click();
   const code = await readCode(phone);
   await captureScreen(phone, 'gateway-code');
   await owner.api.pairGateway({ code, name: 'Garage Raspberry Pi' });
-  await captureScreen(phone, 'gateway-paired');
+  await captureWithText(phone, 'is paired', 'gateway-paired');
   await getTopButton(phone, 'Done').click();
   await getTopButton(phone, 'Create link').click();
-  await captureScreen(phone, 'ifttt-link');
+  await captureWithText(phone, 'Copy it now', 'ifttt-link');
   await getTopButton(phone, 'Test it now').click();
+  await expect(phone.getByText('Your gateway is offline.')).toBeVisible();
   await captureSection(phone, 'What it does', 'ifttt-test');
   await getTopButton(phone, 'Back').click();
   await getTopButton(phone, 'Leave').click();
@@ -152,7 +159,7 @@ test('gateway, automation and notifications', async ({ phone, owner }) => {
   await expect(getTopButton(phone, 'Copy URL')).toBeVisible();
   await phone.reload();
   await openSettingsRow(phone, 'Voice shortcut');
-  await captureScreen(phone, 'voice-link');
+  await captureWithText(phone, 'URL ending in', 'voice-link');
   await getTopButton(phone, 'Back').click();
   await phone.evaluate(
     "['scheduleFailed', 'devicesOffline', 'gatewayOffline'].forEach(emitNotification)",
