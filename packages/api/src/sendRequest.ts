@@ -18,6 +18,8 @@ export interface ApiClientOptions {
 export interface RequestOptions {
   /** A repeated write with the same key changes nothing and returns the first response. */
   idempotencyKey?: string;
+  /** In milliseconds. The default is `REQUEST_TIMEOUT_MS`. */
+  timeout?: number;
   signal?: AbortSignal;
 }
 

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner, Button, Dialog, formatCount, SegmentedControl } from '../../components';
 import { api, useNetworkMutation, useRecords } from '../../data';
 import { describeDelivery } from './describeDelivery';
-import { useLastChanges } from './useDeviceEdits';
+import { BULK_REQUEST_OPTIONS, useLastChanges } from './useDeviceEdits';
 
 const MODE_LABELS = { reset: 'Reset, then remove', force: 'Remove without a reset' };
 
@@ -20,7 +20,8 @@ export function RemoveDialog({
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('reset');
   const deviceIds = devices.map(({ id }) => id);
   const mutation = useNetworkMutation(
-    (networkId) => api.removeDevices(networkId, { deviceIds, isForced: mode === 'force' }),
+    (networkId) =>
+      api.removeDevices(networkId, { deviceIds, isForced: mode === 'force' }, BULK_REQUEST_OPTIONS),
     () => {
       useLastChanges.setState({ [network.id]: new Set(deviceIds) });
       onClose();

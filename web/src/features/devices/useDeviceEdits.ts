@@ -11,6 +11,9 @@ import {
 } from '../../data';
 import { buildBulkEdit, type DeviceChange, isRegrouped } from './deviceChanges';
 
+/** A busy server can need longer than the default timeout to edit 32,000 devices. */
+export const BULK_REQUEST_OPTIONS = { timeout: 60_000 };
+
 /** The IDs of the devices that this tab last regrouped or removed, by network ID. */
 export const useLastChanges = create<Record<string, ReadonlySet<string> | undefined>>(() => ({}));
 
@@ -23,7 +26,11 @@ export function useSaveDeviceChanges(
   const records = useRecords();
   return useNetworkMutation(
     (networkId, changes) =>
-      api.bulkEditDevices(networkId, buildBulkEdit(records, changes, createId)),
+      api.bulkEditDevices(
+        networkId,
+        buildBulkEdit(records, changes, createId),
+        BULK_REQUEST_OPTIONS,
+      ),
     (changes) => {
       // Names are not stored on the devices, so a rename is complete once it is saved.
       if (changes.some(isRegrouped))
