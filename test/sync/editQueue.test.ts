@@ -272,3 +272,14 @@ test('the next version of an acknowledged effect is not a conflict', async () =>
 
   expect(phone.state.notices).toEqual([]);
 });
+
+test('schedules on thousands of groups are queued in values that Android can read', async () => {
+  const phone = await startOfflinePhone();
+  const groupIds = Array.from({ length: 2_000 }, () => buildGroup().id);
+  const schedules = Array.from({ length: 30 }, () => buildScheduleWrite({ groupIds }));
+
+  await phone.network.submitEdit({ kind: 'saveSchedules', schedules });
+
+  expect(phone.state.pendingEditCount).toBe(6);
+  expect(Object.keys(phone.networkState.records.schedules)).toHaveLength(30);
+});

@@ -19,25 +19,38 @@ export class Cipher {
     private readonly getRandomBytes: (byteCount: number) => Uint8Array,
   ) {}
 
-  async encryptValue(value: unknown): Promise<string> {
+  /** `associatedText` is authenticated, but neither encrypted nor part of the result. */
+  async encryptBytes(plaintext: Uint8Array, associatedText = ''): Promise<string> {
     const nonce = this.getRandomBytes(NONCE_LENGTH);
-    const plaintext = new TextEncoder().encode(serializeValue(value));
-    const ciphertext = xchacha20poly1305(await this.getKey(), nonce).encrypt(plaintext);
-    return bytesToHex(concatBytes(nonce, ciphertext));
+    const cipher = xchacha20poly1305(
+      await this.getKey(),
+      nonce,
+      new TextEncoder().encode(associatedText),
+    );
+    return bytesToHex(concatBytes(nonce, cipher.encrypt(plaintext)));
+  }
+
+  /** Returns null if `text` is damaged, or encrypted under another key or `associatedText`. */
+  async decryptBytes(text: string, associatedText = ''): Promise<Uint8Array | null> {
+    const key = await this.getKey();
+    try {
+      const bytes = hexToBytes(text);
+      const nonce = bytes.subarray(0, NONCE_LENGTH);
+      const cipher = xchacha20poly1305(key, nonce, new TextEncoder().encode(associatedText));
+      return cipher.decrypt(bytes.subarray(NONCE_LENGTH));
+    } catch {
+      return null;
+    }
+  }
+
+  encryptValue(value: unknown): Promise<string> {
+    return this.encryptBytes(new TextEncoder().encode(serializeValue(value)));
   }
 
   /** Returns null if `text` is missing, damaged or encrypted under another key. */
   async decryptValue<Value>(text: string | null, schema: z.ZodType<Value>): Promise<Value | null> {
-    if (text === null) return null;
-    const key = await this.getKey();
-    try {
-      const bytes = hexToBytes(text);
-      const cipher = xchacha20poly1305(key, bytes.subarray(0, NONCE_LENGTH));
-      const plaintext = cipher.decrypt(bytes.subarray(NONCE_LENGTH));
-      return parseValue(new TextDecoder().decode(plaintext), schema);
-    } catch {
-      return null;
-    }
+    const plaintext = text === null ? null : await this.decryptBytes(text);
+    return plaintext && parseValue(new TextDecoder().decode(plaintext), schema);
   }
 
   private getKey(): Promise<Uint8Array> {

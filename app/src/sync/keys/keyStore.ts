@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '../dependencies';
 import { readAllEntries } from '../storage/scopedStorage';
 import type { SecureItem } from '../storage/secureItem';
 import type { Cipher } from './cipher';
+import { decryptDeviceKeys, type DeviceKeys, encryptDeviceKeys } from './deviceKeyChunk';
 
 /** Matches no `Network.keyVersion`, so the next pull fetches the keys. */
 const UNKNOWN_KEY_VERSION = -1;
@@ -15,10 +16,8 @@ const SECURE_GENERATION_COUNT = 8;
 const CHUNK_NAMES = [...'0123456789abcdef'];
 const GENERATIONS_KEY = 'generations';
 
-const { generations: generationsSchema, deviceKeys: deviceKeysSchema } = networkKeysSchema.shape;
+const { generations: generationsSchema } = networkKeysSchema.shape;
 const secureKeysSchema = networkKeysSchema.omit({ deviceKeys: true });
-
-type DeviceKeys = NetworkKeys['deviceKeys'];
 
 interface KeyStorage {
   cipher: Cipher;
@@ -88,7 +87,10 @@ export class KeyStore {
       if (isUnchanged && this.currentChunkNames.has(name)) continue;
       this.currentChunkNames.delete(name);
       // One write for each chunk lets the app handle input between them.
-      await cachedKeys.setItem(name, await cipher.encryptValue(pick(keys.deviceKeys, deviceIds)));
+      await cachedKeys.setItem(
+        name,
+        await encryptDeviceKeys(cipher, pick(keys.deviceKeys, deviceIds)),
+      );
     }
     await cachedKeys.setItem(GENERATIONS_KEY, await cipher.encryptValue(keys.generations));
     await networkKeysItem.write({
@@ -119,7 +121,7 @@ export class KeyStore {
     const { cipher, cachedKeys } = this.storage;
     const deviceKeys: DeviceKeys = {};
     for (const name of CHUNK_NAMES) {
-      const chunk = await cipher.decryptValue(await cachedKeys.getItem(name), deviceKeysSchema);
+      const chunk = await decryptDeviceKeys(cipher, await cachedKeys.getItem(name));
       if (chunk) this.currentChunkNames.add(name);
       Object.assign(deviceKeys, chunk);
     }

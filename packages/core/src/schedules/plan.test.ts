@@ -93,3 +93,15 @@ describe('a schedule that shows a scene with a custom effect', () => {
     expect(state).toMatchObject({ on: true, mode, effectId: null });
   });
 });
+
+test('a set keeps its identity when other groups and schedules change', () => {
+  const schedule = buildSchedule({ groupIds: [front.id] });
+  const records = buildRecords({ groups, schedules: [schedule] });
+  const editedRecords = buildRecords({
+    groups: [...groups, buildGroup()],
+    schedules: [schedule, buildSchedule({ groupIds: [porch.id] })],
+  });
+  expect(getSchedulePlan(editedRecords).getDeviceSet('b')).toBe(
+    getSchedulePlan(records).getDeviceSet('b'),
+  );
+});
