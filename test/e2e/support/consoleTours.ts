@@ -52,6 +52,7 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     await page.route('**/overview', (route) => route.abort());
     await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
     await page.goto(`${apiUrl}/console/`);
+    await expect(page.getByText('Reconnecting…')).toBeVisible();
     await inspectWhenVisible('offline', 'This didn’t load');
   });
 

@@ -42,7 +42,7 @@ export function EffectPicker({
       <div
         role="radiogroup"
         aria-label="Effects"
-        className="relative -mx-2 flex min-h-64 flex-1 flex-col gap-3 overflow-y-auto px-2 pb-2 [contain:size]"
+        className="relative -mx-2 flex min-h-56 flex-1 flex-col gap-3 overflow-y-auto px-2 pb-2 [contain:size]"
       >
         {sections.length === 0 && <NoMatches query={query} />}
         {sections.map(({ title, effects }, index) => {
@@ -53,7 +53,7 @@ export function EffectPicker({
           return (
             <div key={index}>
               <p className="hint mb-2 truncate">{title}</p>
-              <div className="grid grid-cols-[repeat(auto-fill,minmax(4rem,1fr))] gap-3">
+              <div className="grid grid-cols-[repeat(auto-fill,minmax(4.375rem,1fr))] gap-3">
                 {visibleEffects.map((effect) => (
                   <EffectTile
                     key={effect.id}

@@ -67,7 +67,7 @@ export function SummaryCard({ overviews }: { overviews: NetworkOverview[] }): Re
       <ul className="grid grid-cols-3 divide-x divide-divider">
         <Statistic
           icon={IoFlashOff}
-          label="Devices offline or failed"
+          label="Offline or failed"
           tone={unavailableCount > 0 ? 'warning' : 'success'}
           value={formatNumber(unavailableCount)}
         />

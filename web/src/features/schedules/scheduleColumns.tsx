@@ -19,7 +19,6 @@ import {
   showErrorToast,
   Swatch,
   Switch,
-  TextCell,
   TitleCell,
   useCurrentTime,
 } from '../../components';
@@ -53,8 +52,8 @@ function TimingCell({ schedule }: CellProps): ReactElement {
   );
   return (
     <>
-      <TextCell text={describeTiming(schedule, context.today)} />
-      <p className="truncate text-xs text-muted">
+      <p>{describeTiming(schedule, context.today)}</p>
+      <p className="text-xs text-muted">
         {schedule.isRemovalPending ? i18n.t('schedules:run.removing') : nextRun}
       </p>
     </>

@@ -33,7 +33,7 @@ export function FilterFields({
   const { groups } = useRecords();
   const types = useMemo(() => [...new Set(allRows.map(({ type }) => type))].sort(), [allRows]);
   return (
-    <div className="flex flex-1 basis-[34rem] gap-2">
+    <div className="flex flex-1 gap-2 max-xl:basis-full">
       <SearchField
         label="Search by name or device ID"
         className="flex-1"

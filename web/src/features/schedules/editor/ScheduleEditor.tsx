@@ -1,7 +1,7 @@
 import { MAX_PRIORITY, MIN_PRIORITY, resolveAction, sortByName } from '@eavelight/core';
 import { describeGroups, i18n, type ScheduleEditorParams } from '@eavelight/core/text';
-import { range } from 'es-toolkit';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { partition, range } from 'es-toolkit';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { IoEye, IoLayers } from 'react-icons/io5';
 
 import {
@@ -31,10 +31,13 @@ function describePriority(priority: number): string {
 
 function GroupsCard({ values, errors, onChange }: ScheduleFieldsProps): ReactElement {
   const { network, groups } = useRecords();
-  const rows = useMemo(
-    () => getGroupRows({ network, groups: sortByName(Object.values(groups)) }),
-    [network, groups],
-  );
+  const [initialIds] = useState(() => new Set(values.groupIds));
+  const rows = useMemo(() => {
+    const orderedGroups = partition(sortByName(Object.values(groups)), ({ id }) =>
+      initialIds.has(id),
+    ).flat();
+    return getGroupRows({ network, groups: orderedGroups });
+  }, [network, groups, initialIds]);
   return (
     <SectionCard
       icon={IoLayers}
