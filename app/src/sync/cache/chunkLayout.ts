@@ -20,6 +20,7 @@ export interface EncodedChunk {
 interface TableChange {
   tableName: TableName;
   chunks: readonly ChunkEntry[];
+  previousTable: RecordTable<StoredRecord>;
   /** The table after the change. */
   table: RecordTable<StoredRecord>;
   /** The IDs of the records that were added, changed or deleted. */
@@ -36,19 +37,25 @@ function encodeRecords(tableName: TableName, records: StoredRecord[]): EncodedCh
 }
 
 /** Re-encodes only the chunks that hold a changed record, and one with room for new records. */
-export function planChunkWrites({ tableName, chunks, table, changedIds }: TableChange): {
+export function planChunkWrites({
+  tableName,
+  chunks,
+  previousTable,
+  table,
+  changedIds,
+}: TableChange): {
   keptChunks: readonly ChunkEntry[];
   newChunks: EncodedChunk[];
 } {
   if (changedIds.size === 0) return { keptChunks: chunks, newChunks: [] };
-  const addedIds = new Set([...changedIds].filter((id) => id in table));
-  for (const { recordIds } of chunks) recordIds.forEach((id) => addedIds.delete(id));
+  const [storedIds, addedIds] = partition([...changedIds], (id) => id in previousTable);
+  const hasAddedRecords = addedIds.some((id) => id in table);
   const chunkWithRoom = chunks.find(({ recordIds }) => recordIds.length < MAX_CHUNK_RECORD_COUNT);
   const [staleChunks, keptChunks] = partition(
     chunks,
     (chunk) =>
-      (chunk === chunkWithRoom && addedIds.size > 0) ||
-      chunk.recordIds.some((id) => changedIds.has(id)),
+      (chunk === chunkWithRoom && hasAddedRecords) ||
+      (storedIds.length > 0 && chunk.recordIds.some((id) => changedIds.has(id))),
   );
   const recordIds = [...staleChunks.flatMap((chunk) => chunk.recordIds), ...addedIds];
   const records = recordIds.flatMap((id) => table[id] ?? []);

@@ -116,6 +116,7 @@ export class RecordCache {
       const { keptChunks, newChunks } = planChunkWrites({
         tableName,
         chunks: this.chunksByTable.get(tableName) ?? [],
+        previousTable: this.records?.[tableName] ?? {},
         table: records[tableName],
         changedIds: new Set([...page[tableName], ...page.tombstones].map(({ id }) => id)),
       });

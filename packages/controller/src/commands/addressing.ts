@@ -41,11 +41,12 @@ const getTargetsByGroupAddress = memoizeByIdentity(
     ),
 );
 
+/** Without fans, `light` is `devices` itself, so results that are cached for either serve both. */
 export const splitByKind = memoizeByIdentity(
-  (devices: readonly Device[]): Record<ControlledKind, Device[]> => ({
-    light: devices.filter(isLight),
-    fan: devices.filter(isFan),
-  }),
+  (devices: readonly Device[]): Record<ControlledKind, readonly Device[]> => {
+    const fans = devices.filter(isFan);
+    return { light: fans.length === 0 ? devices : devices.filter(isLight), fan: fans };
+  },
 );
 
 /** The devices that a message to `address` is meant for. */

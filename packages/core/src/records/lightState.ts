@@ -76,7 +76,7 @@ export function deriveGroupState(
     const displayed = getDisplayedState(device.id);
     if (!displayed) continue;
     if (device.kind === 'fan') fan = selectRepresentative(fan, displayed);
-    else light = selectRepresentative(light, displayed);
+    else if (displayed !== light) light = selectRepresentative(light, displayed);
   }
   if (!light || !fan) return (light ?? fan)?.state ?? DEFAULT_LIGHT_STATE;
   return { ...light.state, on: light.state.on || fan.state.on, fanSpeed: fan.state.fanSpeed };

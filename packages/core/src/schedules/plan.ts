@@ -8,7 +8,7 @@ import {
   type ScheduleCalendar,
   type Timeline,
 } from './evaluator';
-import { computeFingerprint } from './fingerprints';
+import { computeDigest, computeFingerprint } from './fingerprints';
 
 export type ScheduleRecords = Pick<
   NetworkRecords,
@@ -64,7 +64,9 @@ function resolveSchedule(
     ...action,
     fingerprint: computeFingerprint(schedule, appearanceKey, records.network),
     // An effect's palette is spread by position in the schedule's groups.
-    actionKey: action.effect ? [appearanceKey, ...schedule.groupIds].join() : appearanceKey,
+    actionKey: action.effect
+      ? `${appearanceKey},${computeDigest(schedule.groupIds)}`
+      : appearanceKey,
   };
   cache.set(schedule, resolved);
   return resolved;

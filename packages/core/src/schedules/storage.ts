@@ -2,7 +2,7 @@ import type { Device, LightState, NetworkRecords } from '@eavelight/api';
 
 import { getSpreadColor } from '../effects';
 import { type EpochDay, getLocalDay, getOffsetChanges, resolveLocalTime } from '../location';
-import { getGroupDevices, memoizeByIdentity } from '../records';
+import { getGroupDevices, memoizeByIdentity, memoizeByKey } from '../records';
 import {
   type CompiledTable,
   compileSchedules,
@@ -30,10 +30,17 @@ export interface StoragePreview {
   sunRoundingMinutes: number | null;
 }
 
-const getTableCache = memoizeByIdentity((_set: ScheduleSet) => ({
-  day: NaN,
-  tablesBySceneCapacity: new Map<number, CompiledTable | null>(),
-}));
+/** Several times the distinct sets of a network at its limits. */
+const MAX_CACHED_TABLE_COUNT = 5_000;
+
+const getTableCache = memoizeByIdentity((_calendar: ScheduleCalendar) =>
+  memoizeByKey((_today: EpochDay) => new Map<string, CompiledTable | null>(), 1),
+);
+
+/** Unlike the set's identity, it survives a rename, a change of `syncState` and saving a draft. */
+const getContentKey = memoizeByIdentity(({ schedules }: ScheduleSet) =>
+  schedules.map(({ fingerprint, actionKey }) => `${fingerprint} ${actionKey}`).join(),
+);
 
 /** `compileSchedules`, evaluated once a day for each set. */
 export function getCompiledTable(
@@ -42,13 +49,13 @@ export function getCompiledTable(
   today: EpochDay,
   sceneCapacity = MAX_COMPILED_ENTRY_COUNT,
 ): CompiledTable | null {
-  const cache = getTableCache(set);
-  const tables = cache.tablesBySceneCapacity;
-  if (cache.day !== today) tables.clear();
-  cache.day = today;
-  if (!tables.has(sceneCapacity))
-    tables.set(sceneCapacity, compileSchedules(set.schedules, calendar, today, sceneCapacity));
-  return tables.get(sceneCapacity) ?? null;
+  const tables = getTableCache(calendar)(today);
+  const key = `${sceneCapacity} ${getContentKey(set)}`;
+  if (!tables.has(key)) {
+    if (tables.size >= MAX_CACHED_TABLE_COUNT) tables.clear();
+    tables.set(key, compileSchedules(set.schedules, calendar, today, sceneCapacity));
+  }
+  return tables.get(key) ?? null;
 }
 
 /** When the holiday dates and offset changes in a pixel light's table end; null if it needs none. */

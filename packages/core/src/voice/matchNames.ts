@@ -82,7 +82,17 @@ export function findNameMatches(
   words: readonly string[],
   records: readonly NamedRecord[],
 ): NameMatch[] {
-  const names = records.map((record) => ({ record, span: getNameSpan(record) }));
+  // Every group has scenes with the same names.
+  const recordsByName = new Map<string, [NamedRecord, ...NamedRecord[]]>();
+  for (const record of records) {
+    const namedRecords = recordsByName.get(record.name);
+    if (namedRecords) namedRecords.push(record);
+    else recordsByName.set(record.name, [record]);
+  }
+  const names = Array.from(recordsByName.values(), (namedRecords) => ({
+    namedRecords,
+    span: getNameSpan(namedRecords[0]),
+  }));
   const maxWordCount = names.reduce((count, { span }) => Math.max(count, span.words.length + 1), 0);
   const isUnknown = words.map((word) => !isKnownWord(word) && !/^\d/.test(word));
   const matches: NameMatch[] = [];
@@ -92,11 +102,11 @@ export function findNameMatches(
       const spoken = createSpan(words.slice(startIndex, endIndex));
       const hasUnknownWord = isUnknown.slice(startIndex, endIndex).includes(true);
       let match: NameMatch | undefined;
-      for (const { record, span } of names) {
+      for (const { namedRecords, span } of names) {
         const cost = getMatchCost(spoken, span, hasUnknownWord);
         if (cost === null) continue;
         if (!match || cost < match.cost) match = { startIndex, endIndex, cost, records: [] };
-        if (cost === match.cost) match.records.push(record);
+        if (cost === match.cost) match.records.push(...namedRecords);
       }
       if (match) matches.push(match);
     }

@@ -11,7 +11,7 @@ import { computeTransitions, type ScheduleCalendar, usesSun } from '../evaluator
 import { compileBase } from './base';
 import { addCorrections } from './corrections';
 import type { CompiledEntry, CompilerSchedule } from './entries';
-import { createApproximateCalendar, getCompilerMonths } from './months';
+import { getCompilerYear } from './months';
 
 export const MAX_COMPILED_ENTRY_COUNT = 16;
 
@@ -51,18 +51,17 @@ export function compileSchedules(
     entries.length <= MAX_COMPILED_ENTRY_COUNT &&
     new Set(entries.flatMap(({ actionKey }) => actionKey ?? [])).size <= sceneCapacity;
   const compileRoundedBase = (roundingMinutes: number) => {
-    const months = getCompilerMonths(exactCalendar, today, roundingMinutes);
-    return { roundingMinutes, months, base: compileBase(schedules, months) };
+    const { months, calendar } = getCompilerYear(exactCalendar)(today)(roundingMinutes);
+    return { roundingMinutes, calendar, base: compileBase(schedules, months) };
   };
 
   const fine = compileRoundedBase(FINE_ROUNDING_MINUTES);
-  const { roundingMinutes, months, base } =
+  const { roundingMinutes, calendar, base } =
     fine.base.length > MAX_FINE_BASE_ENTRY_COUNT
       ? compileRoundedBase(COARSE_ROUNDING_MINUTES)
       : fine;
   if (!fitsDevice(base)) return null;
 
-  const calendar = createApproximateCalendar(exactCalendar, months);
   const { zone } = calendar;
   const startTime = resolveLocalTime(zone, today, 0);
   const windowEnd = resolveLocalTime(zone, getWindowEndDay(today), 0);

@@ -9,7 +9,7 @@ import {
   type SunTimes,
   type ZoneRules,
 } from '../../location';
-import { memoizeByKey } from '../../records/memoize';
+import { memoizeByIdentity, memoizeByKey } from '../../records/memoize';
 import type { ScheduleCalendar } from '../evaluator';
 
 /** One of the twelve months from today, with one wall-clock minute for each sun event. */
@@ -25,7 +25,7 @@ export interface CompilerMonth {
 const SUN_SAMPLE_DAY_OF_MONTH = 15;
 
 /** The current month has today's sun times; the others have those of their 15th, rounded. */
-export function getCompilerMonths(
+function getCompilerMonths(
   { zone, getSunTimes }: ScheduleCalendar,
   today: EpochDay,
   roundingMinutes: number,
@@ -62,7 +62,7 @@ export function getMonthSunTimes(
 }
 
 /** `calendar` with the sun times of `months`. */
-export function createApproximateCalendar(
+function createApproximateCalendar(
   calendar: ScheduleCalendar,
   months: readonly CompilerMonth[],
 ): ScheduleCalendar {
@@ -74,3 +74,15 @@ export function createApproximateCalendar(
   };
   return { ...calendar, getSunTimes: memoizeByKey(getSunTimes) };
 }
+
+/** The months and the approximate calendar, which all tables of one day and rounding share. */
+export const getCompilerYear = memoizeByIdentity((exactCalendar: ScheduleCalendar) =>
+  memoizeByKey(
+    (today: EpochDay) =>
+      memoizeByKey((roundingMinutes: number) => {
+        const months = getCompilerMonths(exactCalendar, today, roundingMinutes);
+        return { months, calendar: createApproximateCalendar(exactCalendar, months) };
+      }),
+    1,
+  ),
+);

@@ -1,10 +1,13 @@
 import type { ScheduleWrite } from '@eavelight/api';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
 
+import { getGroupDevices, visitInTimeSlices } from '../../records';
 import {
   applyScheduleDrafts,
   findOverlaps,
+  getCompiledTable,
   getNextRun,
+  getSchedulePlan,
   getStoragePreview,
   type ScheduleOverlap,
   type StoragePreview,
@@ -98,4 +101,23 @@ export function getDraftPreview(
     ]).join(' · '),
     notices: [...getOverlapNotices(overlaps, context), ...getStorageNotices(storage, context)],
   };
+}
+
+/** Fills the caches of `getDraftPreview` in time slices. A large site has hundreds of tables. */
+export function prepareDraftPreview(
+  drafts: readonly ScheduleWrite[],
+  { records, today }: ScheduleContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const { calendar, getDeviceSet } = getSchedulePlan(applyScheduleDrafts(records, drafts));
+  function prepareGroup(groupId: string): void {
+    for (const { id, scheduleSupport } of getGroupDevices(records, groupId)) {
+      if (scheduleSupport === 'scheduler') getCompiledTable(getDeviceSet(id), calendar, today);
+    }
+  }
+  return visitInTimeSlices(
+    new Set(drafts.flatMap(({ groupIds }) => groupIds)),
+    prepareGroup,
+    signal,
+  );
 }

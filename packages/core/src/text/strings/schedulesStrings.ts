@@ -156,6 +156,7 @@ export const schedulesStrings = {
   firstRun: {
     next: 'First run: {{day}} at {{time}}',
     running: 'First run: now',
+    checking: 'Checking your lights…',
     nothingChosen: 'Nothing chosen yet',
     runningUntil: 'First run: now, until {{time}}',
     disabled: 'Won’t run until you turn it on',
