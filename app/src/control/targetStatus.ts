@@ -24,6 +24,8 @@ import {
 } from '@eavelight/core';
 import { Emitter } from '@eavelight/mesh';
 
+import { RepresentativeDevices } from './representativeDevices';
+
 export type GetDeviceState = (device: Pick<Device, 'id' | 'state'>) => DeviceState;
 
 /**
@@ -42,6 +44,7 @@ export class TargetStatus {
   private readonly returnedStates = new Map<string, LightState>();
   private readonly pendingChanges = new Map<string, LightStateChange>();
   private readonly subscriptions: (() => void)[];
+  private representatives: RepresentativeDevices | null = null;
   private isNotificationQueued = false;
 
   constructor(
@@ -52,6 +55,7 @@ export class TargetStatus {
       host.subscribe(() => this.changes.emit()),
       status.subscribe(({ kind, deviceIds }) => {
         if (kind === 'lightState') {
+          this.representatives?.invalidateDevices(deviceIds);
           this.derivedStates = new WeakMap();
           this.mixedFlags = new WeakMap();
         } else {
@@ -65,7 +69,7 @@ export class TargetStatus {
   }
 
   getLightState(target: CommandTarget, deviceKind?: ControlledKind): LightState {
-    const allDevices = this.getDevices(target);
+    const allDevices = this.getRepresentatives(target);
     const devices = deviceKind ? splitByKind(allDevices)[deviceKind] : allDevices;
     const derivedState =
       this.derivedStates.get(devices) ?? deriveGroupState(devices, this.status.getDisplayedState);
@@ -83,7 +87,7 @@ export class TargetStatus {
   }
 
   hasMixedLights(target: CommandTarget): boolean {
-    const lights = splitByKind(this.getDevices(target)).light;
+    const lights = splitByKind(this.getRepresentatives(target)).light;
     const isMixed =
       this.mixedFlags.get(lights) ?? hasMixedStates(lights, this.status.getDisplayedState);
     this.mixedFlags.set(lights, isMixed);
@@ -93,7 +97,7 @@ export class TargetStatus {
   /** Whether a command overrides the schedules of any device. */
   hasManualChange(target: CommandTarget): boolean {
     const plan = getSchedulePlan(this.host.getRecords());
-    return this.getDevices(target).some(
+    return this.getRepresentatives(target).some(
       ({ id }) =>
         this.status.getDisplayedState(id)?.isManual && plan.getDeviceSet(id).schedules.length > 0,
     );
@@ -150,6 +154,17 @@ export class TargetStatus {
 
   private getDevices(target: CommandTarget): readonly Device[] {
     return getTargetDevices(this.host.getRecords(), target);
+  }
+
+  private getRepresentatives(target: CommandTarget): readonly Device[] {
+    const { devices, groups } = this.host.getRecords();
+    if (
+      this.representatives?.tables.devices !== devices ||
+      this.representatives.tables.groups !== groups
+    ) {
+      this.representatives = new RepresentativeDevices({ devices, groups }, this.status);
+    }
+    return this.representatives.reduceDevices(this.getDevices(target));
   }
 
   private createDeviceStateGetter(): GetDeviceState {

@@ -67,6 +67,21 @@ export function getSubtargets(records: NetworkRecords, target: CommandTarget): C
   ];
 }
 
+/** Keyed by the target's devices, whose identity changes with the device and group tables. */
+const subtargetDevicesCache = new WeakMap<readonly Device[], (readonly Device[])[]>();
+
+function getSubtargetDevices(
+  records: NetworkRecords,
+  target: CommandTarget,
+): (readonly Device[])[] {
+  const devices = getTargetDevices(records, target);
+  const deviceLists =
+    subtargetDevicesCache.get(devices) ??
+    getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget));
+  subtargetDevicesCache.set(devices, deviceLists);
+  return deviceLists;
+}
+
 /** Resends the displayed states, which can differ from the last output, as after a preview. */
 function planPowerOn(
   devices: readonly Device[],
@@ -139,9 +154,7 @@ export function planStateChange(
   if (fields.length === 0) return change.on ? planPowerOn(devices, getDisplayedState) : [];
 
   const isLevelChange = fields.every((field) => field === 'brightness' || field === 'fanSpeed');
-  const deviceLists = isLevelChange
-    ? getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget))
-    : [devices];
+  const deviceLists = isLevelChange ? getSubtargetDevices(records, target) : [devices];
   return getAffectedKinds(change).flatMap((kind) =>
     planDeviceLists(
       deviceLists.map((list) => splitByKind(list)[kind]),
