@@ -19,7 +19,7 @@ interface Fixtures {
 }
 
 export function createEmail(name = 'pat') {
-  return `${name.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 6)}@example.com`;
+  return `${name.replace(/ .*/, '').toLowerCase()}.${randomUUID().slice(0, 6)}@example.com`;
 }
 
 export async function signInOnPhone(page: Page, apiUrl: string, email: string) {
