@@ -13,6 +13,7 @@ import type { StreamSettings } from './keyframeStream';
 import type { StreamRegistry } from './streamRegistry';
 import { readPower } from '../status/readPower';
 import { isStandardColorLight } from './lightSelection';
+import { StateResender } from './stateResender';
 
 /**
  * How long a controller listens for another one's keyframes before it streams an effect that it did
@@ -35,6 +36,7 @@ function isStreamCurrent(settings: StreamSettings, state: LightState | undefined
 /** Starts and stops streams as the connection, the displayed states and the records change. */
 export class StreamSupervisor {
   private readonly pendingIds = new Set<string>();
+  private readonly resender: StateResender;
   private readonly unsubscribeFunctions: (() => void)[];
   private resumeTimer: ReturnType<typeof setTimeout> | undefined;
   private lastStateChangeTime = -Infinity;
@@ -45,6 +47,7 @@ export class StreamSupervisor {
     private readonly context: ControllerContext,
     private readonly registry: StreamRegistry,
   ) {
+    this.resender = new StateResender(context);
     this.previousRecords = context.host.getRecords();
     this.unsubscribeFunctions = [
       context.link.subscribeToConnection((isConnected) => {
@@ -61,6 +64,7 @@ export class StreamSupervisor {
   stopStreaming(deviceIds: readonly string[]): void {
     for (const deviceId of deviceIds) this.pendingIds.delete(deviceId);
     this.registry.removeLights(deviceIds);
+    this.resender.cancelResend(deviceIds);
   }
 
   handleForeignKeyframe(deviceIds: readonly string[]): void {
@@ -75,6 +79,7 @@ export class StreamSupervisor {
 
   dispose(): void {
     this.cancelResume();
+    this.resender.dispose();
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
   }
 
@@ -92,6 +97,7 @@ export class StreamSupervisor {
       );
     });
     this.registry.removeLights(outdatedIds);
+    this.resender.scheduleResend(outdatedIds, deviceIds);
     this.scheduleResume(deviceIds);
   }
 

@@ -35,7 +35,10 @@ export function observeCommands(
       effectPlayer.handleForeignKeyframe(getIds(devices));
       return;
     }
-    effectPlayer.stopStreaming(getIds(devices));
+    // Any other Set ends the stream by changing the displayed state.
+    if (observedSet.delay === UNDISPLAYED_DELAY || observedSet.change.mode === 'effect') {
+      effectPlayer.stopStreaming(getIds(devices));
+    }
     onForeignState(devices);
     if (observedSet.delay === UNDISPLAYED_DELAY) return;
 

@@ -1,4 +1,3 @@
-import type { Device } from '@eavelight/api';
 import {
   getSchedulePlan,
   getTargetDevices,
@@ -28,15 +27,6 @@ export function displayLastTransition(
   return scheduled;
 }
 
-/** The lights that run their own transitions while this controller may be streaming to them. */
-function getAnimatedLights(context: ControllerContext, devices: readonly Device[]): Device[] {
-  if (!context.link.isConnected() || context.isDeferringToGateway()) return [];
-  return devices.filter(({ id, scheduleSupport }) => {
-    const state = context.status.getDisplayedState(id)?.state;
-    return scheduleSupport === 'scheduler' && state?.on === true && state.mode === 'effect';
-  });
-}
-
 export function displayTransitions(context: ControllerContext): void {
   const records = context.host.getRecords();
   if (!Object.values(records.schedules).some(isScheduleActive)) return;
@@ -45,19 +35,6 @@ export function displayTransitions(context: ControllerContext): void {
   for (const [set, devices] of groupBy(allDevices, (device) =>
     getRunningSet(records, device, plan),
   )) {
-    const { getDisplayedState } = context.status;
-    const animatedLights = groupBy(getAnimatedLights(context, devices), ({ id }) =>
-      getDisplayedState(id),
-    );
-    const scheduled = displayLastTransition(context, set, getIds(devices));
-    const changedLights = [...animatedLights].flatMap(([previous, lights]) =>
-      lights.filter(({ id }) => getDisplayedState(id) !== previous),
-    );
-    // A light whose clock is ahead has run its entry before the last keyframe arrived.
-    if (scheduled && changedLights.length > 0) {
-      context
-        .sendState(changedLights, scheduled.state)
-        .catch((error: unknown) => context.reportError(error));
-    }
+    displayLastTransition(context, set, getIds(devices));
   }
 }
