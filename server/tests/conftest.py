@@ -54,12 +54,12 @@ def engine(app):
 
 @pytest.fixture
 def execute_sql(engine):
-    def execute(statement):
+    def execute_statement(statement):
         with engine.begin() as connection:
             result = connection.execute(text(statement))
             return result.all() if result.returns_rows else None
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
@@ -69,12 +69,12 @@ def dump_database(execute_sql):
 
 @pytest.fixture
 def change_settings(app, monkeypatch):
-    def change(**fields):
+    def override_settings(**fields):
         monkeypatch.setitem(
             app.config, "SETTINGS", app.config["SETTINGS"].model_copy(update=fields)
         )
 
-    return change
+    return override_settings
 
 
 @pytest.fixture
@@ -107,11 +107,11 @@ def network(owner):
 def join_network(network, sign_in):
     """Return a function that gives a new user a role in `network`."""
 
-    def join(role):
+    def add_member(role):
         account = sign_in(f"{role}-{create_id()}@example.com")
         return account.accept_invite(network.create_invite_code(role=role))
 
-    return join
+    return add_member
 
 
 @pytest.fixture
@@ -131,11 +131,11 @@ def relay(gateway_socket, monkeypatch):
     """Acknowledge commands, which the test client cannot do. The deployment tests use a socket."""
     relay = SimpleNamespace(commands=[], acknowledgment={"errorCode": None, "summary": None})
 
-    def call(_event, payload, **_options):
+    def acknowledge_command(_event, payload, **_options):
         relay.commands.append(payload)
         return relay.acknowledgment
 
-    monkeypatch.setattr(socketio, "call", call)
+    monkeypatch.setattr(socketio, "call", acknowledge_command)
     return relay
 
 
@@ -143,16 +143,16 @@ def relay(gateway_socket, monkeypatch):
 def run_race(engine, execute_sql):
     """Return a function that releases its requests only when all wait for the network's lock."""
 
-    def run(*requests):
-        count_waiters = (
+    def run_requests(*requests):
+        waiter_count_query = (
             "SELECT count(*) FROM pg_stat_activity "
             "WHERE datname = current_database() AND wait_event_type = 'Lock'"
         )
         with ThreadPoolExecutor(len(requests)) as executor, engine.begin() as connection:
             connection.execute(text("SELECT FROM networks FOR UPDATE"))
             futures = [executor.submit(request) for request in requests]
-            wait_until(lambda: execute_sql(count_waiters) == [(len(requests),)])
+            wait_until(lambda: execute_sql(waiter_count_query) == [(len(requests),)])
         responses = [future.result() for future in futures]
         return sorted(item.json["code"] if item.status_code >= 400 else "ok" for item in responses)
 
-    return run
+    return run_requests

@@ -20,14 +20,14 @@ def trusted_authority(monkeypatch):
 @pytest.fixture
 def run_tls_sink(change_settings):
     @contextmanager
-    def run(certificate):
+    def run_sink(certificate):
         context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
         certificate.configure_cert(context)
         with run_mail_sink(context) as sink:
             change_settings(smtp_port=sink.port, smtp_security="starttls")
             yield sink
 
-    return run
+    return run_sink
 
 
 def send_greeting():

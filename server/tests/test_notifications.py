@@ -13,14 +13,14 @@ from tests.clients import read_events, run_concurrently
 def run_detection(execute_sql):
     """Return a function that detects incidents now, and again after `duration`."""
 
-    def run(duration="5 minutes"):
+    def detect_incidents_twice(duration="5 minutes"):
         detect_incidents()
         columns = ["first_detected_at", "last_detected_at", "reported_at"]
         changes = ", ".join(f"{name} = {name} - interval '{duration}'" for name in columns)
         execute_sql(f"UPDATE incidents SET {changes}")
         detect_incidents()
 
-    return run
+    return detect_incidents_twice
 
 
 @pytest.fixture

@@ -9,11 +9,11 @@ EMAIL = "pat@example.com"
 
 @pytest.fixture
 def request_code(anonymous, mail_sink):
-    def request(email=EMAIL):
+    def request_and_read_code(email=EMAIL):
         anonymous.post("/auth/code", {"email": email})
         return re.search(r"\b\d{8}\b", mail_sink.messages[0]["body"]).group()
 
-    return request
+    return request_and_read_code
 
 
 def verify_code(client, code, email=EMAIL, error=None):

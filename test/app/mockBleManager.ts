@@ -5,7 +5,7 @@ export function createMockBleManager() {
   const events = new EventEmitter();
   let state = 'PoweredOn';
 
-  function subscribe(eventName, listener) {
+  function addListener(eventName, listener) {
     events.on(eventName, listener);
     return { remove: () => events.off(eventName, listener) };
   }
@@ -26,7 +26,7 @@ export function createMockBleManager() {
     state: async () => state,
     onStateChange(listener, emitCurrentState) {
       if (emitCurrentState) void Promise.resolve(state).then(listener);
-      return subscribe('state', listener);
+      return addListener('state', listener);
     },
     startDeviceScan: jest.fn(
       async (_uuids, _options, listener) => void events.on('scan', listener),
@@ -35,9 +35,9 @@ export function createMockBleManager() {
     connectToDevice: jest.fn(async () => ({ mtu: 23 })),
     discoverAllServicesAndCharacteristicsForDevice: jest.fn(async () => ({ mtu: 69 })),
     cancelDeviceConnection: jest.fn(() => Promise.resolve().then(dropConnection)),
-    onDeviceDisconnected: (_id, listener) => subscribe('disconnection', listener),
+    onDeviceDisconnected: (_id, listener) => addListener('disconnection', listener),
     monitorCharacteristicForDevice: jest.fn((_id, _service, _characteristic, listener) =>
-      subscribe('notification', listener),
+      addListener('notification', listener),
     ),
     readDescriptorForDevice: jest.fn(async () => ({ value: 'AQA=' })),
     writeCharacteristicWithoutResponseForDevice: jest.fn(async () => ({})),

@@ -28,7 +28,7 @@ test('a replacement takes the name, groups, position and schedule of a failed li
     groupIds: [roofline.id],
   });
   await owner.api.saveSchedules(network.id, { schedules: [schedule] });
-  const spareUuid = await simulator.addDevice({ type: 'pixel', name: 'Spare' });
+  const replacementUuid = await simulator.addDevice({ type: 'pixel', name: 'Spare' });
   const phone = await openPhone({ email: owner.user.email });
   await openConnectedNetwork(phone, network.name);
 
@@ -47,16 +47,16 @@ test('a replacement takes the name, groups, position and schedule of a failed li
     .poll(async () => Object.keys((await getRecords()).devices))
     .not.toContain(roofline.deviceIds[1]);
   const { devices, groups } = await getRecords();
-  const spare = devices[groups[roofline.id].deviceIds[1]];
-  expect(spare).toMatchObject({ uuid: spareUuid, name: 'Roofline 2' });
+  const replacement = devices[groups[roofline.id].deviceIds[1]];
+  expect(replacement).toMatchObject({ uuid: replacementUuid, name: 'Roofline 2' });
 
   await expect
-    .poll(async () => (await getRecords()).configurations[spare.id].scheduleValidUntil)
+    .poll(async () => (await getRecords()).configurations[replacement.id].scheduleValidUntil)
     .not.toBeNull();
   await phone.close();
-  expect(await simulator.getOutput(spareUuid)).toMatchObject({ isOn: false });
+  expect(await simulator.getOutput(replacementUuid)).toMatchObject({ isOn: false });
   await simulator.setTime(parseDenverWinterTime('2027-01-15T19:00'));
-  expect(await simulator.getOutput(spareUuid)).toMatchObject({ isOn: true });
+  expect(await simulator.getOutput(replacementUuid)).toMatchObject({ isOn: true });
 });
 
 test('a site manager regroups the failed devices among 5,000', async ({

@@ -1,4 +1,4 @@
-import { waitAtMost, waitUntil } from '@eavelight/controller';
+import { waitWithTimeout, waitUntil } from '@eavelight/controller';
 import { rejectOnAbort, throwIfAborted } from '@eavelight/mesh';
 
 import type { PlatformServices } from '../services';
@@ -37,7 +37,10 @@ async function reconcileNetwork(
   try {
     const { controller } = control;
     if (await controller.waitForConnection({ timeoutMs: CONNECTION_TIMEOUT_MS, signal })) {
-      await waitAtMost(rejectOnAbort(controller.reconcile(), signal), deadline - performance.now());
+      await waitWithTimeout(
+        rejectOnAbort(controller.reconcile(), signal),
+        deadline - performance.now(),
+      );
     }
   } finally {
     await releaseRadio().finally(release);

@@ -45,11 +45,11 @@ export class ScheduleModel {
     if (!transition) return;
     const isMissed = (previousTime ?? this.lastChangeTime ?? -Infinity) < transition.time;
     const isInterrupted = previousTime === null && this.timeline?.getSegmentAt(time) !== null;
-    const ranAhead =
+    const isClockRewound =
       previousTime !== null &&
       previousTime > time &&
       this.timeline?.findLastTransition(previousTime)?.time !== transition.time;
-    if (isMissed || isInterrupted || ranAhead) this.applyTransition(transition);
+    if (isMissed || isInterrupted || isClockRewound) this.applyTransition(transition);
   }
 
   getTimedActions(startTime: number, endTime: number): TimedAction[] {

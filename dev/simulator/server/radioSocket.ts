@@ -11,7 +11,7 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
   const scanStoppers = new Map<number, () => void>();
   const connections = new Map<number, GattConnection>();
 
-  async function release(handle: number): Promise<void> {
+  async function releaseHandle(handle: number): Promise<void> {
     scanStoppers.get(handle)?.();
     scanStoppers.delete(handle);
     await connections.get(handle)?.disconnect();
@@ -20,11 +20,11 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
 
   function endHandle(handle: number, reason: string): void {
     socket.emit('ended', handle, reason);
-    void release(handle);
+    void releaseHandle(handle);
   }
 
   socket.on('disconnect', () => {
-    for (const handle of [...scanStoppers.keys(), ...connections.keys()]) void release(handle);
+    for (const handle of [...scanStoppers.keys(), ...connections.keys()]) void releaseHandle(handle);
   });
 
   return {
@@ -48,7 +48,7 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
         onDisconnect: () => endHandle(handle, `Peripheral ${peripheralId} disconnected`),
       });
       connections.set(handle, connection);
-      if (socket.disconnected) await release(handle);
+      if (socket.disconnected) await releaseHandle(handle);
       return connection.mtu;
     },
     async write(handle, value) {
@@ -56,7 +56,7 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
       if (!connection) throw new Error(`Connection ${handle} is closed`);
       await connection.write(new Uint8Array(value));
     },
-    release,
+    release: releaseHandle,
   };
 }
 

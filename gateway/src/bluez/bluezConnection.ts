@@ -1,4 +1,4 @@
-import { waitAtMost } from '@eavelight/controller';
+import { waitWithTimeout } from '@eavelight/controller';
 import {
   type ConnectOptions,
   type GattConnection,
@@ -73,7 +73,7 @@ export class BluezGattConnection implements GattConnection {
     const { peripheral } = this;
     peripheral.off('disconnect', this.handleDisconnect);
     if (peripheral.state !== 'connected') return peripheral.cancelConnect();
-    await waitAtMost(peripheral.disconnectAsync(), DISCONNECT_TIMEOUT_MS);
+    await waitWithTimeout(peripheral.disconnectAsync(), DISCONNECT_TIMEOUT_MS);
   }
 
   private readonly handleDisconnect = (): void => {

@@ -64,7 +64,7 @@ export function getBackoffMs(failureCount: number, initialMs: number, maxMs: num
 }
 
 /** Settles like `promise`, or resolves after `timeoutMs` and leaves it running. */
-export async function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+export async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
   const result = new Deferred<unknown>();
   promise.then(result.resolve, result.reject);
   await result.waitWithTimeout(timeoutMs, undefined);

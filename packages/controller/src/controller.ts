@@ -2,7 +2,7 @@ import type { Command, CommandResult } from '@eavelight/api';
 import { SerialQueue } from '@eavelight/mesh';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { waitAtMost, type WaitOptions } from './async';
+import { waitWithTimeout, type WaitOptions } from './async';
 import { Commissioner } from './commissioning/commissioner';
 import { type ControllerOptions, createComponents } from './components';
 import type { CommissioningHost } from './host';
@@ -69,7 +69,7 @@ export function createController(options: ControllerOptions): Controller {
     if (link.isConnected()) {
       // An interrupted Scene Store needs the connection to restore its light, which can start a stream.
       const lastMessages = reconcilerStop.then(() => effectPlayer.finishStreaming());
-      await waitAtMost(lastMessages.catch(reportError), RELEASE_TIMEOUT_MS);
+      await waitWithTimeout(lastMessages.catch(reportError), RELEASE_TIMEOUT_MS);
     }
     await Promise.all([link.stop(), reconcilerStop]);
     options.scanner.stopIdleScan();

@@ -1,4 +1,4 @@
-export { getBackoffMs, waitAtMost, waitUntil } from './async';
+export { getBackoffMs, waitWithTimeout, waitUntil } from './async';
 export { getIds, groupBy } from './collections';
 export { type ControlledKind, splitByKind } from './commands/addressing';
 export { CommandError } from './commands/commandError';

@@ -79,12 +79,12 @@ def owner(sign_in):
 def connect_socket(cluster):
     sockets = []
 
-    def connect(client):
+    def open_socket(client):
         Client(LiveServer(cluster.server_urls[1])).get("/health")  # Waits for the worker to boot.
         sockets.append(LiveSocket(cluster.server_urls[1], client.token))
         return sockets[-1]
 
-    yield connect
+    yield open_socket
     for socket in sockets:
         socket.client.disconnect()
 

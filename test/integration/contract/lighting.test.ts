@@ -123,18 +123,18 @@ describeContract((context) => {
     ['a later updatedAt', { version: 2, updatedAt: '2026-03-01T11:00:00Z' }],
   ])('an effect with %s wins', async (_rule, fields) => {
     const { api, networkId } = context;
-    const loser = buildEffectWrite({ version: 2, updatedAt: '2026-03-01T10:00:00Z' });
-    const winner = { ...loser, ...fields };
-    await api.saveEffects(networkId, { effects: [loser] });
+    const olderEffect = buildEffectWrite({ version: 2, updatedAt: '2026-03-01T10:00:00Z' });
+    const newerEffect = { ...olderEffect, ...fields };
+    await api.saveEffects(networkId, { effects: [olderEffect] });
 
-    await api.saveEffects(networkId, { effects: [winner] });
+    await api.saveEffects(networkId, { effects: [newerEffect] });
 
-    await expect(api.saveEffects(networkId, { effects: [loser] })).rejects.toMatchObject({
+    await expect(api.saveEffects(networkId, { effects: [olderEffect] })).rejects.toMatchObject({
       status: 409,
       code: 'effect_conflict',
-      currentEffect: winner,
+      currentEffect: newerEffect,
     });
-    expect(await api.listEffects(networkId)).toEqual({ effects: [{ ...winner, networkId }] });
+    expect(await api.listEffects(networkId)).toEqual({ effects: [{ ...newerEffect, networkId }] });
   });
 
   test('a schedule update keeps the other fields and resets the sync state', async () => {

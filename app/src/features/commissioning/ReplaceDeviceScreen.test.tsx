@@ -11,14 +11,14 @@ function getUuids(app, name) {
 
 test('an installer replaces a working light, which is then reset', async () => {
   const app = await renderApp({ role: 'installer', layout: buildRooflineLayout(2, 'dim') });
-  const spareUuid = app.lights.simulator.addDevice({ type: 'dim', name: 'Spare' });
+  const replacementUuid = app.lights.simulator.addDevice({ type: 'dim', name: 'Spare' });
   await openDevice('Light 1');
 
   await pressButton('Replace device');
   await pressControl('radio', 'Spare');
   await pressButton('Replace');
   await screen.findByText('Replaced Light 1');
-  await waitFor(() => expect(getUuids(app, 'Light 1')).toEqual([spareUuid]));
+  await waitFor(() => expect(getUuids(app, 'Light 1')).toEqual([replacementUuid]));
   await pressButton('Done');
 
   expect(await screen.findByText('Position 1 of 2')).toBeOnTheScreen();

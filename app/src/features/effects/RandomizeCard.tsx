@@ -36,7 +36,7 @@ export function RandomizeCard({ groupId, isVisible }: RandomizeCardProps): React
   const [effect, setEffect] = useState(() => createRandomEffect(null));
   const target = getGroupTarget(groupId);
 
-  function rerollEffect(): void {
+  function generateNextEffect(): void {
     const previewEffect = createRandomEffect(effect);
     playSelectionHaptic();
     setEffect(previewEffect);
@@ -87,7 +87,7 @@ export function RandomizeCard({ groupId, isVisible }: RandomizeCardProps): React
             icon="shuffle"
             label={t('randomize.action')}
             className="flex-1"
-            onPress={rerollEffect}
+            onPress={generateNextEffect}
           />
           <Button
             isCompact

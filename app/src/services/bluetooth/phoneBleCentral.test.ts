@@ -178,7 +178,7 @@ describe('scanning', () => {
 
 describe('connecting', () => {
   let options;
-  const connect = (overrides = {}) =>
+  const connectPeripheral = (overrides = {}) =>
     createCentral('android').connect('AA', { ...options, ...overrides });
 
   beforeEach(() => {
@@ -191,25 +191,25 @@ describe('connecting', () => {
   });
 
   it('requests MTU 69 and reports the value after discovery', async () => {
-    expect((await connect()).mtu).toBe(69);
+    expect((await connectPeripheral()).mtu).toBe(69);
     expect(manager.connectToDevice.mock.calls).toStrictEqual([['AA', { requestMTU: 69 }]]);
   });
 
   it('refreshes the GATT cache on request', async () => {
-    await connect({ refreshGatt: true });
+    await connectPeripheral({ refreshGatt: true });
     expect(manager.connectToDevice.mock.calls[0][1].refreshGatt).toBe('OnConnected');
   });
 
   it('resolves only after notifications are enabled', async () => {
     manager.readDescriptorForDevice.mockResolvedValueOnce({ value: 'AAA=' });
-    await connect({ service: 'provisioning' });
+    await connectPeripheral({ service: 'provisioning' });
     expect(manager.readDescriptorForDevice.mock.calls).toEqual(
       Array(2).fill(['AA', '1827', '2adc', '2902']),
     );
   });
 
   it('converts writes and notifications to and from base64', async () => {
-    await (await connect()).write(Uint8Array.of(0, 255, 254, 1));
+    await (await connectPeripheral()).write(Uint8Array.of(0, 255, 254, 1));
     manager.events.emit('notification', null, { value: 'gAE=' });
     expect(manager.writeCharacteristicWithoutResponseForDevice).toHaveBeenCalledWith(
       'AA',
@@ -221,7 +221,7 @@ describe('connecting', () => {
   });
 
   it('reports a lost connection once and removes its listeners', async () => {
-    await connect();
+    await connectPeripheral();
     manager.cancelDeviceConnection.mockRejectedValue(new Error('Device is not connected'));
     manager.dropConnection();
     await jest.advanceTimersByTimeAsync(0);
@@ -230,20 +230,20 @@ describe('connecting', () => {
   });
 
   it('does not report a requested disconnection', async () => {
-    await (await connect()).disconnect();
+    await (await connectPeripheral()).disconnect();
     expect(manager.cancelDeviceConnection).toHaveBeenCalledTimes(1);
     expect(options.onDisconnect).not.toHaveBeenCalled();
   });
 
   it('rejects if the connection is lost during setup', async () => {
     manager.readDescriptorForDevice.mockImplementation(() => new Promise(manager.dropConnection));
-    await expect(connect()).rejects.toThrow('disconnected');
+    await expect(connectPeripheral()).rejects.toThrow('disconnected');
     expect(options.onDisconnect).not.toHaveBeenCalled();
   });
 
   it('cancels the connection if service discovery never ends', async () => {
     manager.discoverAllServicesAndCharacteristicsForDevice.mockReturnValue(new Promise(jest.fn()));
-    const result = connect().catch((error) => error.message);
+    const result = connectPeripheral().catch((error) => error.message);
     await jest.advanceTimersByTimeAsync(15_000);
     expect(await result).toBe('Peripheral AA did not connect in 15000 ms.');
     expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('AA');

@@ -50,11 +50,11 @@ export function planChunkWrites({
   if (changedIds.size === 0) return { keptChunks: chunks, newChunks: [] };
   const [storedIds, addedIds] = partition([...changedIds], (id) => id in previousTable);
   const hasAddedRecords = addedIds.some((id) => id in table);
-  const chunkWithRoom = chunks.find(({ recordIds }) => recordIds.length < MAX_CHUNK_RECORD_COUNT);
+  const partialChunk = chunks.find(({ recordIds }) => recordIds.length < MAX_CHUNK_RECORD_COUNT);
   const [staleChunks, keptChunks] = partition(
     chunks,
     (chunk) =>
-      (chunk === chunkWithRoom && hasAddedRecords) ||
+      (chunk === partialChunk && hasAddedRecords) ||
       (storedIds.length > 0 && chunk.recordIds.some((id) => changedIds.has(id))),
   );
   const recordIds = [...staleChunks.flatMap((chunk) => chunk.recordIds), ...addedIds];

@@ -35,13 +35,14 @@ export function getCreatedIds(edit: Edit): string[] {
  * survives, or null if nothing of it can succeed without them.
  */
 export function removeReferences(edit: Edit, missingIds: ReadonlySet<string>): Edit | null {
-  const exists = (id: string | null | undefined): boolean => !id || !missingIds.has(id);
-  const hasEffect = (state?: LightState): boolean => exists(state?.effectId);
-  const keepIf = (isValid: boolean): Edit | null => (isValid ? edit : null);
+  const isReferenceValid = (id: string | null | undefined): boolean => !id || !missingIds.has(id);
+  const hasEffect = (state?: LightState): boolean => isReferenceValid(state?.effectId);
+  const getEditIfValid = (isValid: boolean): Edit | null => (isValid ? edit : null);
   const pruneSchedule = <T extends ScheduleUpdate>(schedule: T): T | null => {
     const { action } = schedule;
-    const hasAction = action && 'sceneId' in action ? exists(action.sceneId) : hasEffect(action);
-    const groupIds = schedule.groupIds?.filter(exists);
+    const hasAction =
+      action && 'sceneId' in action ? isReferenceValid(action.sceneId) : hasEffect(action);
+    const groupIds = schedule.groupIds?.filter(isReferenceValid);
     return hasAction && groupIds?.length !== 0 ? { ...schedule, groupIds } : null;
   };
 
@@ -50,63 +51,65 @@ export function removeReferences(edit: Edit, missingIds: ReadonlySet<string>): E
       const { groupIds, replacesDeviceId } = edit.device;
       const device = {
         ...edit.device,
-        groupIds: groupIds.filter(exists),
-        replacesDeviceId: exists(replacesDeviceId) ? replacesDeviceId : null,
+        groupIds: groupIds.filter(isReferenceValid),
+        replacesDeviceId: isReferenceValid(replacesDeviceId) ? replacesDeviceId : null,
       };
       return { ...edit, device };
     }
     case 'updateDevices': {
-      const devices = edit.devices.filter(({ id }) => exists(id));
+      const devices = edit.devices.filter(({ id }) => isReferenceValid(id));
       return devices.length > 0 ? { ...edit, devices } : null;
     }
     case 'removeDevices':
     case 'confirmDeviceReset': {
-      const deviceIds = edit.deviceIds.filter(exists);
+      const deviceIds = edit.deviceIds.filter(isReferenceValid);
       return deviceIds.length > 0 ? { ...edit, deviceIds } : null;
     }
     case 'saveConfigurations': {
-      const configurations = edit.configurations.filter(({ id }) => exists(id));
+      const configurations = edit.configurations.filter(({ id }) => isReferenceValid(id));
       return configurations.length > 0 ? { ...edit, configurations } : null;
     }
     case 'createGroup': {
-      const deviceIds = edit.group.deviceIds.filter(exists);
-      const groupIds = edit.group.groupIds.filter(exists);
+      const deviceIds = edit.group.deviceIds.filter(isReferenceValid);
+      const groupIds = edit.group.groupIds.filter(isReferenceValid);
       return { ...edit, group: { ...edit.group, deviceIds, groupIds } };
     }
     case 'updateGroup': {
-      if (!exists(edit.groupId)) return null;
+      if (!isReferenceValid(edit.groupId)) return null;
       const changes = {
         name: edit.changes.name,
-        addDeviceIds: edit.changes.addDeviceIds?.filter(exists),
-        removeDeviceIds: edit.changes.removeDeviceIds?.filter(exists),
-        deviceOrder: edit.changes.deviceOrder?.filter(exists),
-        addGroupIds: edit.changes.addGroupIds?.filter(exists),
-        removeGroupIds: edit.changes.removeGroupIds?.filter(exists),
+        addDeviceIds: edit.changes.addDeviceIds?.filter(isReferenceValid),
+        removeDeviceIds: edit.changes.removeDeviceIds?.filter(isReferenceValid),
+        deviceOrder: edit.changes.deviceOrder?.filter(isReferenceValid),
+        addGroupIds: edit.changes.addGroupIds?.filter(isReferenceValid),
+        removeGroupIds: edit.changes.removeGroupIds?.filter(isReferenceValid),
       };
       return { ...edit, changes };
     }
     case 'deleteGroup':
-      return keepIf(exists(edit.groupId));
+      return getEditIfValid(isReferenceValid(edit.groupId));
     case 'createScene':
-      return keepIf(exists(edit.groupId) && hasEffect(edit.scene.state));
+      return getEditIfValid(isReferenceValid(edit.groupId) && hasEffect(edit.scene.state));
     case 'updateScene':
-      return keepIf(exists(edit.sceneId) && hasEffect(edit.changes.state));
+      return getEditIfValid(isReferenceValid(edit.sceneId) && hasEffect(edit.changes.state));
     case 'reorderScenes':
-      return exists(edit.groupId) ? { ...edit, sceneIds: edit.sceneIds.filter(exists) } : null;
+      return isReferenceValid(edit.groupId)
+        ? { ...edit, sceneIds: edit.sceneIds.filter(isReferenceValid) }
+        : null;
     case 'deleteScene':
-      return keepIf(exists(edit.sceneId));
+      return getEditIfValid(isReferenceValid(edit.sceneId));
     case 'deleteEffect':
-      return keepIf(exists(edit.effectId));
+      return getEditIfValid(isReferenceValid(edit.effectId));
     case 'saveSchedules': {
       const schedules = edit.schedules.map(pruneSchedule);
       return schedules.every((schedule) => schedule !== null) ? { ...edit, schedules } : null;
     }
     case 'updateSchedule': {
       const changes = pruneSchedule(edit.changes);
-      return changes && exists(edit.scheduleId) ? { ...edit, changes } : null;
+      return changes && isReferenceValid(edit.scheduleId) ? { ...edit, changes } : null;
     }
     case 'deleteSchedule':
-      return keepIf(exists(edit.scheduleId));
+      return getEditIfValid(isReferenceValid(edit.scheduleId));
     default:
       return edit;
   }

@@ -93,7 +93,7 @@ export class NetworkSync {
 
   /** Resolves when everything that is cached is in the state. */
   async waitUntilLoaded(): Promise<void> {
-    if (!this.replica.isComplete) await this.replicaAccess.run(() => this.loadEverything());
+    if (!this.replica.isComplete) await this.replicaAccess.run(() => this.loadFullReplica());
   }
 
   /** Uploads the queued edits, then pulls. Resolves to whether both succeeded. */
@@ -199,7 +199,7 @@ export class NetworkSync {
     if (!this.isStopped && (await this.replica.loadForScreens())) this.publishRecords();
   }
 
-  private async loadEverything(): Promise<void> {
+  private async loadFullReplica(): Promise<void> {
     await this.loadForScreens();
     if (!this.isStopped && (await this.replica.loadRemainder())) this.publishRecords();
   }
@@ -222,7 +222,7 @@ export class NetworkSync {
     const { dependencies, reachability } = this.context;
     if (!this.isOpen) return !this.isStopped;
     try {
-      await this.loadEverything();
+      await this.loadFullReplica();
       const hasSucceeded = await reachability.attemptExchange(() => this.exchange.run());
       if (!hasSucceeded) this.publishRecords('failed');
       return hasSucceeded;

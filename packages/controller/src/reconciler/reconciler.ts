@@ -11,7 +11,7 @@ import { RetryPolicy } from './retryPolicy';
 /** Lets a burst of edits share one pass. */
 const PASS_DELAY_MS = 200;
 /** How long a gateway leaves a new device to the phone that is commissioning it. */
-const COMMISSIONING_GRACE_MS = 60_000;
+const NEW_DEVICE_DELAY_MS = 60_000;
 
 export interface ReconcilerState {
   progress: ReconcilerProgress | null;
@@ -159,7 +159,7 @@ export class Reconciler {
     const isLate = isLateDevice(host.getRecords().network, configuration);
     if (!isForced && isSetUp && !isLate && isDeferringToGateway()) return false;
     if (!isForced && !isSetUp && kind === 'gateway') {
-      this.retryPolicy.postponeFirstAttempt(device.id, COMMISSIONING_GRACE_MS);
+      this.retryPolicy.postponeFirstAttempt(device.id, NEW_DEVICE_DELAY_MS);
     }
     return this.retryPolicy.isDue(device.id);
   }

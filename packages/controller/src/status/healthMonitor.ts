@@ -13,7 +13,7 @@ import { getTableRecord } from '../schedules/tables/tableRecord';
 const POLL_CONCURRENCY = 3;
 /** Each worker's pause before a request, so that polling takes under 20 PDUs in 10 s. */
 const POLL_DELAY_MS = 1_500;
-const SWEEP_INTERVAL_MS = 60_000;
+const POLL_CYCLE_INTERVAL_MS = 60_000;
 /** Polling pauses after a Set, whose retries or Scene Store would make a reading misleading. */
 const POLL_SUSPENSION_MS = 10_000;
 /** How often an unchanged state is uploaded again, which keeps `lastSeenAt` current. */
@@ -96,7 +96,7 @@ export class HealthMonitor {
         while (this.isSuspended());
         await this.pollDevice(device, signal);
       });
-      await delay(SWEEP_INTERVAL_MS, signal);
+      await delay(POLL_CYCLE_INTERVAL_MS, signal);
     }
   }
 

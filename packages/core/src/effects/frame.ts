@@ -1,5 +1,5 @@
 // The frame function. It uses integer arithmetic only, so that firmware can reproduce it exactly
-// (docs/vendor-model.md). Worklets are not hoisted: each helper must precede its callers.
+// (docs/vendor-model.md). Worklets are not hoisted: each function must precede its callers.
 import type { EffectDefinition } from '@eavelight/api';
 import { convertHexToRgb, type Rgb } from '../color';
 

@@ -3,7 +3,7 @@ import { visitInTimeSlices } from './timeSlices';
 let events: string[];
 let time: number;
 
-function visitSlowly(item: string) {
+function visitSlowItem(item: string) {
   events.push(item);
   time += 5;
 }
@@ -19,7 +19,7 @@ afterEach(() => jest.restoreAllMocks());
 test('other tasks run between time slices', async () => {
   setTimeout(() => events.push('input'), 0);
 
-  await visitInTimeSlices(['a', 'b', 'c'], visitSlowly);
+  await visitInTimeSlices(['a', 'b', 'c'], visitSlowItem);
 
   expect(events).toEqual(['a', 'b', 'input', 'c']);
 });
@@ -28,7 +28,7 @@ test('an abort skips the remaining time slices', async () => {
   const abortController = new AbortController();
   setTimeout(() => abortController.abort(), 0);
 
-  await visitInTimeSlices(['a', 'b', 'c'], visitSlowly, abortController.signal);
+  await visitInTimeSlices(['a', 'b', 'c'], visitSlowItem, abortController.signal);
 
   expect(events).toEqual(['a', 'b']);
 });

@@ -13,7 +13,7 @@ test('names the other schedule, the first date and the winner', () => {
       other: { id: 'other' },
       group: roofline,
       day: createEpochDay(2027, 10, 30),
-      isWinner: false,
+      hasPrecedence: false,
       reason: 'higherPriority',
     },
   ]);
@@ -22,7 +22,7 @@ test('names the other schedule, the first date and the winner', () => {
 test('the schedule created later wins a tie', () => {
   const records = buildRooflineRecords({ own: { createdAt: '2027-01-01T00:00:00Z' }, other: {} });
   expect(findOverlaps(records, 'own', NOW)).toMatchObject([
-    { isWinner: true, reason: 'createdLater' },
+    { hasPrecedence: true, reason: 'createdLater' },
   ]);
 });
 

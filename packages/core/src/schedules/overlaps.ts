@@ -25,8 +25,8 @@ export interface ScheduleOverlap {
   day: EpochDay;
   startsAt: number;
   /** Whether the schedule runs during the overlap, rather than `other`. */
-  isWinner: boolean;
-  /** Why the winner wins. */
+  hasPrecedence: boolean;
+  /** The rule that decides `hasPrecedence`. */
   reason: PrecedenceReason;
 }
 
@@ -71,7 +71,7 @@ function findFirstOverlap(
       return {
         day: own.day,
         startsAt,
-        isWinner: hasPrecedence(own, competing),
+        hasPrecedence: hasPrecedence(own, competing),
         reason: getPrecedenceReason(own, competing),
       };
     }

@@ -58,7 +58,7 @@ function getSummerColors(network, name = 'A', date = '2027-06-01') {
   return ['17:30', '18:30', '21:30'].map((time) => network.getColorAt(name, `${date}T${time}`));
 }
 
-async function killAfter(network, message) {
+async function killControllerAfterMessage(network, message) {
   const phone = network.startController();
   await advanceUntil(() => network.getMessages(message).length > 0);
   await phone.kill();
@@ -88,7 +88,7 @@ describe.each(SYNC_STEPS)('$type, at $name', ({ type, message }) => {
   test('the sync completes after the app is killed', async () => {
     const { network, deviceId } = await createEditedNetwork(type);
     network.simulator.setDeviceTime(deviceId, null);
-    await killAfter(network, message);
+    await killControllerAfterMessage(network, message);
     await network.syncOnce();
     expect([network.getColor('A'), ...getSummerColors(network)]).toEqual([
       'off',
@@ -101,13 +101,13 @@ describe.each(SYNC_STEPS)('$type, at $name', ({ type, message }) => {
 
 test('an interrupted write leaves a pixel light’s previous rules', async () => {
   const { network } = await createEditedNetwork('pixel');
-  await killAfter(network, TableChunk);
+  await killControllerAfterMessage(network, TableChunk);
   expect(getSummerColors(network)).toEqual(['#ff0000', '#ff0000', '#ff0000']);
 });
 
 test('undoing a half-written edit restores the previous table', async () => {
   const { network, id } = await createEditedNetwork('colorWhite');
-  await killAfter(network, SchedulerActionSet);
+  await killControllerAfterMessage(network, SchedulerActionSet);
   network.updateSchedule(id, { action: RED, startTime: '18:00', endTime: '23:00' });
   await network.syncOnce();
   expect(getSummerColors(network)).toEqual(['#ff0000', '#ff0000', '#ff0000']);

@@ -39,7 +39,7 @@ export interface DraftPreview {
 
 function getOverlapNotices(overlaps: ScheduleOverlap[], { today }: ScheduleContext): DraftNotice[] {
   const messages: string[] = overlaps.slice(0, MAX_DETAILED_OVERLAP_COUNT).map((overlap) =>
-    t(overlap.isWinner ? 'notices.overlapWins' : 'notices.overlapLoses', {
+    t(overlap.hasPrecedence ? 'notices.overlapWins' : 'notices.overlapLoses', {
       name: overlap.other.name,
       group: overlap.group.name,
       date: formatDate(overlap.day, today),
