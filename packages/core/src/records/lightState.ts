@@ -83,7 +83,7 @@ export function deriveGroupState(
 }
 
 /** Ignores brightness, and the fields of the modes that are not in use. */
-function haveSameColors(first: LightState, second: LightState): boolean {
+export function haveSameColors(first: LightState, second: LightState): boolean {
   if (!first.on || !second.on) return first.on === second.on;
   if (first.mode !== second.mode) return false;
   if (first.mode === 'white') return first.kelvin === second.kelvin;

@@ -1,5 +1,7 @@
 import type { LightState, Scene, SceneCreate } from '@eavelight/api';
+
 import { convertKelvinToRgb, WHITE_KELVINS } from '../color';
+import { haveSameColors } from '../records/lightState';
 import { LIMITS } from '../records/limits';
 
 export const MAX_SCENES_PER_GROUP = LIMITS.scenesPerGroup;
@@ -40,25 +42,9 @@ export function getGroupScenes(scenes: Readonly<Record<string, Scene>>, groupId:
     .sort((first, second) => first.order - second.order);
 }
 
-/** Compares only the fields that are visible in the states' mode. */
-export function isSameAppearance(first: LightState, second: LightState): boolean {
-  if (!first.on || !second.on) return first.on === second.on;
-  if (first.mode !== second.mode || first.brightness !== second.brightness) return false;
-  switch (first.mode) {
-    case 'color':
-      return first.r === second.r && first.g === second.g && first.b === second.b;
-    case 'white':
-      return first.kelvin === second.kelvin;
-    case 'effect':
-      return first.effectId === second.effectId;
-  }
-}
-
 /** The scene that `state` shows. A dimmed scene stays active unless another one matches exactly. */
 export function findActiveScene(groupScenes: readonly Scene[], state: LightState): Scene | null {
-  const candidates = groupScenes.filter((scene) =>
-    isSameAppearance({ ...scene.state, brightness: state.brightness }, state),
-  );
+  const candidates = groupScenes.filter((scene) => haveSameColors(scene.state, state));
   const sameBrightness = candidates.filter((scene) => scene.state.brightness === state.brightness);
   const exactMatch = sameBrightness.find((scene) => scene.state.fanSpeed === state.fanSpeed);
   return exactMatch ?? sameBrightness[0] ?? candidates[0] ?? null;
