@@ -1,5 +1,5 @@
 import type { Group } from '@eavelight/api';
-import { compareNames, sortByName } from '@eavelight/core';
+import { compareNames, getAssignableGroups } from '@eavelight/core';
 import { useMemo } from 'react';
 
 import { getNameError } from '../../components';
@@ -17,10 +17,7 @@ export interface GroupChoice {
 /** The groups that devices can join, which excludes zones, sorted by name. */
 export function useAssignableGroups(): readonly Group[] {
   const groups = useRecords((records) => records.groups);
-  return useMemo(
-    () => sortByName(Object.values(groups).filter(({ kind }) => kind === 'group')),
-    [groups],
-  );
+  return useMemo(() => getAssignableGroups(groups), [groups]);
 }
 
 /** Returns undefined if `choice` names a new group. Case and surrounding spaces are ignored. */

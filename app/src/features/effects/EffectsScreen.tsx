@@ -4,6 +4,7 @@ import {
   findEffect,
   getGroupCapabilities,
   getGroupDevices,
+  getGroupTarget,
   sortByName,
 } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
@@ -22,7 +23,6 @@ import { useLightCommands, useLightState } from '../../control';
 import { useRecords } from '../../sync';
 import { useMainGroupId } from '../groups/useMainGroupId';
 import { EffectList } from './EffectList';
-import { getGroupTarget } from './getGroupTarget';
 import { MotionNotice } from './MotionNotice';
 import { NowPlayingBar } from './NowPlayingBar';
 import { RandomizeCard } from './RandomizeCard';

@@ -1,11 +1,10 @@
 import { isStandardColorLight } from '@eavelight/controller';
-import { getGroupCapabilities, getTargetDevices } from '@eavelight/core';
+import { getGroupCapabilities, getGroupTarget, getTargetDevices } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { useRecords } from '../../sync';
-import { getGroupTarget } from './getGroupTarget';
 
 /** Says what the lights of `groupId` cannot do with an effect on their own. */
 export function MotionNotice({ groupId }: { groupId: string | null }): ReactElement | null {

@@ -1,6 +1,7 @@
 import {
   createEffectChange,
   createRandomEffect,
+  getGroupTarget,
   PREVIEW_EFFECT_ID,
   suggestEffectName,
 } from '@eavelight/core';
@@ -18,7 +19,6 @@ import {
 } from '../../components';
 import { useControlPath, useLightCommands } from '../../control';
 import { useSaveSceneSheet } from '../scenes/useSaveSceneSheet';
-import { getGroupTarget } from './getGroupTarget';
 import { EFFECT_PREVIEW_STATE, registerUnsavedEffect } from './unsavedEffects';
 import { useEffectEdits } from './useEffectEdits';
 

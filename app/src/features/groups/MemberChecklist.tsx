@@ -1,5 +1,5 @@
 import type { Device, Group, GroupKind } from '@eavelight/api';
-import { getDeviceGroups, getTargetDevices, sortByName } from '@eavelight/core';
+import { getDirectGroups, getTargetDevices, sortByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -61,7 +61,7 @@ export function MemberChecklist({
 
   function describeMember(member: Member): string {
     if ('deviceIds' in member) return t('common:deviceCount', { count: member.deviceIds.length });
-    const groups = getDeviceGroups(tables, member.id).filter((group) => group.kind === 'group');
+    const groups = getDirectGroups(tables, member.id);
     return groups.map(({ name }) => name).join(', ') || t('ungrouped');
   }
 

@@ -1,7 +1,7 @@
+import { getGroupTarget } from '@eavelight/core';
 import type { ReactElement } from 'react';
 
 import { Card, House } from '../../components';
-import { getGroupTarget } from '../effects/getGroupTarget';
 import { useLightPreview } from '../groups/useLightPreview';
 import { useMainGroupId } from '../groups/useMainGroupId';
 import { HomeScheduleRow } from '../schedules/HomeScheduleRow';

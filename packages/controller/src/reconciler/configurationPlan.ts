@@ -1,5 +1,5 @@
 import type { Device, DeviceConfiguration, Network, NetworkRecords } from '@eavelight/api';
-import { getDeviceGroups, getExpectedGroupAddresses, hasCurrentKeys } from '@eavelight/core';
+import { getDirectGroups, getExpectedGroupAddresses, hasCurrentKeys } from '@eavelight/core';
 import { ModelId, type ModelIdentifier, NodeFeature } from '@eavelight/mesh';
 
 import { getOldestRelayedGeneration } from '../link/keyGenerations';
@@ -82,7 +82,7 @@ function getSubscriptionSteps(
     rejectedGroupAddresses.includes(each),
   );
   if (rejectedIndex >= 0 && obsoleteAddresses.length === 0) {
-    const groupCount = getDeviceGroups(records, id).filter(({ kind }) => kind === 'group').length;
+    const groupCount = getDirectGroups(records, id).length;
     const evictableAddresses = expectedAddresses
       .slice(Math.max(groupCount, rejectedIndex))
       .filter((address) => groupAddresses.includes(address));

@@ -1,6 +1,7 @@
 import type { Capability, CommandTarget, Device, Group, NetworkRecords } from '@eavelight/api';
 
 import { memoizeByIdentity } from './memoize';
+import { sortByName } from './names';
 
 type GroupRecords = Pick<NetworkRecords, 'groups'>;
 type MembershipRecords = Pick<NetworkRecords, 'devices' | 'groups'>;
@@ -9,6 +10,16 @@ const NO_GROUPS: readonly Group[] = [];
 
 export function getTargetKey(target: CommandTarget): string {
   return target.kind === 'network' ? target.kind : `${target.kind}:${target.id}`;
+}
+
+/** A null `groupId` means all lights. */
+export function getGroupTarget(groupId: string | null): CommandTarget {
+  return groupId === null ? { kind: 'network' } : { kind: 'group', id: groupId };
+}
+
+/** The groups that devices can join, which excludes zones, sorted by name. */
+export function getAssignableGroups(groups: GroupRecords['groups']): Group[] {
+  return sortByName(Object.values(groups).filter(({ kind }) => kind === 'group'));
 }
 
 /** A zone's groups in order, or the group itself. */
@@ -80,6 +91,11 @@ const getGroupsByDeviceId = memoizeByIdentity((groups: GroupRecords['groups']) =
  */
 export function getDeviceGroups({ groups }: GroupRecords, deviceId: string): readonly Group[] {
   return getGroupsByDeviceId(groups).get(deviceId) ?? NO_GROUPS;
+}
+
+/** `getDeviceGroups` without zones, which contain groups rather than devices. */
+export function getDirectGroups(records: GroupRecords, deviceId: string): Group[] {
+  return getDeviceGroups(records, deviceId).filter(({ kind }) => kind === 'group');
 }
 
 /** Whether any of the devices has each capability. */

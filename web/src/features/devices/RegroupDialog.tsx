@@ -1,5 +1,5 @@
 import type { Device, Group } from '@eavelight/api';
-import { filterByName } from '@eavelight/core';
+import { filterByName, getAssignableGroups, getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 import { unionBy } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -22,14 +22,7 @@ import {
 } from '../../components';
 import { createId, useRecords } from '../../data';
 import { describeDelivery } from './describeDelivery';
-import {
-  getAssignableGroups,
-  getDirectGroups,
-  getNameKey,
-  type GroupReference,
-  normalizeName,
-  planDeviceChange,
-} from './deviceChanges';
+import { getNameKey, type GroupReference, normalizeName, planDeviceChange } from './deviceChanges';
 import { useSaveDeviceChanges } from './useDeviceEdits';
 
 const MODES = {

@@ -1,5 +1,5 @@
 import type { BulkDeviceEdit, Device, Group, NetworkRecords } from '@eavelight/api';
-import { createPreloadedScenes, getDeviceGroups, sortByName } from '@eavelight/core';
+import { createPreloadedScenes, getDirectGroups } from '@eavelight/core';
 import { differenceBy } from 'es-toolkit';
 
 /** An existing group, or one that the edit creates. */
@@ -25,18 +25,6 @@ export function getNameKey(name: string): string {
 
 export function joinNames(items: readonly { name: string }[]): string {
   return items.map(({ name }) => name).join(' · ');
-}
-
-/** Without zones, which contain groups rather than devices. */
-export function getDirectGroups(
-  records: Pick<NetworkRecords, 'groups'>,
-  deviceId: string,
-): Group[] {
-  return getDeviceGroups(records, deviceId).filter(({ kind }) => kind === 'group');
-}
-
-export function getAssignableGroups(groups: NetworkRecords['groups']): Group[] {
-  return sortByName(Object.values(groups).filter(({ kind }) => kind === 'group'));
 }
 
 /** Returns null if the device already has `name` and exactly `groups`. Either may be omitted. */

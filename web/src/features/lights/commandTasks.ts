@@ -1,5 +1,5 @@
-import type { CommandTarget, Effect, LightStateChange } from '@eavelight/api';
-import { createEffectChange } from '@eavelight/core';
+import type { Effect, LightStateChange } from '@eavelight/api';
+import { createEffectChange, getGroupTarget } from '@eavelight/core';
 
 import { api, createId } from '../../data';
 import type { ActionValues } from '../actions/ActionFields';
@@ -35,7 +35,7 @@ export function createCommandTasks(
 
   async function sendChange({ network, group }: TargetRow): Promise<string> {
     if (completedNetworkIds.has(network.id)) return 'Sent with all lights';
-    const target: CommandTarget = group ? { kind: 'group', id: group.id } : { kind: 'network' };
+    const target = getGroupTarget(group?.id ?? null);
     const networkChange = resolveEffectId
       ? { ...change, effectId: await resolveEffectId(network.id) }
       : change;

@@ -1,5 +1,5 @@
 import type { Device } from '@eavelight/api';
-import { type DeviceStatus, getDeviceGroups } from '@eavelight/core';
+import { type DeviceStatus, getDirectGroups } from '@eavelight/core';
 import { STATUS_TONES } from '@eavelight/core/text';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +28,7 @@ export const DeviceRow = memo(function DeviceRow({
 }: DeviceRowProps) {
   const { t } = useTranslation('devices');
   const groupNames = useRecords((records) =>
-    getDeviceGroups(records, device.id)
-      .filter(({ kind }) => kind === 'group')
+    getDirectGroups(records, device.id)
       .map(({ name }) => name)
       .join(', '),
   );

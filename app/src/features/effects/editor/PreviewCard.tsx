@@ -1,5 +1,5 @@
 import type { EffectDefinition } from '@eavelight/api';
-import { getGroupCapabilities, getTargetDevices } from '@eavelight/core';
+import { getGroupCapabilities, getGroupTarget, getTargetDevices } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { Card, House, SwitchRow } from '../../../components';
 import { useControlPath } from '../../../control';
 import { useRecords } from '../../../sync';
-import { getGroupTarget } from '../getGroupTarget';
 import { EFFECT_PREVIEW_STATE } from '../unsavedEffects';
 
 interface PreviewCardProps {

@@ -1,9 +1,13 @@
 import type { Command, EffectDefinition, EffectWrite } from '@eavelight/api';
-import { createEffectChange, getEffectDefinition, PREVIEW_EFFECT_ID } from '@eavelight/core';
+import {
+  createEffectChange,
+  getEffectDefinition,
+  getGroupTarget,
+  PREVIEW_EFFECT_ID,
+} from '@eavelight/core';
 import { useEffect, useRef, useState } from 'react';
 
 import { useLightCommands } from '../../../control';
-import { getGroupTarget } from '../getGroupTarget';
 import { attachUnsavedEffects } from '../unsavedEffects';
 
 /** Each update sends the whole effect, so updates wait for a pause in editing. */

@@ -1,8 +1,8 @@
 import type { NetworkRecords } from '@eavelight/api';
+import { getDirectGroups } from '@eavelight/core';
 import { i18n } from '@eavelight/core/text';
 import Papa from 'papaparse';
 
-import { getDirectGroups } from '../deviceChanges';
 import type { DeviceRow } from '../list/deviceRows';
 import { escapeCell, formatNameList } from './cells';
 

@@ -1,13 +1,8 @@
 import type { Device, NetworkRecords } from '@eavelight/api';
+import { getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 
-import {
-  type DeviceChange,
-  getDirectGroups,
-  isRegrouped,
-  normalizeName,
-  planDeviceChange,
-} from '../deviceChanges';
+import { type DeviceChange, isRegrouped, normalizeName, planDeviceChange } from '../deviceChanges';
 import { createGroupResolver } from './groupResolver';
 import type { CsvRow } from './parseDevicesCsv';
 

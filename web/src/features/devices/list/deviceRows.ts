@@ -1,11 +1,16 @@
 import type { Device, DeviceState, NetworkRecords } from '@eavelight/api';
-import { type DeviceSyncStatus, getDeviceSyncStatus, sortByName } from '@eavelight/core';
+import {
+  type DeviceSyncStatus,
+  getDeviceSyncStatus,
+  getDirectGroups,
+  sortByName,
+} from '@eavelight/core';
 import { describeDeviceType } from '@eavelight/core/text';
 import type { ColumnSort } from '@tanstack/react-table';
 import { groupBy, memoize } from 'es-toolkit';
 
 import type { Health } from '../../../data';
-import { getDirectGroups, joinNames } from '../deviceChanges';
+import { joinNames } from '../deviceChanges';
 
 /** Whether the reconciler has applied the device's records. */
 export type ChangeStatus = DeviceSyncStatus | 'removalPending';

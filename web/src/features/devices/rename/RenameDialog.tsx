@@ -1,4 +1,5 @@
 import type { Device } from '@eavelight/api';
+import { getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 
@@ -14,7 +15,7 @@ import {
   VirtualTable,
 } from '../../../components';
 import { useRecords } from '../../../data';
-import { type DeviceChange, getDirectGroups, isRenamed } from '../deviceChanges';
+import { type DeviceChange, isRenamed } from '../deviceChanges';
 import { useSaveDeviceChanges } from '../useDeviceEdits';
 import { applyRenameRule, type RenameRule, validateRenameRule } from './renamePattern';
 
