@@ -1,6 +1,3 @@
-export { filterByName } from '@eavelight/core';
-export { getNameError } from '@eavelight/core/text';
-
 export { useAnnouncement } from './accessibility';
 export * from './color/ColorPicker';
 export * from './color/ColorSwatch';

@@ -1,9 +1,10 @@
 import type { Group } from '@eavelight/api';
+import { filterByName } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Chip, filterByName, TextField } from '../../components';
+import { Chip, TextField } from '../../components';
 import { ChipRow } from './ChipRow';
 import { findChosenGroup, type GroupChoice } from './groupChoice';
 

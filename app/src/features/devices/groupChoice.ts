@@ -1,8 +1,8 @@
 import type { Group } from '@eavelight/api';
 import { compareNames, getAssignableGroups } from '@eavelight/core';
+import { getNameError } from '@eavelight/core/text';
 import { useMemo } from 'react';
 
-import { getNameError } from '../../components';
 import { i18n } from '../../i18n';
 import { useRecords } from '../../sync';
 

@@ -1,8 +1,7 @@
 import type { Effect } from '@eavelight/api';
-import { getEffectKeywords } from '@eavelight/core';
+import { filterByName, getEffectKeywords } from '@eavelight/core';
 import { chunk } from 'es-toolkit';
 
-import { filterByName } from '../../components';
 import { i18n } from '../../i18n';
 import type { ListedSection } from './useEffectSections';
 

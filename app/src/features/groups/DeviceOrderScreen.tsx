@@ -1,4 +1,5 @@
 import type { Device } from '@eavelight/api';
+import { filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import {
   Button,
   Card,
   CardGap,
-  filterByName,
   IconButton,
   NoMatches,
   playSelectionHaptic,

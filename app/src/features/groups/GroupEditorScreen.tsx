@@ -1,3 +1,4 @@
+import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import {
   BarHeader,
   Button,
   FieldError,
-  getNameError,
   Screen,
   TextField,
   useDiscardGuard,

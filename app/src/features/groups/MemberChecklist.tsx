@@ -1,5 +1,5 @@
 import type { Device, Group, GroupKind } from '@eavelight/api';
-import { getDirectGroups, getTargetDevices, sortByName } from '@eavelight/core';
+import { filterByName, getDirectGroups, getTargetDevices, sortByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -10,7 +10,6 @@ import {
   Button,
   CheckboxRow,
   Divider,
-  filterByName,
   NoMatches,
   SEARCH_THRESHOLD,
   SearchField,

@@ -1,5 +1,5 @@
 import type { Group } from '@eavelight/api';
-import { LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
+import { filterByName, LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
 import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { partition, sortBy } from 'es-toolkit';
 import { openURL } from 'expo-linking';
@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import {
   Banner,
   CardGap,
-  filterByName,
   LIST_CONTENT_STYLE,
   NoMatches,
   runWithErrorToast,

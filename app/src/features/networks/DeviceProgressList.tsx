@@ -1,4 +1,5 @@
 import type { Device } from '@eavelight/api';
+import { filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 
 import {
   Divider,
-  filterByName,
   LIST_CONTENT_STYLE,
   NoMatches,
   SEARCH_THRESHOLD,

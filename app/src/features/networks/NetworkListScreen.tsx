@@ -1,4 +1,4 @@
-import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
+import { DEFAULT_LIGHT_STATE, filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { getCalendars } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
@@ -11,7 +11,6 @@ import {
   CardGap,
   EmptyState,
   ErrorState,
-  filterByName,
   House,
   IconButton,
   LoadingState,

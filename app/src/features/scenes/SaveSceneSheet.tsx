@@ -4,6 +4,7 @@ import {
   getLightStatePalette,
   MAX_SCENES_PER_GROUP,
 } from '@eavelight/core';
+import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { View } from 'react-native';
 
 import {
   Button,
-  getNameError,
   GradientSwatch,
   runWithErrorToast,
   Sheet,

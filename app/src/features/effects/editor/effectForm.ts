@@ -1,7 +1,7 @@
 import { effectDefinitionSchema, isVisibleColor } from '@eavelight/core';
+import { getNameError } from '@eavelight/core/text';
 import { z } from 'zod';
 
-import { getNameError } from '../../../components';
 import { i18n } from '../../../i18n';
 import type { NamedEffect } from '../unsavedEffects';
 

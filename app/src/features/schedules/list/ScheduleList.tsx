@@ -1,15 +1,10 @@
 import type { Schedule } from '@eavelight/api';
+import { filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  CardGap,
-  filterByName,
-  LIST_CONTENT_STYLE,
-  NoMatches,
-  useSheet,
-} from '../../../components';
+import { CardGap, LIST_CONTENT_STYLE, NoMatches, useSheet } from '../../../components';
 import { useScheduleContext } from '../useScheduleContext';
 import { ScheduleCard } from './ScheduleCard';
 import { ScheduleSheet } from './ScheduleSheet';
