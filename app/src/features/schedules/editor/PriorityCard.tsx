@@ -1,4 +1,5 @@
 import { MAX_PRIORITY, MIN_PRIORITY } from '@eavelight/core';
+import { describePriority } from '@eavelight/core/text';
 import { rangeRight } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +11,6 @@ export function PriorityCard(): ReactElement {
   const { t } = useTranslation('schedules', { keyPrefix: 'editor' });
   const field = useScheduleField('priority');
 
-  function formatPriority(priority: number): string {
-    if (priority === MAX_PRIORITY) return t('highestPriority', { priority });
-    return priority === MIN_PRIORITY ? t('lowestPriority', { priority }) : String(priority);
-  }
-
   return (
     <Card>
       <PickerField
@@ -23,7 +19,7 @@ export function PriorityCard(): ReactElement {
         hint={t('priorityHint')}
         options={rangeRight(MIN_PRIORITY, MAX_PRIORITY + 1).map((value) => ({
           value,
-          label: formatPriority(value),
+          label: describePriority(value),
         }))}
       />
     </Card>

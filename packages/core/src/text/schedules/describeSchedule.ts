@@ -6,6 +6,8 @@ import {
   ALL_WEEKDAYS,
   getHolidayRange,
   hasWeekday,
+  MAX_PRIORITY,
+  MIN_PRIORITY,
   type NextRun,
   parseMonthDay,
   type ResolvedAction,
@@ -105,4 +107,9 @@ export function describeNextRun(
   }
   if (next) return t(`${wording}.next`, formatStart(next.startsAt, context));
   return t(`${wording}.${noRunReason ?? 'noOccurrence'}`);
+}
+
+export function describePriority(priority: number): string {
+  if (priority === MIN_PRIORITY) return t('editor.lowestPriority', { priority });
+  return priority === MAX_PRIORITY ? t('editor.highestPriority', { priority }) : String(priority);
 }

@@ -1,5 +1,10 @@
 import { MAX_PRIORITY, MIN_PRIORITY, resolveAction, sortByName } from '@eavelight/core';
-import { describeGroups, i18n, type ScheduleEditorParams } from '@eavelight/core/text';
+import {
+  describeGroups,
+  describePriority,
+  i18n,
+  type ScheduleEditorParams,
+} from '@eavelight/core/text';
 import { partition, range } from 'es-toolkit';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { IoEye, IoLayers } from 'react-icons/io5';
@@ -23,11 +28,6 @@ import { TimeCard } from './TimeCard';
 import { type ScheduleFieldsProps, useScheduleForm } from './useScheduleForm';
 
 const t = i18n.getFixedT(null, 'schedules');
-
-function describePriority(priority: number): string {
-  if (priority === MIN_PRIORITY) return t('editor.lowestPriority', { priority });
-  return priority === MAX_PRIORITY ? t('editor.highestPriority', { priority }) : String(priority);
-}
 
 function GroupsCard({ values, errors, onChange }: ScheduleFieldsProps): ReactElement {
   const { network, groups } = useRecords();
