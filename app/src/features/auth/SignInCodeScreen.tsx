@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '@eavelight/core/text';
+import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
   }
 
   function changeCode(text: string): void {
-    const digits = text.replace(/\D/g, '');
+    const digits = normalizeSignInCode(text);
     if (digits === code) return;
     setCode(digits);
     setErrorMessage(undefined);

@@ -24,3 +24,8 @@ export const signInFormSchema = z.object({
     .toLowerCase()
     .regex(z.regexes.unicodeEmail, { error: () => i18n.t('auth:invalidEmail') }),
 });
+
+/** Keeps the digits of `text`, and converts full-width ones. */
+export function normalizeSignInCode(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}

@@ -1,4 +1,9 @@
-import { getErrorMessage, i18n, SIGN_IN_CODE_LENGTH } from '@eavelight/core/text';
+import {
+  getErrorMessage,
+  i18n,
+  normalizeSignInCode,
+  SIGN_IN_CODE_LENGTH,
+} from '@eavelight/core/text';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
@@ -22,7 +27,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
   }
 
   function changeCode(text: string): void {
-    const digits = text.normalize('NFKC').replace(/\D/g, '');
+    const digits = normalizeSignInCode(text);
     setCode(digits);
     setErrorMessage(undefined);
     if (digits.length === SIGN_IN_CODE_LENGTH) submitCode(digits);
