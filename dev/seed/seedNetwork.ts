@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { AddressKind, ApiClient, DeviceState, LightStateChange } from '@eavelight/api';
 import { createPreloadedScenes } from '@eavelight/core';
+import { chunk } from 'es-toolkit';
 
 import { type DeviceSpec, getDeviceComposition } from '../simulator';
 import type { SimulatorControl } from '../simulator/client';
@@ -169,8 +170,7 @@ export async function seedNetwork(
     }
   }
 
-  for (let start = 0; start < devices.length; start += DEVICES_PER_REQUEST) {
-    const batch = devices.slice(start, start + DEVICES_PER_REQUEST);
+  for (const batch of chunk(devices, DEVICES_PER_REQUEST)) {
     await uploadDevices(api, networkId, batch);
     await simulator.addDevices(batch.map(({ spec }) => spec));
   }

@@ -17,12 +17,12 @@ import {
   TimeStatus,
   TimeZoneSet,
 } from '@eavelight/mesh';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { createConnectedNodes } from '../../../test/simulator/connectedNodes';
 
 /** A Monday noon at UTC-7. */
 const START_TIME = Date.parse('2027-03-01T12:00:00-07:00');
-const HOUR_MS = 3_600_000;
 const EVENING_ENTRY = {
   ...SchedulerWildcard,
   index: 0,
@@ -72,7 +72,7 @@ test('Time Get reports an unknown time until Time Set', async () => {
 
 test('an entry fires when its local time arrives', async () => {
   const { simulator, deviceId } = await createScheduledLight();
-  await jest.advanceTimersByTimeAsync(6 * HOUR_MS - 1_000);
+  await jest.advanceTimersByTimeAsync(6 * millisecondsInHour - 1_000);
   expect(simulator.getOutput(deviceId).isOn).toBe(false);
   await jest.advanceTimersByTimeAsync(1_000);
   expect(simulator.getOutput(deviceId).isOn).toBe(true);
@@ -102,15 +102,19 @@ test('entries follow a pending time zone change', async () => {
 
 test('an entry fires again after the clock is moved back', async () => {
   const { simulator, getOnTimes } = await createScheduledLight();
-  for (const hourCount of [12, 0, 12]) simulator.setTime(START_TIME + hourCount * HOUR_MS);
-  expect(getOnTimes()).toEqual([START_TIME + 6 * HOUR_MS, START_TIME + 6 * HOUR_MS]);
+  for (const hourCount of [12, 0, 12])
+    simulator.setTime(START_TIME + hourCount * millisecondsInHour);
+  expect(getOnTimes()).toEqual([
+    START_TIME + 6 * millisecondsInHour,
+    START_TIME + 6 * millisecondsInHour,
+  ]);
 });
 
 test('a power cut keeps the entries but loses the clock', async () => {
   const { simulator, deviceId, getOnTimes } = await createScheduledLight();
   simulator.updateDevice(deviceId, { isPowered: false });
   simulator.updateDevice(deviceId, { isPowered: true });
-  simulator.setTime(START_TIME + 48 * HOUR_MS);
+  simulator.setTime(START_TIME + 48 * millisecondsInHour);
   expect(getOnTimes()).toEqual([]);
   expect(simulator.getDevice(deviceId)).toMatchObject({
     time: null,
@@ -128,7 +132,7 @@ test('an entry recalls the state that Scene Store saved', async () => {
   );
   await sendMessage(SceneStore.encode({ sceneNumber: 7 }));
   await sendMessage(LightCtlSet.encode({ lightness: 0, temperature: 3000, deltaUv: 0, tid: 2 }));
-  simulator.setTime(START_TIME + 7 * HOUR_MS);
+  simulator.setTime(START_TIME + 7 * millisecondsInHour);
   expect(simulator.getOutput(deviceId).color).toBe('#00ff00');
 });
 

@@ -1,10 +1,9 @@
 import { SchedulerAction, type SchedulerRegisterEntry, SchedulerWildcard } from '@eavelight/mesh';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { SeededRandom } from '../environment/seededRandom';
 import type { SimulatedNode } from '../node/simulatedNode';
 import type { TimedAction } from '../vendorModel';
-
-export const DAY_MS = 86_400_000;
 
 /** The interval of each repeating value of the minute and second fields. */
 const SEXAGESIMAL_STEPS: Record<number, number> = { 0x3c: 1, 0x3d: 15, 0x3e: 20 };
@@ -60,8 +59,8 @@ function getActionsAtOffset(
 ): TimedAction[] {
   const offsetMs = utcOffsetMinutes * 60_000;
   const actions: TimedAction[] = [];
-  const firstDay = Math.floor((startTime + offsetMs) / DAY_MS) * DAY_MS;
-  for (let day = firstDay; day <= endTime + offsetMs; day += DAY_MS) {
+  const firstDay = Math.floor((startTime + offsetMs) / millisecondsInDay) * millisecondsInDay;
+  for (let day = firstDay; day <= endTime + offsetMs; day += millisecondsInDay) {
     const date = new Date(day);
     for (const entry of node.state.schedulerEntries.filter((entry) => matchesDate(entry, date))) {
       for (const second of listSecondsOfDay(entry, node.environment.random)) {

@@ -1,4 +1,6 @@
-import { DAY_MS, getSchedulerActions } from '../models/schedulerActions';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getSchedulerActions } from '../models/schedulerActions';
 import type { TimedAction } from '../vendorModel';
 import type { NodeTimeState } from './deviceState';
 import type { SimulatedNode } from './simulatedNode';
@@ -61,7 +63,7 @@ export class NodeClock {
     if (now === null) return;
     if (now < state.evaluatedUntil) this.invalidatePlan();
     if (!this.plan || now > this.plan.endTime) {
-      const endTime = now + DAY_MS;
+      const endTime = now + millisecondsInDay;
       this.plan = {
         actions: this.getActions(Math.min(now, state.evaluatedUntil), endTime),
         endTime,

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { type ReactElement, useState } from 'react';
 
 import { control, useCommand } from './commands';
 import { Panel } from './Controls';
 
-const HOUR_MS = 3_600_000;
-const CLOCK_STEPS_MS = { '+1 hour': HOUR_MS, '+1 day': 24 * HOUR_MS };
+const CLOCK_STEPS_MS = { '+1 hour': millisecondsInHour, '+1 day': millisecondsInDay };
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium', timeStyle: 'long' });
 
 export function ClockPanel(): ReactElement {

@@ -13,12 +13,11 @@ import {
   type ScheduleTiming,
   type Timeline,
 } from '@eavelight/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 export interface RuleSchedule extends ScheduleTiming {
   action: RuleAction;
 }
-
-const MINUTE_MS = 60_000;
 
 function formatRuleDate({ month, dayOfMonth }: Rule['dateFrom']): string {
   return [month, dayOfMonth].map((value) => String(value).padStart(2, '0')).join('-');
@@ -51,7 +50,7 @@ function createStoredCalendar(table: RulesTable): ScheduleCalendar {
     longitude: convertToDegrees(table.longitudeMicrodegrees),
   };
   const offsetChanges = table.offsetChanges.map(({ unixMinute, offset }) => ({
-    time: unixMinute * MINUTE_MS,
+    time: unixMinute * millisecondsInMinute,
     offset,
   }));
   return {

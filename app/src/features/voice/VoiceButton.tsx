@@ -11,9 +11,6 @@ import { useSpeechInput } from './useSpeechInput';
 import { useVoiceCommands } from './useVoiceCommands';
 import { VoiceResultCard } from './VoiceResultCard';
 
-/** The limit that the iOS recognizer documents for contextual strings. */
-const MAX_CONTEXTUAL_PHRASE_COUNT = 100;
-
 /** The microphone button and its sheet. Opening the sheet starts listening where that is possible. */
 export function VoiceButton(): ReactElement {
   const { t } = useTranslation('voice');
@@ -27,7 +24,7 @@ export function VoiceButton(): ReactElement {
       ...namedTables.flatMap((table) => Object.values<{ name: string }>(table)),
       ...BUILT_IN_EFFECTS,
     ];
-    const names = uniq(records.map(({ name }) => name)).slice(0, MAX_CONTEXTUAL_PHRASE_COUNT);
+    const names = uniq(records.map(({ name }) => name));
     speech.startListening(names, executePhrase);
   }
 

@@ -12,6 +12,7 @@ import {
   ConfigRelaySet,
   ConfigRelayStatus,
   decodeCompositionData,
+  DEFAULT_TTL,
   GenericOnPowerUpSet,
   GenericOnPowerUpStatus,
   isSameModel,
@@ -27,7 +28,6 @@ import {
 import type { SetupStep } from './configurationPlan';
 import { getDeviceProfile } from './deviceProfile';
 
-const DEFAULT_TTL = 16;
 /** Three transmissions, 20 ms apart. */
 const RELAY_SETTINGS = { relay: 1, count: 2, intervalSteps: 1 };
 
