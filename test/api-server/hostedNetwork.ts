@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import {
   type ActivityEntry,
   type AddressKind,
@@ -7,7 +5,6 @@ import {
   type ControllerLease,
   createEmptyRecords,
   type IntegrationToken,
-  type KeyGeneration,
   type Membership,
   type Network,
   type NetworkKeys,
@@ -22,7 +19,7 @@ import {
 
 import { applyEdits } from '../../app/src/sync/edits/apply/applyEdits';
 import type { Edit } from '../../app/src/sync/edits/edit';
-import { PERMISSIONS_BY_ROLE } from '../factories';
+import { createKeyGeneration, PERMISSIONS_BY_ROLE } from '../factories';
 import { RouteError } from './errors';
 
 const TOMBSTONE_KINDS: Partial<Record<TableName, TombstoneKind>> = {
@@ -32,11 +29,6 @@ const TOMBSTONE_KINDS: Partial<Record<TableName, TombstoneKind>> = {
   effects: 'effect',
   schedules: 'schedule',
 };
-
-export function createKeyGeneration(generation: number): KeyGeneration {
-  const createKey = (): string => randomBytes(16).toString('hex');
-  return { generation, netKey: createKey(), appKey: createKey() };
-}
 
 /**
  * One network's state. Writes use the app's own prediction of edits, so the contract tests also

@@ -1,6 +1,7 @@
 import { hasCurrentKeys } from '@eavelight/core';
 
-import { createKeyGeneration, type HostedNetwork } from './hostedNetwork';
+import { createKeyGeneration } from '../factories';
+import type { HostedNetwork } from './hostedNetwork';
 
 export function startKeyRefresh(hosted: HostedNetwork): void {
   const { keyGeneration, keyRefresh } = hosted.records.network;

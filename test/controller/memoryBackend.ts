@@ -1,24 +1,12 @@
-import { randomBytes } from 'node:crypto';
-
-import type {
-  ControllerLease,
-  KeyGeneration,
-  Network,
-  NetworkKeys,
-  NetworkRecords,
-} from '@eavelight/api';
+import type { ControllerLease, Network, NetworkKeys, NetworkRecords } from '@eavelight/api';
 import { hasCurrentKeys } from '@eavelight/core';
 import { Emitter } from '@eavelight/mesh';
 
 import { applyEdits } from '../../app/src/sync/edits/apply/applyEdits';
 import type { Edit } from '../../app/src/sync/edits/edit';
+import { createKeyGeneration } from '../factories';
 
 export const LEASE_SIZE = 2 ** 18;
-
-export function createKeyGeneration(generation: number): KeyGeneration {
-  const createKey = (): string => randomBytes(16).toString('hex');
-  return { generation, netKey: createKey(), appKey: createKey() };
-}
 
 /** The server's part of one network: records, keys, addresses and the Key Refresh phase. */
 export class MemoryBackend {

@@ -15,8 +15,8 @@ import {
   type Simulator,
   type SimulatorOptions,
 } from '../../dev/simulator';
-import { buildGroup, buildNetwork, buildRecords } from '../factories';
-import { createKeyGeneration, MemoryBackend } from './memoryBackend';
+import { buildGroup, buildNetwork, buildRecords, createKeyGeneration } from '../factories';
+import { MemoryBackend } from './memoryBackend';
 import { createMemoryHost, type Installation, type MemoryHost } from './memoryHost';
 
 export interface NetworkLayout {

@@ -8,6 +8,7 @@ import {
   type Effect,
   type EffectWrite,
   type Group,
+  type KeyGeneration,
   type LightState,
   type Network,
   type NetworkRecords,
@@ -226,4 +227,9 @@ export function buildChangePage(overrides: Partial<ChangePage> = {}): ChangePage
     hasMore: false,
     ...overrides,
   };
+}
+
+export function createKeyGeneration(generation: number): KeyGeneration {
+  const createKey = (): string => randomBytes(16).toString('hex');
+  return { generation, netKey: createKey(), appKey: createKey() };
 }

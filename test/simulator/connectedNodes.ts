@@ -13,9 +13,9 @@ import {
   type Simulator,
   type SimulatorOptions,
 } from '../../dev/simulator';
+import { advanceUntilSettled } from '../controller/fakeTime';
 
 const HEX_KEYS = { netKey: '11'.repeat(16), appKey: '22'.repeat(16), deviceKey: '33'.repeat(16) };
-const TIMER_STEP_MS = 10;
 
 export const KEY_SET: KeySet = {
   netKey: hexToBytes(HEX_KEYS.netKey),
@@ -45,14 +45,6 @@ export function createLocalNode(address = 0x7fff, sequenceStart = 0) {
   });
 }
 
-/** Advances the fake timers until `promise` settles. */
-export async function runUntilSettled<Value>(promise: Promise<Value>): Promise<Value> {
-  let isSettled = false;
-  void Promise.allSettled([promise]).then(() => (isSettled = true));
-  while (!isSettled) await jest.advanceTimersByTimeAsync(TIMER_STEP_MS);
-  return promise;
-}
-
 /** Connects a controller whose messages go to the first device unless `options` has a `dst`. */
 export async function connectController(
   simulator: Simulator,
@@ -60,10 +52,10 @@ export async function connectController(
   localNode = createLocalNode(),
 ) {
   const central = simulator.createCentral('phone');
-  const client = await runUntilSettled(connectProxy(central, proxyId, localNode));
+  const client = await advanceUntilSettled(connectProxy(central, proxyId, localNode));
 
   function sendMessage(payload: Uint8Array, options: Partial<SendOptions> = {}) {
-    return runUntilSettled(client.send({ dst: getNodeAddress(0), payload, ...options }));
+    return advanceUntilSettled(client.send({ dst: getNodeAddress(0), payload, ...options }));
   }
 
   function sendRequest<Values>(
@@ -71,7 +63,7 @@ export async function connectController(
     responseType: MessageType<Values>,
     options: Partial<SendOptions> = {},
   ) {
-    return runUntilSettled(
+    return advanceUntilSettled(
       client.request({
         dst: getNodeAddress(0),
         payload,

@@ -8,11 +8,11 @@ import {
 } from '@eavelight/mesh';
 
 import { type CentralSettings, createSimulator, type DeviceSpec } from '..';
+import { advanceUntilSettled } from '../../../test/controller/fakeTime';
 import {
   connectController,
   createLocalNode,
   KEY_SET,
-  runUntilSettled,
 } from '../../../test/simulator/connectedNodes';
 import { SeededRandom } from '../environment/seededRandom';
 
@@ -26,7 +26,7 @@ function createUnprovisionedLight(
   const deviceId = simulator.addDevice({ type: 'colorWhite', ...spec });
   const central = simulator.createCentral('phone', settings);
   const provisionLight = (setupCode?: string) =>
-    runUntilSettled(
+    advanceUntilSettled(
       provisionDevice(central, deviceId, {
         netKey: KEY_SET.netKey,
         ivIndex: 0,
@@ -131,7 +131,7 @@ describe('Android', () => {
     const { central, deviceId, provisionLight } = createUnprovisionedLight({ isAndroid: true });
     await provisionLight();
     const connectToLight = (refreshGatt: boolean) =>
-      runUntilSettled(connectProxy(central, deviceId, createLocalNode(), { refreshGatt }));
+      advanceUntilSettled(connectProxy(central, deviceId, createLocalNode(), { refreshGatt }));
     await expect(connectToLight(false)).rejects.toMatchObject({ code: 'connectionFailed' });
     expect((await connectToLight(true)).proxyAddress).toBe(2);
   });

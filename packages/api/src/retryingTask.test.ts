@@ -1,5 +1,3 @@
-import { Deferred } from '@eavelight/mesh';
-
 import { RetryingTask } from './retryingTask';
 
 beforeEach(() => {
@@ -34,12 +32,13 @@ test('scheduleRun does not shorten a backoff', async () => {
 });
 
 test('calls during an attempt share one later attempt', async () => {
-  const firstAttempt = new Deferred<boolean>();
-  const attempt = jest.fn().mockReturnValueOnce(firstAttempt.promise).mockResolvedValue(true);
+  let resolveFirstAttempt;
+  const firstAttempt = new Promise((resolve) => (resolveFirstAttempt = resolve));
+  const attempt = jest.fn().mockReturnValueOnce(firstAttempt).mockResolvedValue(true);
   const task = new RetryingTask(attempt);
 
   const runs = [task.runNow(), task.runNow(), task.runNow()];
-  firstAttempt.resolve(false);
+  resolveFirstAttempt(false);
 
   expect(await Promise.all(runs)).toEqual([false, true, true]);
   expect(attempt).toHaveBeenCalledTimes(2);

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getTopButton } from './effectsPage';
+import { openSettingsRow } from './peoplePage';
 
 /** The limiter allows about one light in five seconds. */
 const TIMEOUT_PER_LIGHT_MS = 30_000;
@@ -30,6 +31,5 @@ export async function addAllLights(page: Page, lightCount: number, groupName = '
 }
 
 export async function openDeviceList(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await getTopButton(page, /^Devices/).click();
+  await openSettingsRow(page, 'Devices');
 }
