@@ -29,7 +29,7 @@ export const TEST_LOGINS: Record<Role, Login> = {
 };
 
 /** The mail that the dev server received for `email`, newest first. */
-export async function listMail(apiUrl: string, email: string): Promise<MailMessage[]> {
+async function listMail(apiUrl: string, email: string): Promise<MailMessage[]> {
   const response = await fetch(`${apiUrl}/dev/mail`);
   const { messages } = (await response.json()) as { messages: MailMessage[] };
   return messages.filter((message) => message.to === email);

@@ -1,5 +1,4 @@
 export {
-  DEVICE_TYPES,
   type DeviceChanges,
   type DeviceSpec,
   type DeviceType,

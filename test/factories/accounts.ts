@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Gateway, Network, Notification, Permission, Role, User } from '@eavelight/api';
 
 export const NETWORK_ID = '11111111-1111-4111-8111-111111111111';
-export const USER_ID = '22222222-2222-4222-8222-222222222222';
+const USER_ID = '22222222-2222-4222-8222-222222222222';
 export const CREATED_AT = '2026-01-01T00:00:00.000Z';
 
 export const PERMISSIONS_BY_ROLE: Record<Role, Permission[]> = {

@@ -3,7 +3,7 @@ import * as mesh from '@eavelight/mesh';
 import { createFakePeripheral } from './fakePeripheral';
 import { APPLICATION_KEY, DEVICE_KEY, NETWORK_KEY } from './samples';
 
-export const LOCAL_ADDRESS = 0x7fff;
+const LOCAL_ADDRESS = 0x7fff;
 export const LEASE = { address: LOCAL_ADDRESS, ivIndex: 0, sequenceStart: 0, sequenceEnd: 2 ** 18 };
 export const KEY_SET = { netKey: NETWORK_KEY.key, appKey: APPLICATION_KEY.key };
 

@@ -10,7 +10,7 @@ import { getBackoffMs } from '@eavelight/controller';
 
 import type { Pairing } from '../state/stateSchema';
 
-export const HEARTBEAT_INTERVAL_MS = 20_000;
+const HEARTBEAT_INTERVAL_MS = 20_000;
 /** The server's time is known only to within half of the round trip. */
 const MAX_ROUND_TRIP_MS = 2_000;
 const INITIAL_RECONNECTION_DELAY_MS = 1_000;

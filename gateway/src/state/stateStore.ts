@@ -25,7 +25,7 @@ import {
 export const SNAPSHOT_FILE_NAME = 'state.json';
 export const JOURNAL_FILE_NAME = 'journal.jsonl';
 /** These bound the time that a start spends replaying the journal. */
-export const MAX_JOURNAL_ENTRY_COUNT = 2_000;
+const MAX_JOURNAL_ENTRY_COUNT = 2_000;
 export const MAX_JOURNAL_LENGTH = 2_000_000;
 
 /**

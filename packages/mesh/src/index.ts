@@ -1,14 +1,7 @@
 export { Deferred, delay, rejectOnAbort, throwIfAborted } from './async/deferred';
 export * from './async/emitter';
 export * from './async/serialQueue';
-export {
-  applyBeacon,
-  getDueIvStep,
-  getTransmitIvIndex,
-  IV_UPDATE_SEQ_THRESHOLD,
-  type IvState,
-  MIN_IV_STATE_DURATION_MS,
-} from './beacon/ivState';
+export { applyBeacon, getTransmitIvIndex, type IvState } from './beacon/ivState';
 export {
   type DecodedSecureBeacon,
   decodeSecureBeacon,
@@ -44,12 +37,8 @@ export * from './provisioning/provisioningSecrets';
 export * from './proxy/proxyConfiguration';
 export { MIN_ATT_MTU, type ProxyPdu, ProxyPduType, segmentProxyPdu } from './proxy/proxyPdu';
 export * from './proxy/proxyReassembler';
-export {
-  decodeLowerTransportPdu,
-  encodeLowerTransportPdu,
-  type LowerTransportPdu,
-} from './transport/lowerTransportPdu';
-export { countPdus, MAX_UNSEGMENTED_PAYLOAD_LENGTH } from './transport/segmentation';
+export { decodeLowerTransportPdu, type LowerTransportPdu } from './transport/lowerTransportPdu';
+export { countPdus } from './transport/segmentation';
 export * from './transport/transportLayer';
 export type { AccessMessage, Transmit } from './transport/types';
-export { decryptAccessPayload, encryptAccessPayload } from './transport/upperTransportPdu';
+export { decryptAccessPayload } from './transport/upperTransportPdu';

@@ -26,7 +26,7 @@ export function useNetworks(): Network[] {
   return useQuery({ ...overviewQuery, select: selectNetworks }).data ?? NO_NETWORKS;
 }
 
-export function combineResults<Data>(queries: UseQueryResult<Data>[]): CombinedResult<Data> {
+function combineResults<Data>(queries: UseQueryResult<Data>[]): CombinedResult<Data> {
   return {
     results: queries.map(({ data }) => data),
     isPending: queries.some(({ isPending }) => isPending),

@@ -7,7 +7,7 @@ import { HouseGlow } from './HouseGlow';
 import { HouseScene } from './HouseScene';
 import { type LightPreviewProps, PixelColumns } from './PixelColumns';
 
-export const HOUSE_ASPECT_RATIO = SCENE_WIDTH / SCENE_HEIGHT;
+const HOUSE_ASPECT_RATIO = SCENE_WIDTH / SCENE_HEIGHT;
 
 const WALL_COLOR = { r: 30, g: 41, b: 64 };
 

@@ -57,7 +57,6 @@ export const networksStrings = {
       removeDevices: 'Device not removed',
       confirmDeviceReset: 'Device not removed',
       saveConfigurations: 'Device setup not saved',
-      reportHealth: 'Device status not saved',
       createGroup: 'Group not created',
       updateGroup: 'Group not changed',
       deleteGroup: 'Group not deleted',

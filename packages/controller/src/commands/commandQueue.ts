@@ -4,7 +4,7 @@ import { getTargetKey } from '@eavelight/core';
 import { CommandError } from './commandError';
 
 /** Ten commands a second. */
-export const MIN_COMMAND_INTERVAL_MS = 100;
+const MIN_COMMAND_INTERVAL_MS = 100;
 
 interface Waiter<Result> {
   resolve: (result: Result) => void;

@@ -9,7 +9,7 @@ import { findLayoutGroup, isStandardColorLight } from './lightSelection';
 import type { EffectPlayback } from './startMessages';
 
 /** The share of the background budget for all streams together. The reconciler keeps the rest. */
-export const MAX_KEYFRAME_PDUS_PER_WINDOW = 45;
+const MAX_KEYFRAME_PDUS_PER_WINDOW = 45;
 
 /** The running streams. A light belongs to at most one. */
 export class StreamRegistry {

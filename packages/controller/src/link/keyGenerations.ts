@@ -41,7 +41,7 @@ export function advertisesGeneration(
 }
 
 /** Until phase 2 of a Key Refresh, some nodes lack the new keys. */
-export function getTransmitGeneration({ keyGeneration, keyRefresh }: Network): number {
+function getTransmitGeneration({ keyGeneration, keyRefresh }: Network): number {
   return keyRefresh?.phase === 1 ? keyGeneration - 1 : keyGeneration;
 }
 

@@ -10,7 +10,7 @@ import {
 import { uint32 } from './fieldCodec';
 import { getPixelOpcode, MAX_VENDOR_PAYLOAD_LENGTH } from './vendorModel';
 
-export const MAX_TABLE_LENGTH = 0xffff;
+const MAX_TABLE_LENGTH = 0xffff;
 /** Opcode, `tableId` and `chunkIndex`. */
 const TABLE_CHUNK_HEADER_LENGTH = 6;
 export const TABLE_CHUNK_LENGTH = MAX_VENDOR_PAYLOAD_LENGTH - TABLE_CHUNK_HEADER_LENGTH;

@@ -10,7 +10,7 @@ import {
   type VoiceNames,
 } from './voiceCommand';
 
-export const MAX_VOICE_PHRASE_LENGTH = 300;
+const MAX_VOICE_PHRASE_LENGTH = 300;
 
 /**
  * Whether the unknown word at `index` could name a target. It cannot only when the phrase is about

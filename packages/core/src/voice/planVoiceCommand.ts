@@ -79,10 +79,7 @@ function getTargets(
 }
 
 /** Converts `command` into the commands that carry it out. It sends nothing. */
-export function planVoiceCommand(
-  command: VoiceCommand,
-  context: VoiceContext,
-): VoicePlan | VoiceFailure {
+function planVoiceCommand(command: VoiceCommand, context: VoiceContext): VoicePlan | VoiceFailure {
   const { records, getState, getRandom } = context;
   const targets = getTargets(command, context);
   if (targets.length === 0) return createVoiceFailure('unknown_name', 'fan');

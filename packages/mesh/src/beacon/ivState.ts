@@ -6,7 +6,7 @@ export const MIN_IV_STATE_DURATION_MS = 96 * HOUR_MS;
 const MIN_RECOVERY_INTERVAL_MS = 192 * HOUR_MS;
 const MAX_RECOVERY_DISTANCE = 42;
 /** Half of the sequence numbers: the other half must last until the update ends. */
-export const IV_UPDATE_SEQ_THRESHOLD = 0x800000;
+const IV_UPDATE_SEQ_THRESHOLD = 0x800000;
 
 export interface IvState {
   ivIndex: number;

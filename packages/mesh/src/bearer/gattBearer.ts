@@ -5,7 +5,7 @@ import { type ProxyPdu, segmentProxyPdu } from '../proxy/proxyPdu';
 import { ProxyReassembler } from '../proxy/proxyReassembler';
 import type { BleCentral, GattConnection, MeshService } from './bleCentral';
 
-export const WRITE_TIMEOUT_MS = 5000;
+const WRITE_TIMEOUT_MS = 5000;
 
 export interface BearerOptions {
   /** Discards the platform's cached GATT table, which is stale after provisioning or Node Reset. */

@@ -22,7 +22,7 @@ import type { LocalNode } from './localNode';
 import type { Priority } from './pduLimiter';
 import type { AllocatedSequence } from './sequenceAllocator';
 
-export const BEACON_TIMEOUT_MS = 5000;
+const BEACON_TIMEOUT_MS = 5000;
 const FILTER_STATUS_TIMEOUT_MS = 2000;
 const FILTER_ATTEMPT_COUNT = 3;
 /** A proxy ignores a step of IV Update until its own 96 hours have passed. */

@@ -4,8 +4,8 @@ import { formatAddress, isUnicastAddress } from '../network/address';
 import { type Sequence, SEQUENCE_LIMIT } from '../network/networkPdu';
 
 /** A restart skips the rest of a block, and each block costs one write to storage. */
-export const SEQUENCE_BLOCK_SIZE = 256;
-export const LEASE_RENEWAL_THRESHOLD = 2 ** 17;
+const SEQUENCE_BLOCK_SIZE = 256;
+const LEASE_RENEWAL_THRESHOLD = 2 ** 17;
 
 /** The sequence numbers of `address` that only this node may use. `sequenceEnd` is exclusive. */
 export interface SequenceLease {

@@ -2,9 +2,6 @@ import { int16, uint8, uint16, unsignedField } from './fields';
 import { defineMessage } from './messageType';
 import { transitionLayout } from './transitionTime';
 
-/** The `rangeMin` and `rangeMax` of a light that does not know its temperature range. */
-export const UNKNOWN_TEMPERATURE = 0xffff;
-
 const rangeStatus = { status: uint8, rangeMin: uint16, rangeMax: uint16 };
 
 const lightnessSet = { lightness: uint16, tid: uint8 };

@@ -8,7 +8,7 @@ const ZONE_OFFSET_BIAS = 64;
 const ZONE_OFFSET_STEP_MINUTES = 15;
 
 /** The wire value of `taiUtcDelta` since the leap second of 2016. */
-export const CURRENT_TAI_UTC_DELTA = TAI_UTC_DELTA_SECONDS + TAI_UTC_DELTA_BIAS;
+const CURRENT_TAI_UTC_DELTA = TAI_UTC_DELTA_SECONDS + TAI_UTC_DELTA_BIAS;
 
 const taiSeconds = unsignedField(40);
 const timeDetails = {

@@ -5,10 +5,6 @@ export function isUnicastAddress(address: number): boolean {
   return address >= 0x0001 && address <= 0x7fff;
 }
 
-export function isVirtualAddress(address: number): boolean {
-  return address >= 0x8000 && address <= 0xbfff;
-}
-
 /** Includes the fixed group addresses, such as `ALL_NODES_ADDRESS`. */
 export function isGroupAddress(address: number): boolean {
   return address >= 0xc000 && address <= ALL_NODES_ADDRESS;

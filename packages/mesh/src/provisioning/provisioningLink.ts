@@ -10,7 +10,7 @@ import {
   type ProvisioningPdu,
 } from './provisioningPdu';
 
-export const PROVISIONING_TIMEOUT_MS = 60_000;
+const PROVISIONING_TIMEOUT_MS = 60_000;
 
 /** The provisioner's end of a PB-GATT link. A malformed or unexpected PDU closes it. */
 export class ProvisioningLink {

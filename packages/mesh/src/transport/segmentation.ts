@@ -9,7 +9,7 @@ import {
 import type { AccessMessage, EncryptedAccessMessage } from './types';
 import { encryptAccessPayload, SHORT_MIC_LENGTH } from './upperTransportPdu';
 
-export const MAX_UNSEGMENTED_PAYLOAD_LENGTH = 11;
+const MAX_UNSEGMENTED_PAYLOAD_LENGTH = 11;
 const MAX_PAYLOAD_LENGTH = MAX_SEGMENT_COUNT * SEGMENT_LENGTH - SHORT_MIC_LENGTH;
 
 /** The number of network PDUs in one transmission of an access payload. */

@@ -24,7 +24,7 @@ const tableRecordSchema = z.object({
 /** The contents of `DeviceConfiguration.scheduleTable`. */
 export type TableRecord = z.infer<typeof tableRecordSchema>;
 
-export const EMPTY_TABLE_RECORD: TableRecord = tableRecordSchema.parse({});
+const EMPTY_TABLE_RECORD: TableRecord = tableRecordSchema.parse({});
 
 /** Lights with the same table have the same text, and share its record. */
 const parseTableRecord = memoizeByKey((text: string): TableRecord => {

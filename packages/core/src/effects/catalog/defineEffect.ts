@@ -1,6 +1,6 @@
 import type { Effect, EffectDefinition, EffectPattern } from '@eavelight/api';
 
-export const BUILT_IN_EFFECT_ID_PREFIX = 'builtin-';
+const BUILT_IN_EFFECT_ID_PREFIX = 'builtin-';
 
 type EffectOptions = Partial<Omit<EffectDefinition, 'pattern' | 'colors'>>;
 
