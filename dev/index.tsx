@@ -1,4 +1,5 @@
 import '@eavelight/core/polyfills';
+import './coveredScreens.css';
 
 import type { NotificationKind } from '@eavelight/api';
 import { App } from '@eavelight/app/src/App';
