@@ -1,6 +1,15 @@
-import type { Group, NetworkRecords } from '@eavelight/api';
-import { getGroupCapabilities, getGroupDevices, sortByName } from '@eavelight/core';
+import type { Device, Group, NetworkRecords } from '@eavelight/api';
+import {
+  getGroupCapabilities,
+  getGroupDevices,
+  memoizeByIdentity,
+  sortByName,
+} from '@eavelight/core';
 import { orderBy, sumBy } from 'es-toolkit';
+
+const countBulbs = memoizeByIdentity((devices: readonly Device[]) =>
+  sumBy(devices, ({ pixelCount }) => pixelCount ?? 1),
+);
 
 /**
  * The groups that a new schedule proposes, most bulbs first. Unless no group would remain, it omits
@@ -10,7 +19,7 @@ export function getDefaultGroups(records: NetworkRecords): Group[] {
   const hasGateway = records.network.gatewayId !== null;
   const groups = orderBy(
     sortByName(Object.values(records.groups)).filter(({ kind }) => kind === 'group'),
-    [({ id }) => sumBy(getGroupDevices(records, id), ({ pixelCount }) => pixelCount ?? 1)],
+    [({ id }) => countBulbs(getGroupDevices(records, id))],
     ['desc'],
   );
   const suitableGroups = groups.filter(({ id }) => {
