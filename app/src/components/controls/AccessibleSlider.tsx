@@ -28,7 +28,9 @@ export function AccessibleSlider({
   className,
   ...sliderProps
 }: AccessibleSliderProps): ReactElement {
-  const { value, minimumValue, maximumValue, step, onValueChange } = sliderProps;
+  const { value, minimumValue, maximumValue, step, onValueChange, onSlidingComplete } = sliderProps;
+  // Slider treats a `value` of 0 as unset, so a range with negative values is shifted to start at 0.
+  const offset = Math.max(0, -minimumValue);
   const increment = step * Math.ceil((maximumValue - minimumValue) / step / SWIPES_PER_RANGE);
   const adjustableProps = getAdjustableProps(label, valueText, (direction) =>
     onValueChange(clamp(value + direction * increment, minimumValue, maximumValue)),
@@ -36,7 +38,15 @@ export function AccessibleSlider({
   return (
     <View {...adjustableProps} className={className}>
       <View aria-hidden>
-        <Slider tapToSeek {...sliderProps} />
+        <Slider
+          tapToSeek
+          {...sliderProps}
+          value={value + offset}
+          minimumValue={minimumValue + offset}
+          maximumValue={maximumValue + offset}
+          onValueChange={(position) => onValueChange(position - offset)}
+          onSlidingComplete={(position) => onSlidingComplete?.(position - offset)}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -83,6 +83,7 @@ export function EffectList({
 }: EffectListProps): ReactElement {
   const { t } = useTranslation('effects');
   const sections = useEffectSections();
+  const listRef = useRef<FlashListRef<EffectRow>>(null);
   const [query, setQuery] = useState('');
   const [collapsedIds, setCollapsedIds] = useState<readonly string[]>([]);
   const rows = useMemo(
@@ -93,10 +94,13 @@ export function EffectList({
   function changeQuery(nextQuery: string): void {
     setQuery(nextQuery);
     setCollapsedIds([]);
+    // A search hides `header`, which would move the field out of a scrolled list's view.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

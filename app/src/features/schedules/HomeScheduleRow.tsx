@@ -34,8 +34,8 @@ export function HomeScheduleRow(): ReactElement {
     () => getScheduleActivity(context.records, NETWORK_TARGET, context.now),
     [context],
   );
-  const hasSchedule = activity.running !== null || activity.next !== null;
-  const isPaused = useHasManualChange(NETWORK_TARGET) && hasSchedule;
+  const schedule = (activity.running ?? activity.next)?.schedule;
+  const isPaused = useHasManualChange(NETWORK_TARGET) && schedule !== undefined;
   const scheduleIcon = activity.running ? 'moon' : 'time';
   return (
     <View className="flex-row items-center pr-2">
@@ -48,7 +48,7 @@ export function HomeScheduleRow(): ReactElement {
         {/* At most two lines, so that a manual change does not move the control being dragged. */}
         <View className="flex-1">
           <Text variant="secondary" numberOfLines={isPaused ? 1 : 2}>
-            {describeActivity(activity, context)}
+            {isPaused ? schedule.name : describeActivity(activity, context)}
           </Text>
           {isPaused && (
             <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>

@@ -163,7 +163,7 @@ it('names the overlapping schedule, the first date and the one that runs', async
 
 it.each([
   ['dim', /^2 of these lights can’t store this schedule/, 'Needs a gateway'],
-  ['colorWhite', /^Some lights will flash briefly/, 'Lights will flash'],
+  ['colorWhite', /^Some lights will flash briefly/, 'Lights flash while saving'],
 ])('tells before saving what %s lights do with the schedule', async (type, notice, summary) => {
   await openNewSchedule([], { layout: buildRooflineLayout(2, type) });
 

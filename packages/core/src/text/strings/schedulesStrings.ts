@@ -151,7 +151,7 @@ export const schedulesStrings = {
     needsGateway_other:
       '{{count, number}} of these lights can’t store this schedule. They need a gateway to follow it.',
     willFlash: 'Some lights will flash briefly as they store this. That’s normal.',
-    willFlashSummary: 'Lights will flash',
+    willFlashSummary: 'Lights flash while saving',
   },
   firstRun: {
     next: 'First run: {{day}} at {{time}}',
