@@ -4,8 +4,9 @@ import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
 import type { Page } from '@playwright/test';
 
 import { type NetworkPlan, seedNetwork } from '../../dev/seed/seedNetwork';
+import { createNetwork, selectAllLights } from './support/commissioningPage';
 import { getTopButton, openConnectedNetwork } from './support/effectsPage';
-import { expect, test } from './support/fixtures';
+import { createEmail, expect, test } from './support/fixtures';
 import {
   closeSheet,
   getScheduleCard,
@@ -111,23 +112,22 @@ test('an Independence Day schedule lists its next run @acceptance-6', async ({
   expect(await simulator.getOutput(standardUuid)).toMatchObject({ isOn: true, mode: 'color' });
 });
 
-test('a year is set up from the phone’s position, and resumes after a manual change', async ({
+test('a new account reaches a year of holidays, which resumes after a manual change', async ({
   openPhone,
-  owner,
   simulator,
 }) => {
-  const network = await seedNetwork(owner.api, simulator, { ...PLAN, hasCoordinates: false });
+  const lightIds = await simulator.addDevices([{ type: 'pixel' }, { type: 'colorWhite' }]);
   const getPowerStates = () =>
-    Promise.all(
-      network
-        .getGroup('Roofline')
-        .deviceUuids.map(async (uuid) => (await simulator.getOutput(uuid)).isOn),
-    );
-  const page = await openPhone({ email: owner.user.email });
+    Promise.all(lightIds.map(async (id) => (await simulator.getOutput(id)).isOn));
+  const page = await openPhone({ email: createEmail() });
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: 39.7392, longitude: -104.9903 });
   await simulator.setTime(parseDenverWinterTime('2027-01-15T19:00'));
-  await openConnectedNetwork(page, PLAN.name);
+  await createNetwork(page, 'Front House');
+  await getTopButton(page, 'Add your first light').click();
+  await selectAllLights(page, 2);
+  await getTopButton(page, 'Add 2 lights').click();
+  await expect(page.getByText('Your 2 lights are ready')).toBeVisible();
 
   await getTopButton(page, 'Put your lights on a schedule').click();
   await getTopButton(page, /^Holidays all year/).click();
