@@ -1,5 +1,5 @@
 import type { Device, DeviceState, LightState } from '@eavelight/api';
-import type { Clock } from '@eavelight/core';
+import { type Clock, DEFAULT_LIGHT_STATE } from '@eavelight/core';
 import { type GetRandomBytes, isMeshError } from '@eavelight/mesh';
 
 import { getIds } from './collections';
@@ -27,7 +27,6 @@ import { createScheduleRunner } from './schedules';
 import { observeCommands } from './status/commandObserver';
 import { HealthMonitor } from './status/healthMonitor';
 import { StatusStore } from './status/statusStore';
-import { restoreState } from './commands/restoreState';
 
 export interface ControllerOptions {
   kind: ControllerKind;
@@ -106,8 +105,22 @@ export function createComponents(
       const { retries } = await sendState(devices, state, UNDISPLAYED_DELAY);
       await retries;
     },
-    restoreState: (device) => restoreState(context, sender, device),
-    async applyState(devices, displayed) {
+    async restoreState(device) {
+      for (;;) {
+        await sender.waitUntilIdle([device]);
+        const displayed = status.getDisplayedState(device.id);
+        await context.sendState([device], displayed?.state ?? DEFAULT_LIGHT_STATE);
+        if (displayed === status.getDisplayedState(device.id)) return;
+      }
+    },
+    async applyState(allDevices, displayed) {
+      const previousStates = allDevices.map(({ id }) => status.getDisplayedState(id));
+      await sender.waitUntilIdle(allDevices);
+      // A command that was being sent takes precedence.
+      const devices = allDevices.filter(({ id }, index) => {
+        const current = status.getDisplayedState(id);
+        return current === previousStates[index] || !current?.isManual;
+      });
       await sendState(
         devices,
         displayed.state,

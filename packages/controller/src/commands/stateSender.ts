@@ -13,6 +13,9 @@ import {
   isDimmable,
   type Transaction,
 } from './stateMessages';
+import { delay } from '@eavelight/mesh';
+
+const IDLE_POLL_INTERVAL_MS = 50;
 
 export interface OperationOptions extends DeliveryOptions {
   /** `COMMAND_DELAY` or `UNDISPLAYED_DELAY`. */
@@ -42,10 +45,12 @@ export class StateSender {
     }
   }
 
-  isSendingTo(deviceId: string): boolean {
-    return [...this.runningOperations].some(({ devices }) =>
-      devices.some(({ id }) => id === deviceId),
-    );
+  /** Resolves once the operations on `devices` have been sent, and their callers have displayed them. */
+  async waitUntilIdle(devices: readonly Device[]): Promise<void> {
+    const deviceIds = new Set(getIds(devices));
+    const isOverlapping = (operation: StateOperation): boolean =>
+      operation.devices.some(({ id }) => deviceIds.has(id));
+    while ([...this.runningOperations].some(isOverlapping)) await delay(IDLE_POLL_INTERVAL_MS);
   }
 
   private async transmitOperation(

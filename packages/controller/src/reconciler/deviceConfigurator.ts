@@ -1,4 +1,4 @@
-import { type Device, type DeviceState, type DeviceConfiguration } from '@eavelight/api';
+import type { Device, DeviceState, DeviceConfiguration } from '@eavelight/api';
 import { isMeshError, KeyedSerialQueue, throwIfAborted } from '@eavelight/mesh';
 
 import type { ControllerHost } from '../host';

@@ -99,3 +99,16 @@ test.each(['colorWhite', 'pixel'] as const)(
     expect(network.getColor('A')).toBe('off');
   },
 );
+
+test('a command holds when it coincides with the write of a running schedule', async () => {
+  for (let offsetMs = 0; offsetMs < 1_200; offsetMs += 30) {
+    const network = createScheduledNetwork({ A: 'pixel', B: 'dim', C: 'rgb' });
+    const phone = await network.connectController();
+    network.addSchedule({ startTime: '11:00' });
+    await jest.advanceTimersByTimeAsync(offsetMs);
+
+    await phone.setState('Roofline', { on: true, mode: 'white', kelvin: 4000 });
+
+    expect([offsetMs, network.getOutput('A').kelvin]).toEqual([offsetMs, 4000]);
+  }
+});
