@@ -1,0 +1,75 @@
+import { ACTIONS, advanceClock } from './actions';
+import {
+  expectDisplayedStates,
+  expectIdle,
+  expectManualOffHeld,
+  expectNoFlashWithoutEdit,
+  expectSubscriptions,
+  expectUnattendedDay,
+  isSynced,
+  storesSchedules,
+} from './invariants';
+import { CONTROLLER_NAMES, Scenario } from './scenario';
+
+const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.SCENARIO_SEEDS ?? '1-4')
+  .split('-')
+  .map(Number);
+const SEEDS = Array.from({ length: LAST_SEED - FIRST_SEED + 1 }, (_, index) => FIRST_SEED + index);
+const ROUND_COUNT = 4;
+const ACTIONS_PER_ROUND = 8;
+/** Covers a pause of polling and two sweeps. */
+const READ_BACK_MS = 160_000;
+
+async function removeFaultsAndSettle(scenario: Scenario) {
+  scenario.logAction('settle');
+  scenario.network.simulator.setLossRate(0);
+  scenario.hasLoss = false;
+  for (const { name } of scenario.getDevices()) scenario.network.setPower(name, true);
+  if (scenario.controllers.size === 0) scenario.startController('phone');
+  if (scenario.network.backend.records.network.gatewayId && !scenario.controllers.has('gateway')) {
+    // Phones cannot tell a stopped gateway from one that sends transitions without internet.
+    for (const { id } of scenario
+      .getDevices()
+      .filter((device) => !storesSchedules(scenario, device)))
+      scenario.unconfirmedIds.add(id);
+  }
+  for (let waitCount = 0; waitCount < 60 && !isSynced(scenario); waitCount++)
+    await jest.advanceTimersByTimeAsync(10_000);
+  await jest.advanceTimersByTimeAsync(READ_BACK_MS);
+}
+
+async function runRound(scenario: Scenario) {
+  const startTime = scenario.network.simulator.getTime();
+  scenario.hasEdit = false;
+  advanceClock(scenario);
+  for (let actionCount = 0; actionCount < ACTIONS_PER_ROUND; actionCount++) {
+    await jest.advanceTimersByTimeAsync(
+      scenario.random.getInteger(0, scenario.pickItem([500, 5_000])),
+    );
+    await scenario.pickItem(ACTIONS)(scenario);
+  }
+  await removeFaultsAndSettle(scenario);
+
+  expect(isSynced(scenario)).toBe(true);
+  expect(scenario.maxPduCount).toBeLessThan(100);
+  expectSubscriptions(scenario);
+  expectDisplayedStates(scenario);
+  expectManualOffHeld(scenario);
+  expectNoFlashWithoutEdit(scenario, startTime);
+  await expectIdle(scenario);
+}
+
+test.each(SEEDS)('lights, screens and records agree after random scenario %i', async (seed) => {
+  const scenario = new Scenario(seed);
+  scenario.startController('phone');
+  try {
+    for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) await runRound(scenario);
+    for (const name of CONTROLLER_NAMES) await scenario.stopController(name);
+    // A power cut too short to notice is found by the next connection's clock audit.
+    await scenario.network.syncOnce();
+    expectUnattendedDay(scenario);
+    expect(scenario.network.errors).toEqual([]);
+  } catch (error) {
+    throw new Error(`${(error as Error).message}\n\n${scenario.log.join('\n')}`, { cause: error });
+  }
+});
