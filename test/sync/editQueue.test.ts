@@ -283,3 +283,16 @@ test('schedules on thousands of groups are queued in values that Android can rea
   expect(phone.state.pendingEditCount).toBe(6);
   expect(Object.keys(phone.networkState.records.schedules)).toHaveLength(30);
 });
+
+test('the removal of thousands of devices uploads in several requests', async () => {
+  const phone = await startOfflinePhone();
+  const deviceIds = Array.from({ length: 4_500 }, () => buildDevice().id);
+  await phone.network.submitEdit({ kind: 'removeDevices', deviceIds, isForced: false });
+
+  await fixture.reconnect(phone);
+
+  const batches = fixture.server.requests.flatMap(({ body }) =>
+    body?.deviceIds ? [body.deviceIds] : [],
+  );
+  expect(batches.map(({ length }) => length)).toEqual([2_000, 2_000, 500]);
+});

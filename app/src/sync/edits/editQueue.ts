@@ -13,6 +13,8 @@ import type { NoticeList, Rejection } from './noticeList';
 const MAX_CONFIGURATIONS_PER_EDIT = 100;
 /** A schedule can name 2,000 groups, and a shortcut saves dozens of schedules. */
 const MAX_GROUP_IDS_PER_EDIT = 10_000;
+/** Keeps the removal of a whole site inside the request timeout on a busy server. */
+const MAX_REMOVALS_PER_EDIT = 2_000;
 
 type NewEdit = Pick<QueuedEdit, 'edit' | 'subjectName'>;
 
@@ -32,6 +34,12 @@ function coalesceEdits(earlier: Edit, later: Edit): Edit | null {
 }
 
 function splitEdit(edit: Edit): Edit[] {
+  if (edit.kind === 'removeDevices') {
+    return chunk(edit.deviceIds, MAX_REMOVALS_PER_EDIT).map((deviceIds) => ({
+      ...edit,
+      deviceIds,
+    }));
+  }
   if (edit.kind === 'saveSchedules') {
     const groupCount = Math.max(1, ...edit.schedules.map(({ groupIds }) => groupIds.length));
     const batchSize = Math.ceil(MAX_GROUP_IDS_PER_EDIT / groupCount);
