@@ -11,10 +11,10 @@ import {
 import { getTargetKey } from '@eavelight/core';
 import { createStore } from 'zustand/vanilla';
 
-import { getRelayObstacle, type RelayObstacle } from './controlPath';
+import { getRelayUnavailableReason, type RelayUnavailableReason } from './controlPath';
 import type { TargetStatus } from './targetStatus';
 
-export type UnsentReason = RelayObstacle | 'notAllowed' | 'failed';
+export type UnsentReason = RelayUnavailableReason | 'notAllowed' | 'failed';
 
 export interface UnsentCommand {
   reason: UnsentReason;
@@ -86,9 +86,9 @@ export class CommandRouter {
     return this.options.controller.isConnected();
   }
 
-  private getRelayObstacle(): RelayObstacle | null {
+  private getRelayUnavailableReason(): RelayUnavailableReason | null {
     const { host } = this.options;
-    return getRelayObstacle(host.getRecords().network.gateway, host.isOnline());
+    return getRelayUnavailableReason(host.getRecords().network.gateway, host.isOnline());
   }
 
   private async routeCommand(
@@ -110,7 +110,8 @@ export class CommandRouter {
   }
 
   private async attemptCommand(command: Command): Promise<UnsentReason | null> {
-    if (!this.isLocal() && this.getRelayObstacle()) await this.options.waitForProxySearch();
+    if (!this.isLocal() && this.getRelayUnavailableReason())
+      await this.options.waitForProxySearch();
     try {
       if (this.isLocal()) {
         // A relayed value that arrived later would overwrite this one.
@@ -118,8 +119,8 @@ export class CommandRouter {
         await this.options.controller.executeCommand(command);
         return null;
       }
-      const obstacle = this.getRelayObstacle();
-      if (obstacle) return obstacle;
+      const unavailableReason = this.getRelayUnavailableReason();
+      if (unavailableReason) return unavailableReason;
       const relay = this.relayQueue.enqueueCommand(command);
       this.pendingRelay = Promise.allSettled([relay]);
       await relay;
@@ -145,6 +146,6 @@ export class CommandRouter {
   private getUnsentReason(error: unknown): UnsentReason {
     if (error instanceof ApiError) return REASONS_BY_ERROR_CODE[error.code] ?? 'failed';
     if (!(error instanceof CommandError)) this.options.onError(error);
-    return this.isLocal() ? 'failed' : (this.getRelayObstacle() ?? 'failed');
+    return this.isLocal() ? 'failed' : (this.getRelayUnavailableReason() ?? 'failed');
   }
 }

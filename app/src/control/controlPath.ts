@@ -2,10 +2,13 @@ import type { Gateway } from '@eavelight/api';
 
 export type ControlPath = 'local' | 'remote' | 'none';
 
-export type RelayObstacle = 'noPath' | 'gatewayOffline' | 'gatewayOutOfRange';
+export type RelayUnavailableReason = 'noPath' | 'gatewayOffline' | 'gatewayOutOfRange';
 
 /** Why commands cannot go through `gateway`, or null if they can. */
-export function getRelayObstacle(gateway: Gateway | null, isOnline: boolean): RelayObstacle | null {
+export function getRelayUnavailableReason(
+  gateway: Gateway | null,
+  isOnline: boolean,
+): RelayUnavailableReason | null {
   if (!gateway || !isOnline) return 'noPath';
   if (!gateway.isOnline) return 'gatewayOffline';
   return gateway.isMeshConnected ? null : 'gatewayOutOfRange';
@@ -17,5 +20,5 @@ export function getControlPath(
   isOnline: boolean,
 ): ControlPath {
   if (isInRange) return 'local';
-  return getRelayObstacle(gateway, isOnline) ? 'none' : 'remote';
+  return getRelayUnavailableReason(gateway, isOnline) ? 'none' : 'remote';
 }

@@ -4,7 +4,7 @@ import { rejectOnAbort, throwIfAborted } from '@eavelight/mesh';
 import type { PlatformServices } from '../services';
 import { acquireSyncEngine, type NetworkSync, type SyncEngine } from '../sync';
 import { acquireNetworkControl } from './acquireNetworkControl';
-import { getRelayObstacle } from './controlPath';
+import { getRelayUnavailableReason } from './controlPath';
 import { getScanner } from './sharedScanner';
 
 /** Both platforms end a background task after a few minutes. */
@@ -71,7 +71,7 @@ export async function runBackgroundSync(
     const { networks, isOnline } = engine.store.getState();
     for (const { id, deviceCount, gateway } of networks) {
       if (getState() !== 'ready' || performance.now() > deadline) return;
-      if (deviceCount === 0 || !getRelayObstacle(gateway, isOnline)) continue;
+      if (deviceCount === 0 || !getRelayUnavailableReason(gateway, isOnline)) continue;
       const network = engine.openNetwork(id);
       await reconcileNetwork(services, engine, network, { deadline, signal }).finally(() =>
         engine.closeNetwork(network),

@@ -7,7 +7,7 @@ import type { HostedNetwork } from '../hostedNetwork';
 import type { RouteTable } from '../routeTable';
 import { recordActivity } from './activityRoutes';
 
-function checkEffectWins(hosted: HostedNetwork, effect: EffectWrite): void {
+function checkEffectPrecedence(hosted: HostedNetwork, effect: EffectWrite): void {
   hosted.checkNotDeleted('effects', effect.id);
   const currentEffect = hosted.records.effects[effect.id];
   if (currentEffect && isEffectNewer(currentEffect, effect)) {
@@ -95,7 +95,7 @@ function addEffectRoutes(table: RouteTable): void {
   }));
   table.addNetworkRoute('put', '/effects', 'control', ({ hosted, readBody }) => {
     const { effects } = readBody('EffectWriteBatch');
-    for (const effect of effects) checkEffectWins(hosted, effect);
+    for (const effect of effects) checkEffectPrecedence(hosted, effect);
     for (const effect of effects) hosted.applyEdit({ kind: 'saveEffect', effect });
   });
   table.addNetworkRoute('delete', '/effects/:id', 'control', ({ getParameter, hosted }) => {

@@ -39,7 +39,9 @@ export function AccessSection(): ReactElement {
     showToast({ message: t('leave.left', { name }) });
   }
 
-  const departure = useAsyncAction(canManage && ownerCount === 1 ? explainLastOwner : leaveNetwork);
+  const leaveAction = useAsyncAction(
+    canManage && ownerCount === 1 ? explainLastOwner : leaveNetwork,
+  );
   return (
     <SectionCard icon="key" title={t('access.title')}>
       {canManage && (
@@ -50,7 +52,12 @@ export function AccessSection(): ReactElement {
           onPress={() => navigation.navigate('Handover')}
         />
       )}
-      <ListRow isDestructive icon="exit" title={t('leave.open')} onPress={() => departure.run()} />
+      <ListRow
+        isDestructive
+        icon="exit"
+        title={t('leave.open')}
+        onPress={() => leaveAction.run()}
+      />
       {canManage && (
         <ListRow
           isDestructive

@@ -125,7 +125,7 @@ export class AddressStore {
   /** Persistently takes `addressCount` consecutive addresses and returns the first. */
   async allocateAddresses(kind: AddressKind, addressCount: number): Promise<number> {
     for (;;) {
-      const address = await this.takeAddresses(kind, addressCount);
+      const address = await this.allocateFromBlocks(kind, addressCount);
       if (address !== null) return address;
       await this.requests
         .run(() => this.leaseBlock(kind))
@@ -139,7 +139,7 @@ export class AddressStore {
     return this.writes.run(() => Promise.resolve());
   }
 
-  private takeAddresses(kind: AddressKind, addressCount: number): Promise<number | null> {
+  private allocateFromBlocks(kind: AddressKind, addressCount: number): Promise<number | null> {
     return this.writes.run(async () => {
       const isTooSmall = (block: AddressBlock): boolean =>
         block.kind === kind && block.end - block.start < addressCount;

@@ -72,9 +72,9 @@ export class TransitionSender {
   /** Sends again to a device that returns, or whose power reads back differently. */
   private handleStatusChange({ kind, deviceIds }: StatusChange): void {
     for (const deviceId of deviceIds) {
-      const isInDoubt =
+      const isStateUnknown =
         kind === 'health' ? this.trackRecovery(deviceId) : this.hasOtherPower(deviceId);
-      if (isInDoubt && this.sentStates.delete(deviceId)) this.requestUpdate();
+      if (isStateUnknown && this.sentStates.delete(deviceId)) this.requestUpdate();
     }
   }
 
