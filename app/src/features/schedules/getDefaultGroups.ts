@@ -1,9 +1,9 @@
 import type { Device, Group, NetworkRecords } from '@eavelight/api';
 import {
+  getAssignableGroups,
   getGroupCapabilities,
   getGroupDevices,
   memoizeByIdentity,
-  sortByName,
 } from '@eavelight/core';
 import { orderBy, sumBy } from 'es-toolkit';
 
@@ -18,7 +18,7 @@ const countBulbs = memoizeByIdentity((devices: readonly Device[]) =>
 export function getDefaultGroups(records: NetworkRecords): Group[] {
   const hasGateway = records.network.gatewayId !== null;
   const groups = orderBy(
-    sortByName(Object.values(records.groups)).filter(({ kind }) => kind === 'group'),
+    getAssignableGroups(records.groups),
     [({ id }) => countBulbs(getGroupDevices(records, id))],
     ['desc'],
   );
