@@ -114,7 +114,7 @@ export function SheetFrame({
       >
         <IsOnSurfaceContext value>
           <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-            <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 py-1.5">
+            <Text role="heading" variant="heading" numberOfLines={3} className="my-1.5 flex-1">
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />

@@ -2,7 +2,7 @@ export const deletionStrings = {
   network: {
     title: 'Delete network',
     warning:
-      'Its groups, scenes, effects and schedules are deleted for everyone, and its gateway and automation links stop working. This can’t be undone.',
+      'Its groups, scenes, effects and schedules will be deleted for everyone, and its gateway and automation links will stop working. This can’t be undone.',
     optionsTitle_one: 'Your {{count, number}} device',
     optionsTitle_other: 'Your {{count, number}} devices',
     reset: 'Reset the lights first',
@@ -32,7 +32,8 @@ export const deletionStrings = {
   },
   account: {
     title: 'Delete account',
-    warning: 'The account {{email}} is deleted and signed out everywhere. This can’t be undone.',
+    warning:
+      'The account {{email}} will be deleted and signed out everywhere. This can’t be undone.',
     owned: 'Networks you own',
     ownedDetail:
       'A network that only you use is deleted without resetting its lights, so delete it yourself first to reuse them. A shared network needs another owner first.',

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import {
   Banner,
+  Card,
   CardGap,
   LIST_CONTENT_STYLE,
   NoMatches,
@@ -20,6 +21,7 @@ import { useServices } from '../../services';
 import { useRecords } from '../../sync';
 import { DeviceAttentionBanner } from '../devices/DeviceAttentionBanner';
 import { GroupCard } from '../groups/GroupCard';
+import { HomeScheduleRow } from '../schedules/HomeScheduleRow';
 import { ConnectionBanner } from './ConnectionBanner';
 import { NoGroups, NoLights } from './EmptyStates';
 import { LiveHouseCard } from './LiveHouseCard';
@@ -42,12 +44,13 @@ function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactEleme
   const { t } = useTranslation('home');
   const { consoleUrl } = useServices();
   const deviceCount = useRecords((records) => records.network.deviceCount);
+  const isLarge = deviceCount > LARGE_NETWORK_DEVICE_COUNT;
   if (deviceCount === 0) return <NoLights />;
   return (
     <View className="gap-3 pb-3">
       <ConnectionBanner />
       <DeviceAttentionBanner />
-      {deviceCount > LARGE_NETWORK_DEVICE_COUNT && (
+      {isLarge && (
         <Banner
           tone="info"
           icon="desktop-outline"
@@ -58,7 +61,13 @@ function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactEleme
           }}
         />
       )}
-      <LiveHouseCard isVisible={isHouseVisible} />
+      {isLarge ? (
+        <Card isPadded={false}>
+          <HomeScheduleRow />
+        </Card>
+      ) : (
+        <LiveHouseCard isVisible={isHouseVisible} />
+      )}
     </View>
   );
 }
