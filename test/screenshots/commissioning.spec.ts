@@ -69,7 +69,6 @@ test('Add lights with a batch', async ({ phone, simulator }) => {
   await phone.getByText('Online').first().waitFor();
   await captureScreen(phone, 'add-progress');
   await phone.getByText('2 lights aren’t set up yet').waitFor();
-  await phone.setViewportSize({ width: 360, height: 640 });
   await getTopButton(phone, /^Retry Roofline/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'add-failures');
   await getTopButton(phone, /^Enter code for/).click();

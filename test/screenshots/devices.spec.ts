@@ -61,7 +61,6 @@ test('device details', async ({ phone, simulator }) => {
   await captureScreen(phone, 'device-bulb-count');
   await getTopButton(phone, 'Close').click();
   await getTopButton(phone, 'Technical details').click();
-  await phone.setViewportSize({ width: 360, height: 640 });
   await phone.getByText('Device ID').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'device-technical');
   await getTopButton(phone, 'Back').click();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { HOUSE_PLAN } from '../../dev/seed/networkPlans';
 import { seedHouse } from '../../dev/seed/seedHouse';
 import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
 import { test as baseTest } from '../e2e/support/fixtures';
@@ -11,25 +12,23 @@ const LONG_NAME = 'Back patio, pergola and the steps down to the vegetable garde
 const test = baseTest.extend<{ phone: Page }>({
   phone: async ({ owner, simulator, openPhone }, provide) => {
     await simulator.setTime(Date.parse('2027-12-15T19:42:00-07:00'));
-    const house = await seedHouse(owner.api, simulator);
+    const house = await seedHouse(owner.api, simulator, {
+      ...HOUSE_PLAN,
+      initialStates: { Patio: { kelvin: 3500, brightness: 45 } },
+    });
     const phone = await openPhone({ email: owner.user.email });
     await openConnectedNetwork(phone, house.name);
     await provide(phone);
   },
 });
 
+async function waitForSchedules(phone: Page) {
+  await phone.getByText('Candy Cane · 4 lights').waitFor();
+  await phone.getByText('Warm White · 3 lights', { exact: true }).waitFor();
+}
+
 test('Home', async ({ phone, simulator }) => {
-  for (const [groupName, sceneName] of [
-    ['Front Path', 'Warm White'],
-    ['Garden', 'Aurora'],
-    ['Roofline', 'Candy Cane'],
-  ]) {
-    await getTopButton(phone, `Open ${groupName}`).click();
-    await getTopButton(phone, sceneName).click();
-    await getTopButton(phone, 'Back').click();
-  }
-  await getTopButton(phone, 'Open Garden').hover();
-  await phone.mouse.wheel(0, -2000);
+  await waitForSchedules(phone);
   await captureScreen(phone, 'home');
   await getTopButton(phone, 'Add').click();
   await captureScreen(phone, 'home-add');
@@ -37,6 +36,7 @@ test('Home', async ({ phone, simulator }) => {
   await simulator.updateCentral('Phone', { bluetoothState: 'poweredOff' });
   await phone.getByText('Bluetooth is off.').waitFor();
   await phone.getByRole('switch', { name: 'All lights power' }).click();
+  await phone.getByText('Out of range and no gateway').waitFor();
   await captureScreen(phone, 'home-no-path');
 });
 
@@ -51,6 +51,17 @@ test('group controls', async ({ phone }) => {
   await phone.getByRole('radio', { name: 'White' }).click();
   await getTopButton(phone, 'Soft white').click();
   await captureScreen(phone, 'group-white');
+});
+
+test('a zone', async ({ phone }) => {
+  await waitForSchedules(phone);
+  await getTopButton(phone, 'Open Garden').scrollIntoViewIfNeeded();
+  await getTopButton(phone, 'Open Front Yard').hover();
+  await captureScreen(phone, 'home-mixed-zone');
+  await getTopButton(phone, 'Open Front Yard').click();
+  await captureScreen(phone, 'zone');
+  await getTopButton(phone, 'Add or remove groups').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'zone-groups');
 });
 
 test('group editing', async ({ phone }) => {

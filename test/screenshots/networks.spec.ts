@@ -13,17 +13,23 @@ test('sign-in', async ({ openPhone }) => {
   await phone.getByRole('textbox', { name: 'E-mail' }).fill(createEmail());
   await getTopButton(phone, 'Send me a code').click();
   await phone.getByRole('textbox', { name: 'Code' }).fill('1234 5678');
+  await phone.getByText('That code is wrong').waitFor();
   await captureScreen(phone, 'sign-in-code');
 });
 
 test('a new account', async ({ openPhone }) => {
   const phone = await openPhone({ email: createEmail() });
+  await phone.getByText('Welcome to Eavelight').waitFor();
   await captureScreen(phone, 'networks-empty');
+  await getTopButton(phone, 'Account').click();
+  await captureScreen(phone, 'account');
+  await getTopButton(phone, 'Back').click();
   await getTopButton(phone, 'Create a network').click();
   await captureScreen(phone, 'networks-create');
   await phone.getByRole('textbox', { name: 'Network name' }).fill('Front House');
   await getTopButton(phone, 'Create').click();
   await getTopButton(phone, /Front House/).click();
+  await getTopButton(phone, 'Add your first light').waitFor();
   await captureScreen(phone, 'home-empty');
 });
 
@@ -40,6 +46,7 @@ test('several networks, one of them large', async ({
   const name = 'Riverside District and the Old Harbor Waterfront Promenade';
   await seedNetwork(owner.api, simulator, { ...planDistrict(520), name });
   const phone = await openPhone({ email: owner.user.email });
+  await phone.getByText(cabin.name).waitFor();
   await captureScreen(phone, 'networks');
   await openConnectedNetwork(phone, name);
   await captureScreen(phone, 'home-large');
