@@ -71,3 +71,20 @@ def test_each_concurrent_write_increments_the_revision_once(network):
 
 def test_malformed_cursor_names_the_field(network):
     assert network.get_invalid_fields("GET", "/changes?cursor=12") == ["cursor"]
+
+
+@pytest.mark.parametrize("assignment", ["feed_epoch = 1", "revision = revision - 1"])
+def test_cursor_from_before_a_restore_has_expired(network, execute_sql, assignment):
+    cursor = network.get("/changes")["cursor"]
+
+    execute_sql(f"UPDATE networks SET {assignment}")
+
+    network.get(f"/changes?cursor={cursor}", error="cursor_expired")
+
+
+def test_first_load_after_a_restore_pages_through_every_record(network, execute_sql):
+    device_ids = network.add_devices(5)
+
+    execute_sql("UPDATE networks SET feed_epoch = extract(epoch FROM now())")
+
+    assert {device["id"] for device in pull_changes(network, 2)["devices"]} == set(device_ids)

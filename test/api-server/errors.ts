@@ -8,6 +8,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   not_found: 404,
   invite_unknown: 404,
   record_deleted: 410,
+  cursor_expired: 410,
   invite_expired: 410,
   invite_used: 410,
   payload_too_large: 413,

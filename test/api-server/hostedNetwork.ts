@@ -117,6 +117,7 @@ export class HostedNetwork {
   }
 
   getChanges(role: Role, cursor: number, limit: number): ChangePage {
+    if (cursor > this.lastPosition) throw new RouteError('cursor_expired');
     const remainingChanges = [...this.feed.values()].filter(({ position }) => position > cursor);
     const changes = remainingChanges.slice(0, limit);
     const getRecords = <Name extends TableName>(name: Name): TableRecord<Name>[] =>

@@ -56,7 +56,7 @@ test('keeps an edit that the server fails on, and still pulls', async () => {
 
 test('reloads the records from a server that was restored to an earlier revision', async () => {
   const page = await server.createClient(store.state.pairing.token).getChanges(networkId, {});
-  const lostPage = { ...page, network: { ...page.network, revision: 1_000 }, devices: [{ ...DEVICE, name: 'Renamed' }] };
+  const lostPage = { ...page, cursor: '1000', network: { ...page.network, revision: 1_000 }, devices: [{ ...DEVICE, name: 'Renamed' }] };
   await store.commitChange({ kind: 'applyPages', pages: [lostPage], keys: null, isFullLoad: false });
 
   await sync.synchronize();

@@ -1,4 +1,5 @@
 import type { ApiClient } from './apiClient';
+import { ApiError } from './apiError';
 import type { ChangePage } from './generated/schema';
 
 interface PullOptions {
@@ -7,16 +8,27 @@ interface PullOptions {
   cursor: string | null;
   /** Called for each page in order. Persist `page.cursor` only after the page's records. */
   onPage: (page: ChangePage) => void | Promise<void>;
+  /** Discards the caller's records. Called before the feed restarts because `cursor` has expired. */
+  onReset?: () => void | Promise<void>;
   signal?: AbortSignal;
 }
 
 /** Reads a network's change feed to its end and returns the final cursor. */
 export async function pullChanges(
   api: Pick<ApiClient, 'getChanges'>,
-  { networkId, cursor, onPage, signal }: PullOptions,
+  { networkId, cursor, onPage, onReset, signal }: PullOptions,
 ): Promise<string> {
   for (;;) {
-    const page = await api.getChanges(networkId, { cursor }, { signal });
+    let page: ChangePage;
+    try {
+      page = await api.getChanges(networkId, { cursor }, { signal });
+    } catch (error) {
+      const isExpired = error instanceof ApiError && error.code === 'cursor_expired';
+      if (!isExpired || !onReset) throw error;
+      await onReset();
+      cursor = null;
+      continue;
+    }
     await onPage(page);
     if (!page.hasMore) return page.cursor;
     cursor = page.cursor;

@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     NO_CONTROLLER_ADDRESS = auto()
     ALREADY_MEMBER = auto()
     INVITE_UNKNOWN = auto()
+    CURSOR_EXPIRED = auto()
     INVITE_EXPIRED = auto()
     INVITE_USED = auto()
     INVALID_PHOTO = auto()

@@ -25,6 +25,8 @@ class NetworkRow(Base):
     # Stored, so that reading a network costs the same at any size.
     device_count: Mapped[int] = mapped_column(default=0)
     revision: Mapped[int] = mapped_column(BigInteger, default=1)
+    # Changing it, as restoring a backup does, expires every change feed cursor.
+    feed_epoch: Mapped[int] = mapped_column(BigInteger, default=0)
     key_version: Mapped[int] = mapped_column(default=1)
     key_generation: Mapped[int] = mapped_column(default=0)
     iv_index: Mapped[int] = mapped_column(BigInteger, default=0)

@@ -7,6 +7,8 @@ from sqlalchemy import select, tuple_, union_all
 
 from eavelight.access.permissions import NetworkAccess
 from eavelight.database.session import db
+from eavelight.errors.exceptions import ApiError
+from eavelight.errors.schemas import ErrorCode
 from eavelight.networks.models import NetworkRow
 from eavelight.networks.service import serialize_network
 from eavelight.schemas import RecordT
@@ -23,20 +25,23 @@ class Position(NamedTuple):
     id: UUID
 
 
-def parse_cursor(cursor: str) -> Position:
+def parse_cursor(network: NetworkRow, cursor: str) -> Position:
+    """Raise cursor_expired if `cursor` was issued before the database was restored."""
     if not cursor:
         return Position(0, MAX_UUID)
-    revision, record_id = cursor.split(":")
+    feed_epoch, revision, record_id = cursor.split(":")
+    if int(feed_epoch) != network.feed_epoch or int(revision) > network.revision:
+        raise ApiError(ErrorCode.CURSOR_EXPIRED, "cursor has expired. Repeat without a cursor.")
     return Position(int(revision), UUID(record_id))
 
 
-def format_cursor(position: Position) -> str:
-    return f"{position.revision}:{position.id.hex}"
+def format_cursor(network: NetworkRow, position: Position) -> str:
+    return f"{network.feed_epoch}:{position.revision}:{position.id.hex}"
 
 
 def load_change_page(access: NetworkAccess, query: ChangeQuery) -> ChangePage:
     network = access.network
-    start = parse_cursor(query.cursor)
+    start = parse_cursor(network, query.cursor)
     page_end = find_page_end(network, start, query.limit)
     end = page_end or Position(network.revision, MAX_UUID)
 
@@ -53,7 +58,7 @@ def load_change_page(access: NetworkAccess, query: ChangeQuery) -> ChangePage:
         effects=load_records(repositories.effect_repository),
         schedules=load_records(repositories.schedule_repository),
         tombstones=load_records(repositories.tombstone_repository),
-        cursor=format_cursor(end),
+        cursor=format_cursor(network, end),
         has_more=page_end is not None,
     )
 

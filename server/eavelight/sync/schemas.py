@@ -30,7 +30,7 @@ class Tombstone(Record):
 class ChangeQuery(Schema):
     cursor: str = Field(
         default="",
-        pattern=r"^([0-9]{1,18}:[0-9a-f]{32})?$",
+        pattern=r"^([0-9]{1,18}:[0-9]{1,18}:[0-9a-f]{32})?$",
         description="The previous page's cursor; empty for the first load.",
     )
     limit: int = Field(default=2_000, ge=1, le=10_000)

@@ -52,6 +52,7 @@ def upgrade() -> None:
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("device_count", sa.Integer(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("feed_epoch", sa.BigInteger(), nullable=False),
         sa.Column("key_version", sa.Integer(), nullable=False),
         sa.Column("key_generation", sa.Integer(), nullable=False),
         sa.Column("iv_index", sa.BigInteger(), nullable=False),

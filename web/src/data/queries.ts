@@ -42,6 +42,9 @@ export function getRecordsQuery(network: Network) {
         networkId: network.id,
         cursor: cached?.cursor ?? null,
         signal,
+        onReset: () => {
+          records = createEmptyRecords(network);
+        },
         onPage: (page) => {
           records = applyChangePage(records, page);
           loadedDeviceCount += page.devices.length;

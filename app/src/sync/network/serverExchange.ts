@@ -124,7 +124,12 @@ export class ServerExchange {
     const { networkList, queue } = this.context;
     const { cache, keyStore, networkId } = this.replica;
     const acknowledgedEntries = queue.getAcknowledgedEntries(networkId);
-    await this.readChangeFeed();
+    await pullChanges(this.context.api, {
+      networkId,
+      cursor: cache.cursor,
+      onPage: (page) => this.savePage(page),
+      onReset: () => cache.clear(),
+    });
     if (!cache.records) return;
 
     const { effects, network } = cache.records;
@@ -133,19 +138,6 @@ export class ServerExchange {
     const releasedIds = acknowledgedEntries.flatMap(({ edit }) => getReleasedDeviceIds(edit));
     await keyStore.removeLocalDeviceKeys(releasedIds);
     await queue.removeEntries(acknowledgedEntries);
-  }
-
-  /** A revision decreases when the server is restored from a backup, which invalidates the cursor. */
-  private async readChangeFeed(): Promise<void> {
-    const { cache, networkId } = this.replica;
-    const cachedRevision = cache.records?.network.revision ?? 0;
-    await pullChanges(this.context.api, {
-      networkId,
-      cursor: cache.cursor,
-      onPage: (page) =>
-        page.network.revision < cachedRevision ? cache.clear() : this.savePage(page),
-    });
-    if (!cache.records) await this.readChangeFeed();
   }
 
   /** Saves the keys first, so that the records never name a key that this phone lacks. */

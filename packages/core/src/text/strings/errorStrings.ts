@@ -15,6 +15,7 @@ export const errorStrings = {
   invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   invalid_photo: 'That file isn’t a photo we can use.',
   invalid_request: 'Some of the details aren’t valid.',
+  cursor_expired: 'This network has to be downloaded again.',
   invite_expired: 'That invite has expired. Ask for a new one.',
   invite_unknown: 'We don’t know that invite code. Check it and try again.',
   invite_used: 'That invite has already been used. Ask for a new one.',
