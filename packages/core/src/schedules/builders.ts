@@ -2,7 +2,6 @@ import type { ScheduleWrite } from '@eavelight/api';
 
 import { getHolidayEffect } from '../effects';
 import { type Holiday, HOLIDAYS } from '../holidays';
-import { LIMITS } from '../records';
 import {
   convertFormValuesToSchedule,
   DEFAULT_PRIORITY,
