@@ -17,9 +17,8 @@ import { speechRecognizer } from './src/services/speechRecognizer';
 import { openSystemSettings } from './src/services/systemSettings';
 import { getSyncEngine } from './src/sync/acquireSyncEngine';
 
-const apiUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
-if (typeof apiUrl !== 'string' || apiUrl === '')
-  throw new Error('EXPO_PUBLIC_API_URL is not set. See app/.env.example.');
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. See app/.env.example.');
 
 configureNativeModules();
 
