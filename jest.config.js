@@ -48,6 +48,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains memory from each file that renders the app, and slows down as its heap grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('node', ['packages', 'gateway', 'dev', 'test'], {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(bluez|integration)/'],

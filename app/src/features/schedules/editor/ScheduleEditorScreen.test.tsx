@@ -167,7 +167,7 @@ it.each([
 ])('tells before saving what %s lights do with the schedule', async (type, notice, summary) => {
   await openNewSchedule([], { layout: buildRooflineLayout(2, type) });
 
-  expect(screen.getByText(notice)).toBeOnTheScreen();
+  expect(await screen.findByText(notice)).toBeOnTheScreen();
   expect(screen.getByText(summary)).toBeOnTheScreen();
 });
 
