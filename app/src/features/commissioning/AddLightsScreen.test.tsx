@@ -34,6 +34,17 @@ test('lights are numbered in the order of selection', async () => {
   );
 });
 
+test('a long list of new lights can be searched, and the matches selected', async () => {
+  const lamps = Array.from({ length: 8 }, (_, index) => ({ name: `Lamp ${index}` }));
+  await renderAddLights([...LIGHTS, ...lamps]);
+  await screen.findByText('10 lights found');
+
+  await fillField('Search new lights', 'lamp');
+  await pressButton('Select all 8');
+
+  expect(await screen.findByText('Continue with 8 lights')).toBeOnTheScreen();
+});
+
 test('Done opens the group of the new lights', async () => {
   const { simulator, uuids } = await renderAddLights(LIGHTS);
   await startBatch(['Left']);

@@ -49,6 +49,7 @@ export const commissioningStrings = {
   scan: {
     title: 'Looking for lights…',
     message: 'Switch your lights on at the power and stand nearby.',
+    search: 'Search new lights',
     nothingFound: 'No new lights found yet',
     stillLooking: 'We’re still looking. These usually help:',
     tips: {

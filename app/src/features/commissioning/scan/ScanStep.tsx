@@ -1,6 +1,7 @@
+import { filterByName } from '@eavelight/core';
 import { FlashList } from '@shopify/flash-list';
-import { union, xor } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { difference, union, xor } from 'es-toolkit';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,8 +10,11 @@ import {
   Button,
   CardGap,
   ListRow,
+  NoMatches,
   playSelectionHaptic,
   Screen,
+  SEARCH_THRESHOLD,
+  SearchField,
 } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { SelectionBar } from '../../devices/SelectionBar';
@@ -44,6 +48,8 @@ export function ScanStep({
   onSubmit,
 }: ScanStepProps): ReactElement {
   const { t } = useTranslation('commissioning');
+  const [query, setQuery] = useState('');
+  const matches = filterByName(candidates, query);
   const header = <BarHeader title={title} />;
 
   function toggleCandidate(candidate: Candidate): void {
@@ -72,19 +78,22 @@ export function ScanStep({
           title={t('scan.found', { count: candidates.length })}
           subtitle={hint}
         />
+        {(candidates.length > SEARCH_THRESHOLD || query !== '') && (
+          <SearchField label={t('scan.search')} value={query} onChangeText={setQuery} />
+        )}
       </View>
       {isMultiple && (
         <SelectionBar
           selectedCount={selected.length}
-          selectableCount={candidates.length}
-          areAllSelected={selected.length === candidates.length}
+          selectableCount={matches.length}
+          areAllSelected={difference(matches, selected).length === 0}
           onChange={(areAllSelected) =>
-            setSelected(areAllSelected ? union(selected, candidates) : [])
+            setSelected(areAllSelected ? union(selected, matches) : difference(selected, matches))
           }
         />
       )}
       <FlashList
-        data={candidates}
+        data={matches}
         keyExtractor={({ uuid }) => uuid}
         renderItem={({ item }) => (
           <CandidateCard
@@ -96,7 +105,9 @@ export function ScanStep({
           />
         )}
         ItemSeparatorComponent={CardGap}
+        ListEmptyComponent={<NoMatches query={query} />}
         contentContainerStyle={{ paddingHorizontal: 16 }}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
