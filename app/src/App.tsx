@@ -14,6 +14,7 @@ import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type PlatformServices, ServicesContext } from './services';
 import { SyncProvider } from './sync';
+import { getSyncEngine } from './sync/acquireSyncEngine';
 import { FONTS, ThemeProvider } from './theme';
 
 void preventAutoHideAsync();
@@ -29,12 +30,19 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 export function App({ services }: { services: PlatformServices }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  function handleCrash(): void {
+    hideSplashScreen();
+    // Reopening a network whose records caused the error would repeat it at every start.
+    getSyncEngine(services).setLastNetworkId(null);
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
-            <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplashScreen}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={handleCrash}>
               <ServicesContext value={services}>
                 <SyncProvider>
                   {(areFontsLoaded || fontError) && (
