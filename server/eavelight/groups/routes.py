@@ -14,7 +14,10 @@ blueprint = GuardedBlueprint("groups", __name__, url_prefix=NETWORK_PATH)
 @blueprint.require_permission(Permission.CONTROL)
 @blueprint.output(GroupList)
 def list_groups(access: NetworkAccess) -> GroupList:
-    return GroupList(groups=group_repository.find_all(access.network))
+    return GroupList(
+        groups=group_repository.find_all(access.network),
+        fan_ids=service.list_fan_ids(access.network),
+    )
 
 
 @blueprint.post("/groups")

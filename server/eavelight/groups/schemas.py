@@ -32,6 +32,7 @@ class Group(Record):
 
 class GroupList(Schema):
     groups: list[Group]
+    fan_ids: list[UUID] = Field(description="The IDs of the network's fans.")
 
 
 class GroupCreate(Record):

@@ -16,6 +16,7 @@ from eavelight.database.base import get_current_time
 from eavelight.database.bulk import is_any_of
 from eavelight.database.session import db
 from eavelight.devices.models import DeviceRow
+from eavelight.devices.schemas import DeviceKind
 from eavelight.errors.exceptions import InvalidFieldsError
 from eavelight.groups.models import GroupRow
 from eavelight.groups.schemas import Group, GroupCreate, GroupKind, GroupUpdate
@@ -131,3 +132,8 @@ def find_non_zone_ids(network: NetworkRow) -> set[UUID]:
 
 def filter_ids(requested_ids: list[UUID], valid_ids: set[UUID]) -> list[UUID]:
     return [requested_id for requested_id in requested_ids if requested_id in valid_ids]
+
+
+def list_fan_ids(network: NetworkRow) -> list[UUID]:
+    statement = select(DeviceRow.id).filter_by(network_id=network.id, kind=DeviceKind.FAN)
+    return list(db.session.scalars(statement))

@@ -61,11 +61,11 @@ export function getCatalogQuery(networkId: string) {
   return queryOptions({
     queryKey: ['catalog', networkId],
     queryFn: async ({ signal }) => {
-      const [{ groups }, { effects }] = await Promise.all([
+      const [{ groups, fanIds }, { effects }] = await Promise.all([
         api.listGroups(networkId, { signal }),
         api.listEffects(networkId, { signal }),
       ]);
-      return { groups: sortByName(groups), effects: sortByName(effects) };
+      return { groups: sortByName(groups), effects: sortByName(effects), fanIds: new Set(fanIds) };
     },
   });
 }

@@ -1,8 +1,8 @@
 import type {
   Effect,
   EffectWrite,
-  Group,
   GroupCreate,
+  GroupList,
   GroupUpdate,
   SceneCreate,
   SceneUpdate,
@@ -14,7 +14,7 @@ import type {
 import { buildPath, type RequestOptions, type SendRequest } from '../sendRequest';
 
 export interface LightingRoutes {
-  listGroups(networkId: string, options?: RequestOptions): Promise<{ groups: Group[] }>;
+  listGroups(networkId: string, options?: RequestOptions): Promise<GroupList>;
   createGroup(networkId: string, data: GroupCreate, options?: RequestOptions): Promise<void>;
   updateGroup(
     networkId: string,

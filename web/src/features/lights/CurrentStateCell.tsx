@@ -15,10 +15,11 @@ export const CurrentStateCell = memo(function CurrentStateCell({
   row: TargetRow;
 }): ReactElement | null {
   const lightStates = useQuery(getStatusQuery(network.id)).data?.lightStates;
-  const effects = useQuery(getCatalogQuery(network.id)).data?.effects ?? [];
-  if (!lightStates) return null;
+  const catalog = useQuery(getCatalogQuery(network.id)).data;
+  if (!lightStates || !catalog) return null;
+  const { effects, fanIds } = catalog;
   const state = deriveGroupState(
-    deviceIds.map((id) => ({ id, kind: 'light' })),
+    deviceIds.map((id) => ({ id, kind: fanIds.has(id) ? 'fan' : 'light' })),
     (id) => lightStates.get(id),
   );
   const action = resolveAction({ scenes: {}, effects: keyBy(effects, ({ id }) => id) }, state);
