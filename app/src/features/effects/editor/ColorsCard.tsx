@@ -50,6 +50,8 @@ export function ColorsCard({ colors, error, preview, onChange }: ColorsCardProps
   const { sheetProps, openSheet, closeSheet } = useSheet();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [columnCount, setColumnCount] = useState(1);
+  // Part of each swatch's key: remounting after a drop cancels the press that began the drag.
+  const [dropCount, setDropCount] = useState(0);
   const lastIndex = colors.length - 1;
 
   function editColor(index: number): void {
@@ -66,6 +68,7 @@ export function ColorsCard({ colors, error, preview, onChange }: ColorsCardProps
     const indexOffset =
       Math.round(offsetX / SWATCH_PITCH) + columnCount * Math.round(offsetY / SWATCH_PITCH);
     onChange(moveItem(colors, index, clamp(index + indexOffset, 0, lastIndex)));
+    setDropCount(dropCount + 1);
   }
 
   function moveSelectedColor(targetIndex: number): void {
@@ -93,7 +96,7 @@ export function ColorsCard({ colors, error, preview, onChange }: ColorsCardProps
       >
         {colors.map((hexColor, index) => (
           <DraggableSwatch
-            key={index}
+            key={`${dropCount}-${index}`}
             onDrop={(offsetX, offsetY) => dropColor(index, offsetX, offsetY)}
           >
             <ColorSwatch
