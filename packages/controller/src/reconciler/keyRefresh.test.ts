@@ -168,6 +168,17 @@ describe('a skipped device', () => {
     return network;
   }
 
+  it('does not delay the other devices by its request timeouts', async () => {
+    const network = createNetwork();
+    await network.connectController();
+    setPower(network, 'B', false);
+
+    network.backend.startKeyRefresh([network.getDevice('B').id]);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(network.backend.records.network.keyRefresh).toBeNull();
+  });
+
   it.each([1, 3])('catches up on %i refreshes over a direct connection', async (refreshCount) => {
     const network = await skipDevice(refreshCount);
     setPower(network, 'B', true);

@@ -155,8 +155,11 @@ export class Reconciler {
     const { kind, host, isDeferringToGateway } = this.dependencies;
     const { isSetUp } = configuration;
     if (this.claimedUuids.has(device.uuid)) return false;
+    const { network } = host.getRecords();
+    // A skipped device's timeouts would delay each remaining phase for the other devices.
+    if (network.keyRefresh?.skippedDeviceIds.includes(device.id)) return false;
     // A late device needs a direct connection, for which the gateway may be too far away.
-    const isLate = isLateDevice(host.getRecords().network, configuration);
+    const isLate = isLateDevice(network, configuration);
     if (!isForced && isSetUp && !isLate && isDeferringToGateway()) return false;
     if (!isForced && !isSetUp && kind === 'gateway') {
       this.retryPolicy.postponeFirstAttempt(device.id, NEW_DEVICE_DELAY_MS);

@@ -54,8 +54,9 @@ test('going on without a device secures the rest and keeps a warning', async () 
   await screen.findByText('Go on without Light 2?');
   await pressButton('Go on');
 
+  // A retry of Light 2 may already be in progress.
+  expect(await findLabelAfterMeshTimeouts('Light 1, Secured')).toBeOnTheScreen();
   await screen.findByText('1 device still has the old key');
-  expect(screen.getByLabelText('Light 1, Secured')).toBeOnTheScreen();
   expect(screen.getByLabelText('Light 2, Left for later')).toBeOnTheScreen();
   expect(app.getRecords().network.keyRefresh).toBeNull();
 });
