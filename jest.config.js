@@ -47,7 +47,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // A worker retains memory from each file that renders the app, and slows down as its heap grows.
   workerIdleMemoryLimit: '1GB',
   projects: [

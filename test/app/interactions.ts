@@ -41,8 +41,3 @@ export async function openSettingsRow(title: Name) {
 export async function readCode() {
   return (await screen.findAllByText(/^[A-Z2-9]{4}-[A-Z2-9]{4}$/)).at(-1)!.props.children as string;
 }
-
-/** Waits for a label that appears only after every mesh request to a device has timed out. */
-export function findLabelAfterMeshTimeouts(label: Name) {
-  return screen.findByLabelText(label, {}, { timeout: 90_000 });
-}

@@ -45,7 +45,8 @@ export interface RenderAppOptions {
 
 const teardowns: (() => Promise<void>)[] = [];
 
-configure({ asyncUtilTimeout: 30_000 });
+// Some states appear only after every mesh request to a device has timed out.
+configure({ asyncUtilTimeout: 90_000 });
 
 afterEach(async () => {
   cleanup();

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  findLabelAfterMeshTimeouts,
-  openSettingsRow,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../../../test/app';
+import { openSettingsRow, pressButton, pressControl, renderApp } from '../../../../test/app';
 
 async function confirmDeletion(buttonName) {
   await pressButton(buttonName);
@@ -35,7 +29,7 @@ describe('deleting a network', () => {
     await openSettingsRow('Delete network');
 
     await confirmDeletion('Reset lights and delete');
-    await findLabelAfterMeshTimeouts('Light 2, Couldn’t be reached');
+    await screen.findByLabelText('Light 2, Couldn’t be reached');
     await screen.findByText('1 of 2');
     expect(app.server.state.networks.has(app.networkId)).toBe(true);
     await confirmDeletion('Delete anyway');

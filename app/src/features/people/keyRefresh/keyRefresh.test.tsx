@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  findLabelAfterMeshTimeouts,
-  openSettingsRow,
-  pressButton,
-  renderApp,
-} from '../../../../../test/app';
+import { openSettingsRow, pressButton, renderApp } from '../../../../../test/app';
 
 function removeMember({ server, networkId }) {
   const { user } = server.seedUser();
@@ -20,7 +15,7 @@ async function renderStalledRefresh() {
   setPower(false);
   removeMember(app);
   await openSettingsRow('Show each device');
-  await findLabelAfterMeshTimeouts('Light 2, Not answering');
+  await screen.findByLabelText('Light 2, Not answering');
   await screen.findByLabelText('Light 1, Step 1 of 3 done');
   return { ...app, setPower };
 }
@@ -55,7 +50,7 @@ test('going on without a device secures the rest and keeps a warning', async () 
   await pressButton('Go on');
 
   // A retry of Light 2 may already be in progress.
-  expect(await findLabelAfterMeshTimeouts('Light 1, Secured')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Light 1, Secured')).toBeOnTheScreen();
   await screen.findByText('1 device still has the old key');
   expect(screen.getByLabelText('Light 2, Left for later')).toBeOnTheScreen();
   expect(app.getRecords().network.keyRefresh).toBeNull();
