@@ -16,14 +16,12 @@ async function renderWithInvite() {
   const { server, networkId } = app;
   const inviter = server.seedUser();
   server.setRole(networkId, inviter.user.id, 'owner');
-  await server
-    .createClient(inviter.token)
-    .createInvite(networkId, {
-      id: randomUUID(),
-      code: 'ABCD2345',
-      role: 'member',
-      isHandover: false,
-    });
+  await server.createClient(inviter.token).createInvite(networkId, {
+    id: randomUUID(),
+    code: 'ABCD2345',
+    role: 'member',
+    isHandover: false,
+  });
   await pressButton('Enter an invite code');
   return app;
 }
