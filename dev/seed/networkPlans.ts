@@ -65,14 +65,15 @@ export function planDistrict(deviceCount: number): NetworkPlan {
   return { name: 'Riverside District', groups };
 }
 
+/** The scan lists the strongest first, so a newcomer meets the color lights before the setup code. */
 export const UNPROVISIONED_DEVICES: DeviceSpec[] = [
-  { type: 'pixel' },
-  { type: 'pixel' },
-  { type: 'colorWhite' },
-  { type: 'colorWhite' },
-  { type: 'rgb' },
-  { type: 'white' },
-  { type: 'dim' },
-  { type: 'fan' },
-  { type: 'colorWhite', setupCode: '00112233445566778899aabbccddeeff' },
+  { type: 'pixel', rssi: -45 },
+  { type: 'pixel', rssi: -49 },
+  { type: 'colorWhite', rssi: -53 },
+  { type: 'colorWhite', rssi: -57 },
+  { type: 'rgb', rssi: -61 },
+  { type: 'white', rssi: -65 },
+  { type: 'dim', rssi: -69 },
+  { type: 'fan', rssi: -73 },
+  { type: 'colorWhite', rssi: -77, setupCode: '00112233445566778899aabbccddeeff' },
 ];

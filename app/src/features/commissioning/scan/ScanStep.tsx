@@ -72,7 +72,7 @@ export function ScanStep({
       footer={<Button label={submitLabel} isDisabled={selected.length === 0} onPress={onSubmit} />}
     >
       <KeepAwake />
-      <View className={`px-4 ${isMultiple ? 'pb-1' : 'pb-3'}`}>
+      <View className={`gap-2 px-4 ${isMultiple ? 'pb-1' : 'pb-3'}`}>
         <ListRow
           leading={<ScanIndicator size={60} />}
           title={t('scan.found', { count: candidates.length })}
