@@ -1,9 +1,8 @@
 import { planDevices } from '../../dev/seed/networkPlans';
 import { seedNetwork } from '../../dev/seed/seedNetwork';
-import { getTopButton } from './support/effectsPage';
 import { expect } from './support/fixtures';
 import { test } from './support/gatewayFixture';
-import { openSettingsRow } from './support/peoplePage';
+import { getTopButton, openSettingsRow } from './support/navigation';
 
 test('the IFTTT screen’s test button, URL and body move a light', async ({
   owner,

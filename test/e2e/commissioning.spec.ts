@@ -1,10 +1,9 @@
 import { seedNetwork } from '../../dev/seed/seedNetwork';
 import { downloadRecords } from '../support/downloadRecords';
 import { addAllLights, createNetwork } from './support/commissioningPage';
-import { getTopButton, openConnectedNetwork } from './support/effectsPage';
 import { createEmail, expect, test as baseTest } from './support/fixtures';
 import { dragWithin } from './support/gestures';
-import { interceptInternet } from './support/internet';
+import { getTopButton, openConnectedNetwork } from './support/navigation';
 import type { LightOutput } from '../../dev/simulator';
 
 const test = baseTest.extend<{ lightIds: string[]; getOutputs: () => Promise<LightOutput[]> }>({
@@ -86,15 +85,15 @@ test('a new user adds two lights and sets their color and white', async ({
 });
 
 test('an offline installation survives a restart and uploads later', async ({
-  apiUrl,
   createAccount,
+  createInternetLink,
   openPhone,
   getOutputs,
 }) => {
   const installer = await createAccount('Jordan Lee');
-  const phone = await openPhone({ email: installer.user.email });
-  const setOnline = await interceptInternet(phone, apiUrl);
-  await setOnline(false);
+  const internet = await createInternetLink();
+  const phone = await openPhone({ email: installer.user.email, internet });
+  internet.setOnline(false);
 
   await createNetwork(phone, 'Front House');
   await getTopButton(phone, 'Add your first light').click();
@@ -108,7 +107,7 @@ test('an offline installation survives a restart and uploads later', async ({
   await expect.poll(getOutputs).toMatchObject([{ isOn: false }, { isOn: false }]);
   expect(await installer.api.listNetworks()).toEqual({ networks: [] });
 
-  await setOnline(true);
+  internet.setOnline(true);
   await phone.reload();
   await expect
     .poll(() => installer.api.listNetworks())

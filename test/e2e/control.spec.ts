@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { planDevices } from '../../dev/seed/networkPlans';
 import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
 import type { LightOutput } from '../../dev/simulator';
-import { openConnectedNetwork } from './support/effectsPage';
 import { expect, test as baseTest } from './support/fixtures';
 import { dragWithin } from './support/gestures';
+import { openConnectedNetwork } from './support/navigation';
 
 const test = baseTest.extend<{
   network: SeededNetwork;

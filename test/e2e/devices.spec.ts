@@ -5,8 +5,8 @@ import { buildEveryEveningSchedule } from '@eavelight/core';
 import { planDevices, planDistrict } from '../../dev/seed/networkPlans';
 import { seedNetwork } from '../../dev/seed/seedNetwork';
 import { downloadRecords } from '../support/downloadRecords';
-import { getTopButton, openConnectedNetwork } from './support/effectsPage';
 import { expect, test } from './support/fixtures';
+import { getTopButton, openConnectedNetwork } from './support/navigation';
 import { parseDenverWinterTime } from './support/schedulesPage';
 
 test('a replacement takes the name, groups, position and schedule of a failed light', async ({

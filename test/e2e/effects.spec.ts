@@ -1,12 +1,8 @@
 import { planDevices } from '../../dev/seed/networkPlans';
 import { seedNetwork } from '../../dev/seed/seedNetwork';
-import {
-  getTopButton,
-  openConnectedNetwork,
-  openEffectsTab,
-  saveCurrentScene,
-} from './support/effectsPage';
+import { openEffectsTab, saveCurrentScene } from './support/effectsPage';
 import { expect, test } from './support/fixtures';
+import { getTopButton, openConnectedNetwork } from './support/navigation';
 
 const PLAN = { name: 'Front House', groups: { Roofline: planDevices('Eave', 2, 'pixel') } };
 

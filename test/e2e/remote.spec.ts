@@ -4,10 +4,10 @@ import type { TemporaryGateway } from '../../dev/gateway/temporaryGateway';
 import { planDevices } from '../../dev/seed/networkPlans';
 import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
 import type { LightOutput } from '../../dev/simulator';
-import { openConnectedNetwork } from './support/effectsPage';
 import { expect } from './support/fixtures';
 import { test as baseTest } from './support/gatewayFixture';
 import { dragWithin } from './support/gestures';
+import { openConnectedNetwork } from './support/navigation';
 
 const WARMEST_OUTPUT = { isOn: true, mode: 'white', kelvin: 1800 };
 

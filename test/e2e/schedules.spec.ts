@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
-import type { Page } from '@playwright/test';
 
 import { type NetworkPlan, seedNetwork } from '../../dev/seed/seedNetwork';
 import { createNetwork, selectAllLights } from './support/commissioningPage';
-import { getTopButton, openConnectedNetwork } from './support/effectsPage';
 import { createEmail, expect, test } from './support/fixtures';
+import { getTopButton, openConnectedNetwork } from './support/navigation';
 import {
   closeSheet,
   getScheduleCard,
@@ -26,19 +25,10 @@ const PLAN: NetworkPlan = {
   },
 };
 
-/** The simulator stands in for Bluetooth, so only the server becomes unreachable. */
-async function restartWithoutInternet(page: Page, apiUrl: string) {
-  const isServerUrl = (url: URL) => url.host === new URL(apiUrl).host;
-  await page.route(isServerUrl, (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket(isServerUrl, (socket) => socket.close());
-  await page.reload();
-  await expect(page.getByLabel(/^Switch network: .*, Local$/)).toBeVisible();
-}
-
 test.beforeEach(({ simulator }) => simulator.setTime(parseDenverWinterTime('2027-01-15T12:00')));
 
 test('a season created offline runs in December with the app closed @acceptance-5', async ({
-  apiUrl,
+  createInternetLink,
   openPhone,
   owner,
   simulator,
@@ -52,9 +42,12 @@ test('a season created offline runs in December with the app closed @acceptance-
     randomized: false,
     state: { ...DEFAULT_LIGHT_STATE, on: true, mode: 'color', r: 0, g: 255, b: 0 },
   });
-  const page = await openPhone({ email: owner.user.email });
+  const internet = await createInternetLink();
+  const page = await openPhone({ email: owner.user.email, internet });
   await openConnectedNetwork(page, PLAN.name);
-  await restartWithoutInternet(page, apiUrl);
+  internet.setOnline(false);
+  await page.reload();
+  await expect(page.getByLabel('Switch network: Front House, Local')).toBeVisible();
 
   await openSchedulesTab(page);
   await getTopButton(page, /^New schedule/).click();

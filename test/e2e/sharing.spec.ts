@@ -4,11 +4,10 @@ import { addMember } from '../../dev/seed/accounts';
 import { planDevices } from '../../dev/seed/networkPlans';
 import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
 import { addAllLights, createNetwork } from './support/commissioningPage';
-import { getTopButton, openConnectedNetwork } from './support/effectsPage';
 import { createEmail, expect, test as baseTest } from './support/fixtures';
-import { interceptInternet } from './support/internet';
 import { connectMeshProbe } from './support/meshProbe';
-import { enterInviteCode, openSettingsRow, readCode, removePerson } from './support/peoplePage';
+import { getTopButton, openConnectedNetwork, openSettingsRow } from './support/navigation';
+import { enterInviteCode, readCode, removePerson } from './support/peoplePage';
 
 const test = baseTest.extend<{
   network: SeededNetwork;
@@ -74,10 +73,10 @@ test('an invited member has no People screen and no commissioning @acceptance-7'
 });
 
 test('an installer commissions offline, hands over, is removed and is locked out @acceptance-handover', async ({
-  apiUrl,
   simulatorUrl,
   simulator,
   createAccount,
+  createInternetLink,
   openPhone,
   expectPower,
 }) => {
@@ -85,12 +84,16 @@ test('an installer commissions offline, hands over, is removed and is locked out
   const [lightId] = await simulator.addDevices([{ type: 'colorWhite' }, { type: 'pixel' }]);
   const installer = await createAccount('Jordan Lee');
   const customer = await createAccount('Casey Kim');
-  const installerPhone = await openPhone({ email: installer.user.email, phoneName: 'Installer' });
+  const internet = await createInternetLink();
+  const installerPhone = await openPhone({
+    email: installer.user.email,
+    phoneName: 'Installer',
+    internet,
+  });
   const customerPhone = await openPhone({ email: customer.user.email, phoneName: 'Customer' });
-  const setInstallerOnline = await interceptInternet(installerPhone, apiUrl);
 
   await test.step('the installer commissions offline and cannot hand over yet', async () => {
-    await setInstallerOnline(false);
+    internet.setOnline(false);
     await createNetwork(installerPhone, 'Front House');
     await getTopButton(installerPhone, 'Add your first light').click();
     await addAllLights(installerPhone, 2);
@@ -102,7 +105,7 @@ test('an installer commissions offline, hands over, is removed and is locked out
   });
 
   await test.step('the work uploads, and the customer becomes an owner with working keys', async () => {
-    await setInstallerOnline(true);
+    internet.setOnline(true);
     await getTopButton(installerPhone, 'Get handover code').click();
     await enterInviteCode(customerPhone, await readCode(installerPhone));
     await expect(installerPhone.getByText('Handed over')).toBeVisible();
@@ -148,12 +151,12 @@ test('an installer commissions offline, hands over, is removed and is locked out
 });
 
 test('Key Refresh locks out a removed phone, and a phone that was offline works after it syncs', async ({
-  apiUrl,
   simulator,
   owner,
   network,
   ownerPhone,
   createAccount,
+  createInternetLink,
   openPhone,
   expectPower,
 }) => {
@@ -161,15 +164,15 @@ test('Key Refresh locks out a removed phone, and a phone that was offline works 
   async function openOfflineMemberPhone(name: string) {
     const member = await createAccount(name);
     await addMember(owner, network.id, member, 'member');
-    const phone = await openPhone({ email: member.user.email, phoneName: name });
-    const setOnline = await interceptInternet(phone, apiUrl);
+    const internet = await createInternetLink();
+    const phone = await openPhone({ email: member.user.email, phoneName: name, internet });
     await openConnectedNetwork(phone, network.name);
-    await setOnline(false);
+    internet.setOnline(false);
     for (const isOn of [true, false]) {
       await setRooflinePower(phone, isOn);
       await expectPower(isOn);
     }
-    return { name, phone, setOnline };
+    return { name, phone, internet };
   }
   const removed = await openOfflineMemberPhone('Robin Lee');
   const remaining = await openOfflineMemberPhone('Sam Rivera');
@@ -188,7 +191,7 @@ test('Key Refresh locks out a removed phone, and a phone that was offline works 
   const getConnectionCount = async () =>
     (await simulator.getStatistics(remaining.name)).connectionCount;
   const initialConnectionCount = await getConnectionCount();
-  await remaining.setOnline(true);
+  remaining.internet.setOnline(true);
   await expect.poll(getConnectionCount).toBeGreaterThan(initialConnectionCount);
   await setRooflinePower(remaining.phone, true);
   await expectPower(true);

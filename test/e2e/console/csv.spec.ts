@@ -9,7 +9,7 @@ import {
   test,
   uploadCsv,
 } from '../support/consoleFixtures';
-import { openConnectedNetwork } from '../support/effectsPage';
+import { openConnectedNetwork } from '../support/navigation';
 
 // The limiter allows about 7 configuration messages a second, and each device needs several.
 const RECONCILIATION_TIMEOUT_MS = 600_000;

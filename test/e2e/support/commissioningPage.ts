@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getTopButton } from './effectsPage';
-import { openSettingsRow } from './peoplePage';
+import { getTopButton, openSettingsRow } from './navigation';
 
 /** The limiter allows about one light in five seconds. */
 const TIMEOUT_PER_LIGHT_MS = 30_000;

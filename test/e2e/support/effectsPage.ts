@@ -1,20 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-const LONG_PRESS_MS = 800;
-
-/** The last match is the topmost one: a sheet covers a screen, which covers the tabs. */
-export function getTopButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last();
-}
-
-export async function pressAndHold(locator: Locator) {
-  await locator.click({ delay: LONG_PRESS_MS });
-}
-
-export async function openConnectedNetwork(page: Page, networkName: string) {
-  await page.getByRole('button', { name: networkName }).click();
-  await expect(page.getByLabel(/^Switch network: .*, Local$/)).toBeVisible();
-}
+import { getTopButton } from './navigation';
 
 export async function openEffectsTab(page: Page) {
   await page.getByRole('tab', { name: 'Effects' }).click();

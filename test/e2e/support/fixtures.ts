@@ -5,6 +5,15 @@ import { test as baseTest, type BrowserContext, expect, type Page } from '@playw
 import { type Account, receiveSignInCode, signIn } from '../../../dev/seed/accounts';
 import { createSimulatorControl, type SimulatorControl } from '../../../dev/simulator/client';
 import { startSimulatorServer } from '../../../dev/simulator/server';
+import { type InternetLink, startInternetLink } from '../../support/internetLink';
+
+interface PhoneOptions {
+  email?: string;
+  /** The name of the phone's central in the simulator. */
+  phoneName?: string;
+  /** Without it, the phone reaches the server directly. */
+  internet?: InternetLink;
+}
 
 interface Fixtures {
   apiUrl: string;
@@ -14,8 +23,13 @@ interface Fixtures {
   simulator: SimulatorControl;
   createAccount: (displayName: string) => Promise<Account>;
   owner: Account;
-  /** Opens a new installation of the app. `phoneName` names its central in the simulator. */
-  openPhone: (options?: { email?: string; phoneName?: string }) => Promise<Page>;
+  /**
+   * A connection to the server that a test can cut while the simulator stays reachable.
+   * `page.route` is no substitute: it lets a pending request through when the page unloads.
+   */
+  createInternetLink: () => Promise<InternetLink>;
+  /** Opens a new installation of the app. */
+  openPhone: (options?: PhoneOptions) => Promise<Page>;
 }
 
 export function createEmail(name = 'pat') {
@@ -43,10 +57,19 @@ export const test = baseTest.extend<Fixtures>({
   createAccount: ({ apiUrl }, provide) =>
     provide((displayName) => signIn(apiUrl, { displayName, email: createEmail(displayName) })),
   owner: async ({ createAccount }, provide) => provide(await createAccount('Pat Rivera')),
+  createInternetLink: async ({ apiUrl }, provide) => {
+    const links: InternetLink[] = [];
+    await provide(async () => {
+      const link = await startInternetLink(apiUrl);
+      links.push(link);
+      return link;
+    });
+    await Promise.all(links.map((link) => link.close()));
+  },
   openPhone: async ({ browser, apiUrl, simulatorUrl }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
-    await provide(async ({ email, phoneName = 'Phone' } = {}) => {
+    await provide(async ({ email, phoneName = 'Phone', internet } = {}) => {
       const context = await browser.newContext();
       contexts.push(context);
       // Fast Refresh of a running preview would reload the app in the middle of a test.
@@ -54,7 +77,7 @@ export const test = baseTest.extend<Fixtures>({
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       const query = new URLSearchParams({
-        api: apiUrl,
+        api: internet?.url ?? apiUrl,
         console: `${apiUrl}/console/`,
         simulator: simulatorUrl,
         phone: phoneName,

@@ -1,11 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getTopButton } from './effectsPage';
-
-export async function openSettingsRow(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await getTopButton(page, new RegExp(`^${title}`)).click();
-}
+import { getTopButton } from './navigation';
 
 /** Reads the invite, handover or pairing code that is on top. */
 export function readCode(page: Page) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getTopButton } from './effectsPage';
+import { getTopButton } from './navigation';
 
 /** Converts a time such as "2027-12-15T18:00" in Denver's standard time to milliseconds. */
 export function parseDenverWinterTime(localTime: string) {

@@ -10,8 +10,8 @@ import { buildScheduleWrite } from '../../factories';
 import { parseWinterTime, RED } from '../../schedules/scheduledNetwork';
 import { type DevServer, startDevServer } from '../../support/devServer';
 import { downloadRecords } from '../../support/downloadRecords';
+import { startInternetLink } from '../../support/internetLink';
 import { waitUntil } from '../../support/waitUntil';
-import { startInternetLink } from './internetLink';
 
 type Cleanup = () => unknown;
 

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
+export type InternetLink = Awaited<ReturnType<typeof startInternetLink>>;
+
 /** A TCP proxy to the test's server at `targetUrl`, which can drop every connection. */
 export async function startInternetLink(targetUrl: string) {
   const { hostname, port } = new URL(targetUrl);
