@@ -1,6 +1,7 @@
 export * from './clock';
 export * from './color';
 export * from './effects';
+export * from './gateway';
 export * from './holidays';
 export * from './location';
 export * from './records';

@@ -1,4 +1,5 @@
 import type { NetworkOverview, User } from '@eavelight/api';
+import { getInitials } from '@eavelight/core/text';
 import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
@@ -36,18 +37,14 @@ function SidebarLink({ to, label, leading, trailing }: SidebarLinkProps): ReactE
 
 function NetworkLink({ overview, now }: { overview: NetworkOverview; now: number }): ReactElement {
   const { id, name } = overview.network;
-  const initials = name
-    .split(' ', 2)
-    .map(([firstLetter]) => firstLetter)
-    .join('');
   const [mostUrgentItem] = getAttentionItems([overview], now);
   return (
     <SidebarLink
       to={`/networks/${id}`}
       label={name}
       leading={
-        <span className="grid size-full place-items-center rounded-tile bg-preview text-caption uppercase text-amber-200">
-          {initials}
+        <span className="grid size-full place-items-center rounded-tile bg-preview text-caption text-amber-200">
+          {getInitials(name)}
         </span>
       }
       trailing={

@@ -1,8 +1,9 @@
 import type { Device } from '@eavelight/api';
-import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
 
 import { type DeviceStatus, LIMITS } from '../records';
+import { formatTimeAgo } from './formatTimeAgo';
 import { i18n } from './i18n';
+import { parseWholeNumber } from './parseWholeNumber';
 import type { devicesStrings } from './strings/devicesStrings';
 import type { Tone } from './tone';
 
@@ -33,20 +34,11 @@ export function describeDeviceType(device: Device): string {
 /** Health is stamped with the system time, so `Clock` does not apply. */
 export function describeLastSeen(lastSeenAt: string | null, currentTime = Date.now()): string {
   if (lastSeenAt === null) return i18n.t('devices:detail.neverSeen');
-  if (differenceInMinutes(currentTime, lastSeenAt) < 1) return i18n.t('devices:detail.justSeen');
-  return i18n.t('devices:detail.lastSeen', {
-    distance: formatDistanceStrict(lastSeenAt, currentTime),
-  });
+  return i18n.t('devices:detail.lastSeen', { timeAgo: formatTimeAgo(lastSeenAt, currentTime) });
 }
 
 /** Returns null unless `text` is a whole number from 1 to the limit, such as "150" or "1,000". */
 export function parsePixelCount(text: string): number | null {
-  const digits = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/[, ](?=\d{3}$)/, '');
-  const pixelCount = Number(digits);
-  return /^\d+$/.test(digits) && pixelCount >= 1 && pixelCount <= LIMITS.pixelCount
-    ? pixelCount
-    : null;
+  const pixelCount = parseWholeNumber(text) ?? 0;
+  return pixelCount >= 1 && pixelCount <= LIMITS.pixelCount ? pixelCount : null;
 }

@@ -24,3 +24,13 @@ export function formatCopyName(name: string): string {
   const maxLength = LIMITS.nameLength - i18n.t('effects:copyName', { name: '' }).length;
   return i18n.t('effects:copyName', { name: [...name].slice(0, maxLength).join('') });
 }
+
+/** The first characters of the first two words of `name`, in upper case. */
+export function getInitials(name: string): string {
+  const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  return words
+    .slice(0, 2)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
+}

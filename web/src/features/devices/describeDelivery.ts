@@ -1,6 +1,5 @@
 import type { Network } from '@eavelight/api';
-
-import { isGatewayReady } from '../overview/networkText';
+import { isGatewayReady } from '@eavelight/core';
 
 /** Says what will carry group changes and removals to the devices. */
 export function describeDelivery(network: Network): string {

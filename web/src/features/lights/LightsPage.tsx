@@ -1,4 +1,9 @@
-import { applyLightStateChange, DEFAULT_LIGHT_STATE, findEffect } from '@eavelight/core';
+import {
+  applyLightStateChange,
+  DEFAULT_LIGHT_STATE,
+  findEffect,
+  isGatewayReady,
+} from '@eavelight/core';
 import { keyBy, pick } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { IoColorPalette, IoFlash } from 'react-icons/io5';
@@ -18,7 +23,7 @@ import {
 import { subscribeToSessionChange, useCatalogs } from '../../data';
 import { ActionFields, type ActionValues } from '../actions/ActionFields';
 import { NetworksGate } from '../overview/NetworksGate';
-import { describeGateway, isGatewayReady } from '../overview/networkText';
+import { describeGateway } from '../overview/networkText';
 import { getNetworkRows, type TargetRow } from '../targets/targetRows';
 import { TARGET_COLUMN, TargetTable } from '../targets/TargetTable';
 import { TaskResultLabel } from '../targets/TaskResultLabel';

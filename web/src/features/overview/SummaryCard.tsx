@@ -1,4 +1,5 @@
 import type { NetworkOverview } from '@eavelight/api';
+import { isGatewayReady } from '@eavelight/core';
 import type { Tone } from '@eavelight/core/text';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import type { IconType } from 'react-icons';
 import { IoAlarm, IoFlashOff, IoHardwareChip } from 'react-icons/io5';
 
 import { formatCount, formatNumber, IconAvatar, Streetscape } from '../../components';
-import { isGatewayReady } from './networkText';
 
 interface StatisticProps {
   icon: IconType;

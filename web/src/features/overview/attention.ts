@@ -1,4 +1,5 @@
 import type { NetworkOverview } from '@eavelight/api';
+import { isGatewayReady } from '@eavelight/core';
 import { formatValidUntil, type Tone } from '@eavelight/core/text';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { compact, sortBy } from 'es-toolkit';
@@ -6,7 +7,7 @@ import type { IconType } from 'react-icons';
 import { IoAlarm, IoAlertCircle, IoFlashOff, IoHardwareChip, IoHourglass } from 'react-icons/io5';
 
 import { formatCount } from '../../components';
-import { describeGateway, isGatewayReady } from './networkText';
+import { describeGateway } from './networkText';
 
 const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'info'];
 

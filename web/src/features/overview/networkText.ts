@@ -3,10 +3,6 @@ import { i18n } from '@eavelight/core/text';
 
 import { formatCount, type StatusLabel } from '../../components';
 
-export function isGatewayReady({ gateway }: Network): boolean {
-  return gateway !== null && gateway.isOnline && gateway.isMeshConnected;
-}
-
 export function describeGateway({ gateway }: Network): StatusLabel {
   if (!gateway) return { tone: 'neutral', label: 'No gateway' };
   if (!gateway.isOnline) return { tone: 'danger', label: 'Gateway offline' };

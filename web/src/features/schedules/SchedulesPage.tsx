@@ -1,5 +1,10 @@
 import type { Schedule } from '@eavelight/api';
-import { filterByName, getScheduleSyncStatus, sortByUpcomingDate } from '@eavelight/core';
+import {
+  filterByName,
+  getScheduleSyncStatus,
+  sortByUpcomingDate,
+  isGatewayReady,
+} from '@eavelight/core';
 import { i18n, type ScheduleEditorParams } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useState } from 'react';
 import { IoAdd, IoAlarmOutline, IoCopyOutline, IoTime } from 'react-icons/io5';
@@ -15,7 +20,6 @@ import {
   VirtualTable,
 } from '../../components';
 import { useRecords } from '../../data';
-import { isGatewayReady } from '../overview/networkText';
 import { CopySchedulesDialog } from './copy/CopySchedulesDialog';
 import { DeleteScheduleDialog } from './DeleteScheduleDialog';
 import { ScheduleEditor } from './editor/ScheduleEditor';

@@ -1,5 +1,5 @@
 import type { Schedule } from '@eavelight/api';
-import { getNextRun, resolveAction } from '@eavelight/core';
+import { getNextRun, resolveAction, isGatewayReady } from '@eavelight/core';
 import {
   describeAction,
   describeGroups,
@@ -23,7 +23,6 @@ import {
   useCurrentTime,
 } from '../../components';
 import { api, useNetworkMutation, useRecords } from '../../data';
-import { isGatewayReady } from '../overview/networkText';
 import { useScheduleContext } from './useScheduleContext';
 
 interface CellProps {

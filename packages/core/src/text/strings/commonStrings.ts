@@ -7,6 +7,7 @@ export const commonStrings = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  justNow: 'just now',
   loading: 'Loading…',
   moreOptions: 'More options',
   name: 'Name',

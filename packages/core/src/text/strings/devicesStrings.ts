@@ -77,8 +77,7 @@ export const devicesStrings = {
     undo: 'Undo',
   },
   detail: {
-    lastSeen: 'Last seen {{distance}} ago',
-    justSeen: 'Last seen just now',
+    lastSeen: 'Last seen {{timeAgo}}',
     neverSeen: 'Not seen yet',
     offline: 'It isn’t answering. Check that it has power and is near another light.',
     failed: 'Its setup didn’t finish. Reset the device and retry.',

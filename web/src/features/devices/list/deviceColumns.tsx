@@ -1,5 +1,5 @@
-import { i18n, STATUS_TONES } from '@eavelight/core/text';
-import { differenceInMinutes, formatDistanceStrict } from 'date-fns';
+import { formatTimeAgo, i18n, STATUS_TONES } from '@eavelight/core/text';
+import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { IoCheckmark } from 'react-icons/io5';
 
@@ -17,17 +17,8 @@ const t = i18n.getFixedT(null, 'devices');
 
 function LastSeenCell({ lastSeenAt }: Pick<DeviceRow, 'lastSeenAt'>): ReactElement {
   const now = useCurrentTime();
-  if (lastSeenAt === null) return <TextCell isMuted text={t('detail.neverSeen')} />;
-  return (
-    <TextCell
-      isMuted
-      text={
-        differenceInMinutes(now, lastSeenAt) < 1
-          ? 'Just now'
-          : formatDistanceStrict(lastSeenAt, now, { addSuffix: true })
-      }
-    />
-  );
+  const text = lastSeenAt === null ? t('detail.neverSeen') : formatTimeAgo(lastSeenAt, now);
+  return <TextCell isMuted text={upperFirst(text)} />;
 }
 
 function renderChangeStatus({ changeStatus }: DeviceRow): ReactElement {

@@ -1,3 +1,4 @@
+import { parseWholeNumber } from '@eavelight/core/text';
 import { escapeRegExp } from 'es-toolkit';
 
 import { normalizeName } from '../deviceChanges';
@@ -20,14 +21,6 @@ interface RenameSubject {
   index: number;
 }
 
-function parseFirstNumber(text: string): number | null {
-  const digits = text
-    .normalize('NFKC')
-    .trim()
-    .replace(/[, ](?=\d{3}\b)/g, '');
-  return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
-}
-
 /** The message for each invalid field of the rule's mode. */
 export function validateRenameRule(rule: RenameRule): Partial<Record<keyof RenameRule, string>> {
   if (rule.mode === 'replace') return {};
@@ -36,7 +29,7 @@ export function validateRenameRule(rule: RenameRule): Partial<Record<keyof Renam
     ...(unknownPlaceholder && {
       pattern: `${unknownPlaceholder} isn’t a placeholder. Use {name}, {group} or {n}.`,
     }),
-    ...(parseFirstNumber(rule.firstNumber) === null && { firstNumber: 'Enter a whole number.' }),
+    ...(parseWholeNumber(rule.firstNumber) === null && { firstNumber: 'Enter a whole number.' }),
   };
 }
 
@@ -50,7 +43,7 @@ export function applyRenameRule(
     const searchPattern = new RegExp(escapeRegExp(rule.searchText.normalize('NFC')), 'gi');
     return normalizeName(name.replace(searchPattern, () => rule.replacement));
   }
-  const number = (parseFirstNumber(rule.firstNumber) ?? 1) + index;
+  const number = (parseWholeNumber(rule.firstNumber) ?? 1) + index;
   const values: Partial<Record<string, string>> = { name, group: groupName };
   return normalizeName(
     rule.pattern.replace(
