@@ -1,5 +1,5 @@
 import { i18n } from '@eavelight/core/text';
-import { useIsMutating } from '@tanstack/react-query';
+import { useIsMutating, type UseMutationResult } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import {
   type ReactElement,
@@ -15,6 +15,8 @@ import { useBeforeUnload } from 'react-router';
 
 import { Button, IconButton } from './Button';
 import { ErrorBanner } from './feedback';
+import { Form } from './fields/Form';
+import { dismissToast } from './toasts';
 
 const SIZE_CLASSES = {
   small: 'w-[32rem]',
@@ -28,10 +30,13 @@ interface DialogProps {
   size?: keyof typeof SIZE_CLASSES;
   /** Asks before closing. */
   isDirty?: boolean;
-  error?: Error | null;
+  /** The state of the request that `onSubmit` starts. */
+  mutation?: Pick<UseMutationResult, 'error' | 'isPending'>;
   /** A sentence beside the buttons. */
   summary?: ReactNode;
-  actions: ReactNode;
+  submitLabel: string;
+  submitVariant?: 'primary' | 'danger';
+  canSubmit?: boolean;
   cancelLabel?: string;
   onSubmit: () => void;
   onClose: () => void;
@@ -44,9 +49,11 @@ export function Dialog({
   subtitle,
   size = 'medium',
   isDirty = false,
-  error,
+  mutation,
   summary,
-  actions,
+  submitLabel,
+  submitVariant = 'primary',
+  canSubmit = true,
   cancelLabel = i18n.t('cancel'),
   onSubmit,
   onClose,
@@ -59,6 +66,8 @@ export function Dialog({
 
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
+    // A toast would be inert behind the backdrop.
+    dismissToast();
     dialog?.showModal();
     dialog?.querySelector<HTMLElement>('[data-autofocus]')?.focus();
     // Closing before the element is removed returns the focus to the opener.
@@ -90,14 +99,7 @@ export function Dialog({
           SIZE_CLASSES[size],
         )}
       >
-        <form
-          noValidate
-          className="flex min-w-0 flex-1 flex-col"
-          onSubmit={(event) => {
-            event.preventDefault();
-            onSubmit();
-          }}
-        >
+        <Form className="flex min-w-0 flex-1 flex-col" onSubmit={onSubmit}>
           <div className="flex items-center gap-3 pb-2 pl-5 pr-3 pt-4">
             <div className="min-w-0 flex-1">
               <h2 id={titleId} className="break-words text-heading font-semibold">
@@ -111,27 +113,31 @@ export function Dialog({
             {children}
           </div>
           <div className="flex flex-col gap-3 border-t border-divider bg-surface px-5 py-3">
-            <ErrorBanner error={error} />
+            <ErrorBanner error={mutation?.error} />
             <div className="flex items-center gap-2">
               <p aria-live="polite" className="hint min-w-0 flex-1">
                 {summary}
               </p>
               <Button onClick={requestClose}>{cancelLabel}</Button>
-              {actions}
+              <Button
+                type="submit"
+                variant={submitVariant}
+                disabled={!canSubmit}
+                isLoading={mutation?.isPending}
+              >
+                {submitLabel}
+              </Button>
             </div>
           </div>
-        </form>
+        </Form>
       </dialog>
       {isConfirmingDiscard && (
         <Dialog
           size="small"
           title={i18n.t('discard.title')}
           cancelLabel={i18n.t('discard.cancel')}
-          actions={
-            <Button type="submit" variant="danger">
-              {i18n.t('discard.confirm')}
-            </Button>
-          }
+          submitLabel={i18n.t('discard.confirm')}
+          submitVariant="danger"
           onSubmit={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         >

@@ -18,7 +18,7 @@ export function showErrorToast(error: Error): void {
   showToast(getErrorMessage(error), 'danger');
 }
 
-function dismissToast(): void {
+export function dismissToast(): void {
   useToast.setState({ toast: null });
 }
 
@@ -30,6 +30,8 @@ export function ToastHost(): ReactElement {
     const timeout = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
+  // A toast must not reappear in the next session.
+  useEffect(() => dismissToast, []);
   return (
     <div role="status" className="fixed right-6 top-4 z-30 max-w-md">
       {toast && (

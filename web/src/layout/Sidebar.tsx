@@ -8,7 +8,7 @@ import { NavLink } from 'react-router';
 
 import { IconButton, TONES, useCurrentTime, Wordmark } from '../components';
 import { overviewQuery, signOut } from '../data';
-import { getAttentionItems } from '../features/overview/attention';
+import { getAlerts } from '../features/overview/alerts';
 import { ThemeSwitch } from './ThemeSwitch';
 
 interface SidebarLinkProps {
@@ -37,7 +37,7 @@ function SidebarLink({ to, label, leading, trailing }: SidebarLinkProps): ReactE
 
 function NetworkLink({ overview, now }: { overview: NetworkOverview; now: number }): ReactElement {
   const { id, name } = overview.network;
-  const [mostUrgentItem] = getAttentionItems([overview], now);
+  const [mostSevereAlert] = getAlerts([overview], now);
   return (
     <SidebarLink
       to={`/networks/${id}`}
@@ -48,13 +48,13 @@ function NetworkLink({ overview, now }: { overview: NetworkOverview; now: number
         </span>
       }
       trailing={
-        mostUrgentItem && (
+        mostSevereAlert && (
           <span
             role="img"
             aria-label="Needs attention"
             className={clsx(
               'right-1 top-1 size-2 shrink-0 rounded-full max-lg:absolute',
-              TONES[mostUrgentItem.tone].dotClass,
+              TONES[mostSevereAlert.tone].dotClass,
             )}
           />
         )

@@ -49,12 +49,12 @@ export function BulbRow({
   isAnimated = false,
   className = 'h-11',
 }: BulbRowProps): ReactElement {
-  const isMoving =
+  const isAnimating =
     isAnimated &&
     isLightStateAnimated(state, effect) &&
     !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
-  const currentTime = useCurrentTime(isMoving ? FRAME_INTERVAL_MS : null);
-  const elapsedMs = isMoving ? Math.max(0, Math.round(currentTime - performance.timeOrigin)) : 0;
+  const currentTime = useCurrentTime(isAnimating ? FRAME_INTERVAL_MS : null);
+  const elapsedMs = isAnimating ? Math.max(0, Math.round(currentTime - performance.timeOrigin)) : 0;
   const pixels = renderLightState({ ...state, brightness: 100 }, effect, bulbCount, elapsedMs);
   const opacity = MIN_OPACITY + ((1 - MIN_OPACITY) * state.brightness) / 100;
   return (

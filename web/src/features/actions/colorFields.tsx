@@ -64,16 +64,16 @@ export function ColorField({
   onChange: (color: Rgb) => void;
 }): ReactElement {
   const hexColor = formatHexColor(color);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [inputText, setInputText] = useState<string | null>(null);
 
   function changeText(text: string): void {
-    setTypedText(text);
-    const typedColor = parseHexColor(text);
-    if (typedColor) onChange(typedColor);
+    setInputText(text);
+    const parsedColor = parseHexColor(text);
+    if (parsedColor) onChange(parsedColor);
   }
 
   function selectColor(selectedColor: string): void {
-    setTypedText(null);
+    setInputText(null);
     onChange(convertHexToRgb(selectedColor));
   }
 
@@ -99,9 +99,9 @@ export function ColorField({
         />
         <TextField
           label={i18n.t('color.hex')}
-          value={typedText ?? hexColor.toUpperCase()}
+          value={inputText ?? hexColor.toUpperCase()}
           error={
-            typedText !== null && !parseHexColor(typedText) ? i18n.t('color.invalidHex') : undefined
+            inputText !== null && !parseHexColor(inputText) ? i18n.t('color.invalidHex') : undefined
           }
           onChange={(event) => changeText(event.target.value)}
         />

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Streetscape, Wordmark } from '../../components';
+import { Banner, StreetIllustration, Wordmark } from '../../components';
 import { useSession } from '../../data';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -28,7 +28,7 @@ export function SignInPage(): ReactElement {
             streets at once, and plan the year.
           </p>
         </div>
-        <Streetscape className="w-full" />
+        <StreetIllustration className="w-full" />
       </div>
       <div className="grid flex-[2] place-items-center p-8">
         <div className="flex w-full max-w-sm flex-col gap-5">

@@ -36,7 +36,7 @@ export function CalendarPage(): ReactElement {
   const context = useScheduleContext(useRecords());
   const { records, today } = context;
   const [searchParams, setSearchParams] = useSearchParams();
-  const [chosenDay, setChosenDay] = useState(today);
+  const [requestedDay, setRequestedDay] = useState(today);
   const [editorParams, setEditorParams] = useState<ScheduleEditorParams | null>(null);
   const groupId = useMemo(
     () => (records.groups[searchParams.get('group') ?? ''] ?? findMostScheduledGroup(records))?.id,
@@ -47,8 +47,8 @@ export function CalendarPage(): ReactElement {
     [records, groupId, today],
   );
   if (!groupId) return <NoGroupsState />;
-  const selectedDay = Math.max(chosenDay, today);
-  const week = getNights(records, groupId, selectedDay, daysInWeek);
+  const selectedDay = Math.max(requestedDay, today);
+  const weekNights = getNights(records, groupId, selectedDay, daysInWeek);
 
   return (
     <div className="grid items-start gap-3 xl:grid-cols-[1fr_21rem]">
@@ -67,7 +67,12 @@ export function CalendarPage(): ReactElement {
           </SelectField>
         }
       >
-        <YearGrid months={months} today={today} selectedDay={selectedDay} onSelect={setChosenDay} />
+        <YearGrid
+          months={months}
+          today={today}
+          selectedDay={selectedDay}
+          onSelect={setRequestedDay}
+        />
         <ul
           aria-label="Legend"
           className="flex flex-wrap gap-x-4 gap-y-1.5 border-t border-divider pt-3 text-xs empty:hidden"
@@ -87,14 +92,14 @@ export function CalendarPage(): ReactElement {
         <NightCard
           context={context}
           groupId={groupId}
-          night={week[0]!}
+          night={weekNights[0]!}
           onOpenEditor={setEditorParams}
         />
         <SectionCard
           icon={IoReorderFour}
           title={selectedDay === today ? t('week') : `Week from ${formatDay(selectedDay)}`}
         >
-          <Timeline nights={week} />
+          <Timeline nights={weekNights} />
         </SectionCard>
       </div>
       {editorParams && (

@@ -1,17 +1,9 @@
 import { formatTimeOfDay, getSegmentExtent, getTimelineRange, type Night } from '@eavelight/core';
-import { formatDay, formatShortTime, i18n } from '@eavelight/core/text';
+import { describeNight, formatDay, formatShortTime } from '@eavelight/core/text';
 import { minutesInDay } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
 import { Fragment, type ReactElement } from 'react';
 
 import { getAppearanceBackground } from '../../components';
-
-const t = i18n.getFixedT(null, 'schedules', 'calendar');
-
-export function describeNight({ day, segments }: Night): string {
-  const names = uniq(segments.map(({ schedule }) => schedule.name)).join(', ');
-  return t('dayLabel', { date: formatDay(day, 'EEEE, MMMM d'), names: names || t('nothing') });
-}
 
 export function Timeline({ nights }: { nights: readonly Night[] }): ReactElement {
   const range = getTimelineRange(nights);

@@ -4,12 +4,11 @@ import {
   getWeekdayIndex,
   WEEKDAY_DISPLAY_ORDER,
 } from '@eavelight/core';
-import { formatDay, formatWeekday } from '@eavelight/core/text';
+import { describeNight, formatDay, formatWeekday } from '@eavelight/core/text';
 import { clsx } from 'clsx';
 import type { KeyboardEvent, ReactElement } from 'react';
 
 import { getAppearanceBackground } from '../../components';
-import { describeNight } from './Timeline';
 
 const DAY_OFFSETS: Partial<Record<string, number>> = {
   ArrowLeft: -1,
@@ -47,7 +46,7 @@ function Month({
         ))}
         {nights.map((night, index) => {
           const { day, mainSchedule } = night;
-          const isSpecial = mainSchedule !== null && mainSchedule.repeat !== 'daily';
+          const isDatedSchedule = mainSchedule !== null && mainSchedule.repeat !== 'daily';
           return (
             <button
               key={day}
@@ -61,7 +60,7 @@ function Month({
               onClick={() => onSelect(day)}
               className={clsx(
                 'flex h-6 flex-col items-center justify-center rounded px-0.5 outline-offset-0 enabled:hover:bg-track disabled:opacity-40 aria-pressed:!bg-primary aria-pressed:text-on-solid max-xl:h-9',
-                isSpecial && 'font-bold',
+                isDatedSchedule && 'font-bold',
                 day === today && 'ring-1 ring-accent',
               )}
               style={index === 0 ? { gridColumnStart: firstColumn } : undefined}
@@ -70,7 +69,9 @@ function Month({
               <span
                 className={clsx(
                   'rounded-full',
-                  isSpecial ? 'h-1.5 w-full ring-1 ring-inset ring-black/10' : 'my-px h-1 w-2',
+                  isDatedSchedule
+                    ? 'h-1.5 w-full ring-1 ring-inset ring-black/10'
+                    : 'my-px h-1 w-2',
                 )}
                 style={
                   mainSchedule

@@ -1,4 +1,4 @@
-import type { Device, Group } from '@eavelight/api';
+import type { Group } from '@eavelight/api';
 import { filterByName, getAssignableGroups, getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 import { unionBy } from 'es-toolkit';
@@ -21,9 +21,9 @@ import {
   VirtualTable,
 } from '../../components';
 import { createId, useRecords } from '../../data';
-import { describeDelivery } from './describeDelivery';
+import { describeDelivery, formatActionLabel } from './bulkEditText';
 import { getNameKey, type GroupReference, normalizeName, planDeviceChange } from './deviceChanges';
-import { useSaveDeviceChanges } from './useDeviceEdits';
+import { type BulkDialogProps, useSaveDeviceChanges } from './useDeviceEdits';
 
 const MODES = {
   move: {
@@ -49,13 +49,7 @@ const COLUMNS = [
   ),
 ];
 
-export function RegroupDialog({
-  devices,
-  onClose,
-}: {
-  devices: readonly Device[];
-  onClose: () => void;
-}): ReactElement {
+export function RegroupDialog({ devices, onClose }: BulkDialogProps): ReactElement {
   const records = useRecords();
   const [mode, setMode] = useState<keyof typeof MODES>('move');
   const [query, setQuery] = useState('');
@@ -97,24 +91,16 @@ export function RegroupDialog({
 
   return (
     <Dialog
-      title={`Regroup ${formatCount(devices.length, 'device')}`}
+      title={formatActionLabel('Regroup', devices.length)}
       isDirty={selectedIds.size > 0}
-      error={mutation.error}
+      mutation={mutation}
       summary={
         selectedIds.size === 0
           ? 'Choose one or more groups.'
           : `${formatCount(selectedIds.size, 'group')} chosen. ${changes.length > 0 ? MODES[mode].hint : 'Nothing would change.'}`
       }
-      actions={
-        <Button
-          type="submit"
-          variant="primary"
-          disabled={changes.length === 0}
-          isLoading={mutation.isPending}
-        >
-          {MODES[mode].verb} {changes.length > 0 && formatCount(changes.length, 'device')}
-        </Button>
-      }
+      submitLabel={formatActionLabel(MODES[mode].verb, changes.length)}
+      canSubmit={changes.length > 0}
       onSubmit={() => mutation.mutate(changes)}
       onClose={onClose}
     >

@@ -1,21 +1,14 @@
-import type { Device } from '@eavelight/api';
 import { getNameListValues } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Dialog, formatCount, SegmentedControl } from '../../components';
+import { Banner, Button, Dialog, SegmentedControl } from '../../components';
 import { api, useNetworkMutation, useRecords } from '../../data';
-import { describeDelivery } from './describeDelivery';
-import { BULK_REQUEST_OPTIONS, useLastChanges } from './useDeviceEdits';
+import { describeDelivery, formatActionLabel } from './bulkEditText';
+import { BULK_REQUEST_OPTIONS, type BulkDialogProps, useLastChanges } from './useDeviceEdits';
 
 const MODE_LABELS = { reset: 'Reset, then remove', force: 'Remove without a reset' };
 
-export function RemoveDialog({
-  devices,
-  onClose,
-}: {
-  devices: readonly Device[];
-  onClose: () => void;
-}): ReactElement {
+export function RemoveDialog({ devices, onClose }: BulkDialogProps): ReactElement {
   const { network } = useRecords();
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('reset');
   const deviceIds = devices.map(({ id }) => id);
@@ -27,17 +20,14 @@ export function RemoveDialog({
       onClose();
     },
   );
-  const label = `Remove ${formatCount(devices.length, 'device')}`;
+  const label = formatActionLabel('Remove', devices.length);
   return (
     <Dialog
       size="small"
       title={`${label}?`}
-      error={mutation.error}
-      actions={
-        <Button type="submit" variant="danger" isLoading={mutation.isPending}>
-          {label}
-        </Button>
-      }
+      mutation={mutation}
+      submitLabel={label}
+      submitVariant="danger"
       onSubmit={() => mutation.mutate()}
       onClose={onClose}
     >

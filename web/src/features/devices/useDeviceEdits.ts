@@ -1,3 +1,4 @@
+import type { Device } from '@eavelight/api';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
@@ -10,6 +11,12 @@ import {
   useRecords,
 } from '../../data';
 import { buildBulkEdit, type DeviceChange, isRegrouped } from './deviceChanges';
+
+export interface BulkDialogProps {
+  /** The selected devices, in the table's order. */
+  devices: readonly Device[];
+  onClose: () => void;
+}
 
 /** A busy server can need longer than the default timeout to edit 32,000 devices. */
 export const BULK_REQUEST_OPTIONS = { timeout: 60_000 };

@@ -1,5 +1,5 @@
 import type { Effect } from '@eavelight/api';
-import { createEffectChange, DEFAULT_LIGHT_STATE, filterByName, sortByName } from '@eavelight/core';
+import { createEffectChange, DEFAULT_LIGHT_STATE, sortByName } from '@eavelight/core';
 import { i18n } from '@eavelight/core/text';
 import type { ColumnDef } from '@tanstack/react-table';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -9,17 +9,13 @@ import { Link } from 'react-router';
 import {
   type Appearance,
   BulbRow,
-  Button,
   defineColumn,
   EmptyState,
-  NO_IDS,
-  NoMatches,
-  SearchField,
   Swatch,
   TitleCell,
-  VirtualTable,
 } from '../../components';
 import { useRecords } from '../../data';
+import { CopySourceTable } from '../targets/CopySourceTable';
 import { CopyToGroupsDialog } from './CopyToGroupsDialog';
 import { CopyToNetworksDialog } from './CopyToNetworksDialog';
 
@@ -72,15 +68,10 @@ function defineColumns(onCopyToGroups: (effect: Effect) => void): ColumnDef<Effe
 
 export function EffectsPage(): ReactElement {
   const records = useRecords();
-  const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const [sceneEffect, setSceneEffect] = useState<Effect | null>(null);
-  const [isCopying, setIsCopying] = useState(false);
+  const [effectsToCopy, setEffectsToCopy] = useState<Effect[] | null>(null);
   const effects = useMemo(() => sortByName(Object.values(records.effects)), [records.effects]);
   const columns = useMemo(() => defineColumns(setSceneEffect), []);
-  const matches = filterByName(effects, query);
-  const selectedEffects = matches.filter(({ id }) => selectedIds.has(id));
-  const hasSelection = selectedEffects.length > 0;
 
   if (effects.length === 0) {
     return (
@@ -97,30 +88,16 @@ export function EffectsPage(): ReactElement {
   }
   return (
     <>
-      <div className="flex gap-2">
-        <SearchField label={t('search')} className="flex-1" value={query} onChange={setQuery} />
-        <Button
-          variant="primary"
-          icon={IoCopyOutline}
-          disabled={matches.length === 0}
-          onClick={() => setIsCopying(true)}
-        >
-          Copy {hasSelection ? selectedEffects.length : 'all'} to other networks
-        </Button>
-      </div>
-      <VirtualTable
+      <CopySourceTable
         label={t('title')}
-        rows={matches}
+        searchLabel={t('search')}
+        rows={effects}
         columns={columns}
-        rowHeight={64}
-        selection={{ ids: selectedIds, onChange: setSelectedIds, getLabel: ({ name }) => name }}
-        emptyState={<NoMatches query={query} />}
+        copyLabelSuffix="to other networks"
+        onCopy={setEffectsToCopy}
       />
-      {isCopying && (
-        <CopyToNetworksDialog
-          effects={hasSelection ? selectedEffects : matches}
-          onClose={() => setIsCopying(false)}
-        />
+      {effectsToCopy && (
+        <CopyToNetworksDialog effects={effectsToCopy} onClose={() => setEffectsToCopy(null)} />
       )}
       {sceneEffect && (
         <CopyToGroupsDialog effect={sceneEffect} onClose={() => setSceneEffect(null)} />

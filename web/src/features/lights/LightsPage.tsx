@@ -22,7 +22,7 @@ import {
 } from '../../components';
 import { subscribeToSessionChange, useCatalogs } from '../../data';
 import { ActionFields, type ActionValues } from '../actions/ActionFields';
-import { NetworksGate } from '../overview/NetworksGate';
+import { RequireNetworks } from '../overview/RequireNetworks';
 import { describeGateway } from '../overview/networkText';
 import { getNetworkRows, type TargetRow } from '../targets/targetRows';
 import { TARGET_COLUMN, TargetTable } from '../targets/TargetTable';
@@ -153,7 +153,7 @@ export function LightsPage(): ReactElement {
   return (
     <>
       <PageHeader title="Lights" subtitle="Change many groups at once, across all your networks" />
-      <NetworksGate>{() => <LightControls />}</NetworksGate>
+      <RequireNetworks>{() => <LightControls />}</RequireNetworks>
     </>
   );
 }

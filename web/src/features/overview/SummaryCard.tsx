@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import type { IconType } from 'react-icons';
 import { IoAlarm, IoFlashOff, IoHardwareChip } from 'react-icons/io5';
 
-import { formatCount, formatNumber, IconAvatar, Streetscape } from '../../components';
+import { formatCount, formatNumber, IconAvatar, StreetIllustration } from '../../components';
 
 interface StatisticProps {
   icon: IconType;
@@ -53,7 +53,7 @@ export function SummaryCard({ overviews }: { overviews: NetworkOverview[] }): Re
   return (
     <section aria-label="Summary" className="card shrink-0 overflow-hidden">
       <div className="relative flex h-44 items-center overflow-hidden bg-preview bg-gradient-to-b from-preview to-[#221d52] px-6 text-white">
-        <Streetscape className="absolute bottom-0 right-3 h-full w-[64%]" />
+        <StreetIllustration className="absolute bottom-0 right-3 h-full w-[64%]" />
         <p className="relative">
           <b className="block text-display">{formatNumber(onlineCount)}</b>{' '}
           <span className="block font-semibold">

@@ -3,6 +3,9 @@ import { i18n } from '@eavelight/core/text';
 
 import { formatCount, type StatusLabel } from '../../components';
 
+export const NEEDS_LOCATION_MESSAGE =
+  'Sunset and sunrise need this network’s location. Set it in the app.';
+
 export function describeGateway({ gateway }: Network): StatusLabel {
   if (!gateway) return { tone: 'neutral', label: 'No gateway' };
   if (!gateway.isOnline) return { tone: 'danger', label: 'Gateway offline' };

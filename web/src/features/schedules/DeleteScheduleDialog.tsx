@@ -22,12 +22,9 @@ export function DeleteScheduleDialog({
     <Dialog
       size="small"
       title={t('title', { name: schedule.name })}
-      error={mutation.error}
-      actions={
-        <Button type="submit" variant="danger" isLoading={mutation.isPending}>
-          {t('confirm')}
-        </Button>
-      }
+      mutation={mutation}
+      submitLabel={t('confirm')}
+      submitVariant="danger"
       onSubmit={() => mutation.mutate()}
       onClose={onClose}
     >

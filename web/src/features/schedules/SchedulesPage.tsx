@@ -1,25 +1,12 @@
 import type { Schedule } from '@eavelight/api';
-import {
-  filterByName,
-  getScheduleSyncStatus,
-  sortByUpcomingDate,
-  isGatewayReady,
-} from '@eavelight/core';
+import { getScheduleSyncStatus, sortByUpcomingDate, isGatewayReady } from '@eavelight/core';
 import { i18n, type ScheduleEditorParams } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useState } from 'react';
-import { IoAdd, IoAlarmOutline, IoCopyOutline, IoTime } from 'react-icons/io5';
+import { IoAdd, IoAlarmOutline, IoTime } from 'react-icons/io5';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  formatCount,
-  NO_IDS,
-  NoMatches,
-  SearchField,
-  VirtualTable,
-} from '../../components';
+import { Banner, Button, EmptyState, formatCount } from '../../components';
 import { useRecords } from '../../data';
+import { CopySourceTable } from '../targets/CopySourceTable';
 import { CopySchedulesDialog } from './copy/CopySchedulesDialog';
 import { DeleteScheduleDialog } from './DeleteScheduleDialog';
 import { ScheduleEditor } from './editor/ScheduleEditor';
@@ -32,8 +19,6 @@ const t = i18n.getFixedT(null, 'schedules');
 export function SchedulesPage(): ReactElement {
   const records = useRecords();
   const { today, now, timezone } = useScheduleContext(records);
-  const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const [editorParams, setEditorParams] = useState<ScheduleEditorParams | null>(null);
   const [scheduleToDelete, setScheduleToDelete] = useState<Schedule | null>(null);
   const [schedulesToCopy, setSchedulesToCopy] = useState<Schedule[] | null>(null);
@@ -42,10 +27,6 @@ export function SchedulesPage(): ReactElement {
     () => sortByUpcomingDate(Object.values(records.schedules), today),
     [records.schedules, today],
   );
-  const matches = filterByName(schedules, query);
-  const copyableSchedules = matches.filter(({ isRemovalPending }) => !isRemovalPending);
-  const selectedSchedules = copyableSchedules.filter(({ id }) => selectedIds.has(id));
-  const hasSelection = selectedSchedules.length > 0;
   const waitingCount = schedules.filter(
     (schedule) => getScheduleSyncStatus(records, schedule, now).pendingDeviceCount > 0,
   ).length;
@@ -53,6 +34,12 @@ export function SchedulesPage(): ReactElement {
     <Button variant="primary" icon={IoAdd} onClick={() => setEditorParams({})}>
       {t('add.custom')}
     </Button>
+  );
+  const waitingBanner = waitingCount > 0 && !isGatewayReady(records.network) && (
+    <Banner tone="info" icon={IoTime}>
+      <b>{formatCount(waitingCount, 'schedule is', 'schedules are')} waiting.</b> No gateway is
+      online here, so a phone on site will apply the changes: open the app near the lights.
+    </Banner>
   );
 
   if (schedules.length === 0 && Object.keys(records.groups).length === 0) return <NoGroupsState />;
@@ -64,33 +51,15 @@ export function SchedulesPage(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <div className="flex gap-2">
-            <SearchField label={t('search')} className="flex-1" value={query} onChange={setQuery} />
-            <Button
-              icon={IoCopyOutline}
-              disabled={copyableSchedules.length === 0}
-              onClick={() =>
-                setSchedulesToCopy(hasSelection ? selectedSchedules : copyableSchedules)
-              }
-            >
-              Copy {hasSelection ? selectedSchedules.length : 'all'} to…
-            </Button>
-            {addButton}
-          </div>
-          {waitingCount > 0 && !isGatewayReady(records.network) && (
-            <Banner tone="info" icon={IoTime}>
-              <b>{formatCount(waitingCount, 'schedule is', 'schedules are')} waiting.</b> No gateway
-              is online here, so a phone on site will apply the changes: open the app near the
-              lights.
-            </Banner>
-          )}
-          <VirtualTable
+          <CopySourceTable
             label={t('title')}
-            rows={matches}
+            searchLabel={t('search')}
+            rows={schedules}
             columns={columns}
-            rowHeight={64}
-            selection={{ ids: selectedIds, onChange: setSelectedIds, getLabel: ({ name }) => name }}
-            emptyState={<NoMatches query={query} />}
+            copyLabelSuffix="to…"
+            primaryButton={addButton}
+            banner={waitingBanner}
+            onCopy={setSchedulesToCopy}
           />
           <p className="text-xs text-muted">Times are local to the lights ({timezone}).</p>
         </>

@@ -1,7 +1,7 @@
 import { i18n } from '@eavelight/core/text';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Button, Dialog, formatCount } from '../../components';
+import { Dialog, formatCount } from '../../components';
 import type { Task } from './runBatch';
 import { type BatchStore, useBatch } from './useBatch';
 
@@ -31,16 +31,9 @@ export function BatchDialog({
       {...dialogProps}
       summary={batch.summary}
       cancelLabel={batch.isRunning ? 'Stop' : closeLabel}
-      actions={
-        <Button
-          type="submit"
-          variant="primary"
-          disabled={targetCount === 0}
-          isLoading={batch.isRunning}
-        >
-          Copy {targetCount > 0 && `to ${formatCount(targetCount, targetNoun)}`}
-        </Button>
-      }
+      mutation={{ isPending: batch.isRunning, error: null }}
+      submitLabel={targetCount > 0 ? `Copy to ${formatCount(targetCount, targetNoun)}` : 'Copy'}
+      canSubmit={targetCount > 0}
       onSubmit={() => batch.start(createTasks())}
       onClose={batch.isRunning ? batch.stop : onClose}
     />

@@ -16,7 +16,6 @@ interface BatchState {
 export type BatchStore = StoreApi<BatchState>;
 
 export interface Batch {
-  store: BatchStore;
   isRunning: boolean;
   taskCount: number;
   doneCount: number;
@@ -56,7 +55,6 @@ export function useBatch(store: BatchStore): Batch {
     if (abortController) event.preventDefault();
   });
   return {
-    store,
     isRunning: abortController !== null,
     taskCount: tasks.length,
     doneCount: done,

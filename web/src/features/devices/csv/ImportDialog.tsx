@@ -5,6 +5,7 @@ import { IoDocumentText, IoDownloadOutline } from 'react-icons/io5';
 
 import { Banner, Button, Dialog, formatCount, IconAvatar, LoadingState } from '../../../components';
 import { createId, useRecords } from '../../../data';
+import { formatActionLabel } from '../bulkEditText';
 import { useSaveDeviceChanges } from '../useDeviceEdits';
 import { ImportPreview } from './ImportPreview';
 import { CsvFileError, readDevicesCsv } from './parseDevicesCsv';
@@ -57,8 +58,8 @@ export function ImportDialog({
   const changes = plan?.errors.length === 0 ? plan.changes : [];
 
   function handleFileChange({ target }: ChangeEvent<HTMLInputElement>): void {
-    const chosenFile = target.files?.item(0);
-    if (chosenFile) fileRead.mutate(chosenFile);
+    const selectedFile = target.files?.item(0);
+    if (selectedFile) fileRead.mutate(selectedFile);
     mutation.reset();
     // Choosing the same file again, after correcting it, must fire another event.
     target.value = '';
@@ -68,7 +69,7 @@ export function ImportDialog({
     <Dialog
       title="Import names and groups"
       subtitle="You see every change before it’s saved. It’s all or nothing."
-      error={mutation.error}
+      mutation={mutation}
       summary={
         csvFile?.ignoredHeaders[0] && (
           <span className="line-clamp-2">
@@ -76,16 +77,8 @@ export function ImportDialog({
           </span>
         )
       }
-      actions={
-        <Button
-          type="submit"
-          variant="primary"
-          disabled={changes.length === 0}
-          isLoading={mutation.isPending}
-        >
-          {changes.length > 0 ? `Change ${formatCount(changes.length, 'device')}` : 'Import'}
-        </Button>
-      }
+      submitLabel={formatActionLabel(changes.length > 0 ? 'Change' : 'Import', changes.length)}
+      canSubmit={changes.length > 0}
       onSubmit={() => mutation.mutate(changes)}
       onClose={onClose}
     >

@@ -47,8 +47,8 @@ export function createGroupResolver(
     if (assignableGroups.length === 0) return `“${name}” is a zone. Use one of the groups in it.`;
     const exactMatches = assignableGroups.filter((group) => group.name === name);
     const candidates = exactMatches.length > 0 ? exactMatches : assignableGroups;
-    const joinedCandidates = candidates.filter((group) => currentGroups.includes(group));
-    if (joinedCandidates.length > 0) return joinedCandidates;
+    const currentCandidates = candidates.filter((group) => currentGroups.includes(group));
+    if (currentCandidates.length > 0) return currentCandidates;
     return candidates.length === 1
       ? candidates
       : `More than one group is named “${name}”. Rename one in the app.`;

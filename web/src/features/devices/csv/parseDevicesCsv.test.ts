@@ -40,6 +40,6 @@ test.each([
   ['Device ID,Name,Name\na1,Gate,Door', 'more than one “Name” column'],
   [`${HEADER}\n`, 'no devices'],
   [`${HEADER}\n${LINE}\na2,"Gate,Elm\na3,Door,Oak`, 'Row 3 has a stray or unclosed'],
-])('the file %j is refused: %s', (text, expectedMessage) => {
+])('the file %j is rejected: %s', (text, expectedMessage) => {
   expect(() => parseDevicesCsv(text)).toThrow(expectedMessage);
 });

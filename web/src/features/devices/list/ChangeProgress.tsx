@@ -3,7 +3,7 @@ import { IoTime } from 'react-icons/io5';
 
 import { Banner, formatCount, formatNumber, ProgressBar } from '../../../components';
 import { useRecords } from '../../../data';
-import { describeDelivery } from '../describeDelivery';
+import { describeDelivery } from '../bulkEditText';
 import { useLastChanges } from '../useDeviceEdits';
 import { isWaiting } from './deviceRows';
 import { type DeviceList, LAST_CHANGE, NO_FILTERS } from './useDeviceList';

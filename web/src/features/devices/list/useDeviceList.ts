@@ -74,7 +74,7 @@ export function useDeviceList(sort: ColumnSort): DeviceList {
       ),
     [records, health],
   );
-  const foundDevices = useMemo(() => {
+  const matchingDevices = useMemo(() => {
     const deviceWithId = devices[query.trim().toLowerCase()];
     return new Set(
       deviceWithId?.id
@@ -85,10 +85,12 @@ export function useDeviceList(sort: ColumnSort): DeviceList {
   const rowsByStatus = useMemo(
     () =>
       indexByStatus(
-        allRows.filter((row) => foundDevices.has(row.device) && (type === '' || row.type === type)),
+        allRows.filter(
+          (row) => matchingDevices.has(row.device) && (type === '' || row.type === type),
+        ),
         lastChangeIds,
       ),
-    [allRows, foundDevices, type, lastChangeIds],
+    [allRows, matchingDevices, type, lastChangeIds],
   );
   const matches = useMemo(
     () => sortDeviceRows(rowsByStatus.get(status) ?? [], sort),

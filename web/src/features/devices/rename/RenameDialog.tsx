@@ -1,4 +1,3 @@
-import type { Device } from '@eavelight/api';
 import { getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
@@ -15,8 +14,9 @@ import {
   VirtualTable,
 } from '../../../components';
 import { useRecords } from '../../../data';
+import { formatActionLabel } from '../bulkEditText';
 import { type DeviceChange, isRenamed } from '../deviceChanges';
-import { useSaveDeviceChanges } from '../useDeviceEdits';
+import { type BulkDialogProps, useSaveDeviceChanges } from '../useDeviceEdits';
 import { applyRenameRule, type RenameRule, validateRenameRule } from './renamePattern';
 
 const MODE_LABELS = { pattern: 'Use a pattern', replace: 'Find and replace' };
@@ -56,13 +56,7 @@ function summarizeNames(rows: readonly DeviceChange[]): string {
     : 'Numbers follow the order of the table.';
 }
 
-export function RenameDialog({
-  devices,
-  onClose,
-}: {
-  devices: readonly Device[];
-  onClose: () => void;
-}): ReactElement {
+export function RenameDialog({ devices, onClose }: BulkDialogProps): ReactElement {
   const { groups } = useRecords();
   const patternRef = useRef<HTMLInputElement>(null);
   const [rule, setRule] = useState(
@@ -98,9 +92,9 @@ export function RenameDialog({
 
   return (
     <Dialog
-      title={`Rename ${formatCount(devices.length, 'device')}`}
+      title={formatActionLabel('Rename', devices.length)}
       isDirty={changes.length > 0}
-      error={mutation.error}
+      mutation={mutation}
       summary={
         invalidRow ? (
           <span className="text-danger">
@@ -110,11 +104,8 @@ export function RenameDialog({
           summarizeNames(rows)
         )
       }
-      actions={
-        <Button type="submit" variant="primary" disabled={!canSave} isLoading={mutation.isPending}>
-          Rename {canSave && formatCount(changes.length, 'device')}
-        </Button>
-      }
+      submitLabel={formatActionLabel('Rename', canSave ? changes.length : 0)}
+      canSubmit={canSave}
       onSubmit={() => mutation.mutate(changes)}
       onClose={onClose}
     >

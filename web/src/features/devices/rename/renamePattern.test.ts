@@ -7,7 +7,7 @@ const RULE: RenameRule = {
   searchText: '',
   replacement: '',
 };
-const SUBJECT = { name: 'Lamp (old) 7', groupName: 'Elm Street', index: 4 };
+const VALUES = { name: 'Lamp (old) 7', groupName: 'Elm Street', index: 4 };
 
 test.each([
   ['Post {n}', '1', 'Post 5'],
@@ -19,12 +19,12 @@ test.each([
   const rule = { ...RULE, pattern, firstNumber };
 
   expect(validateRenameRule(rule)).toEqual({});
-  expect(applyRenameRule(rule, SUBJECT)).toBe(expectedName);
+  expect(applyRenameRule(rule, VALUES)).toBe(expectedName);
 });
 
 test('a placeholder inside a name stays text', () => {
   expect(
-    applyRenameRule({ ...RULE, pattern: '{name} {n}' }, { ...SUBJECT, name: '{group} $&' }),
+    applyRenameRule({ ...RULE, pattern: '{name} {n}' }, { ...VALUES, name: '{group} $&' }),
   ).toBe('{group} $& 5');
 });
 
@@ -35,7 +35,7 @@ test.each([
   ['7', '$&$1', 'Lamp (old) $&$1'],
   ['', 'x', 'Lamp (old) 7'],
 ])('replacing %j with %j gives %j', (searchText, replacement, expectedName) => {
-  expect(applyRenameRule({ ...RULE, mode: 'replace', searchText, replacement }, SUBJECT)).toBe(
+  expect(applyRenameRule({ ...RULE, mode: 'replace', searchText, replacement }, VALUES)).toBe(
     expectedName,
   );
 });
@@ -46,7 +46,7 @@ test.each(['{number}', '{n'])('the unknown placeholder %s is named', (placeholde
   );
 });
 
-test.each(['', '-1', '1.5', '1,5', 'ten'])('the first number %j is refused', (firstNumber) => {
+test.each(['', '-1', '1.5', '1,5', 'ten'])('the first number %j is rejected', (firstNumber) => {
   expect(validateRenameRule({ ...RULE, firstNumber })).toEqual({
     firstNumber: 'Enter a whole number.',
   });

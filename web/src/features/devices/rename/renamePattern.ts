@@ -14,7 +14,7 @@ export interface RenameRule {
   replacement: string;
 }
 
-interface RenameSubject {
+interface PlaceholderValues {
   name: string;
   groupName: string;
   /** The device's index among those being renamed. */
@@ -36,7 +36,7 @@ export function validateRenameRule(rule: RenameRule): Partial<Record<keyof Renam
 /** `{n}` is the device's number, padded with zeros to as many digits as it has letters. */
 export function applyRenameRule(
   rule: RenameRule,
-  { name, groupName, index }: RenameSubject,
+  { name, groupName, index }: PlaceholderValues,
 ): string {
   if (rule.mode === 'replace') {
     if (rule.searchText === '') return name;

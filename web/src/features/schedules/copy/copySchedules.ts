@@ -4,10 +4,11 @@ import { i18n } from '@eavelight/core/text';
 
 import { formatCount } from '../../../components';
 import { api, createId, getRecordsQuery, queryClient, refreshNetwork } from '../../../data';
+import { NEEDS_LOCATION_MESSAGE } from '../../overview/networkText';
 import { TaskError } from '../../targets/runBatch';
 
 export const COPY_ERROR_MESSAGES = {
-  needsLocation: 'Sunset and sunrise need this network’s location. Set it in the app.',
+  needsLocation: NEEDS_LOCATION_MESSAGE,
   scheduleLimit: i18n.t('schedules:limit', { count: LIMITS.scheduleCount }),
 };
 

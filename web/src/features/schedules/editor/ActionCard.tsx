@@ -14,7 +14,7 @@ const t = i18n.getFixedT(null, 'schedules', 'editor');
 function SceneField({ values, errors, onChange }: ScheduleFieldsProps): ReactElement {
   const { scenes, groups } = useRecords();
   const groupIds = new Set(values.groupIds);
-  const offeredScenes = Object.values(scenes).filter(
+  const selectableScenes = Object.values(scenes).filter(
     ({ id, groupId }) => groupIds.has(groupId) || id === values.sceneId,
   );
   return (
@@ -28,7 +28,7 @@ function SceneField({ values, errors, onChange }: ScheduleFieldsProps): ReactEle
       <option value="" disabled>
         {t('chooseScene')}
       </option>
-      {Object.entries(groupBy(offeredScenes, ({ groupId }) => groupId)).map(
+      {Object.entries(groupBy(selectableScenes, ({ groupId }) => groupId)).map(
         ([groupId, groupScenes]) => (
           <optgroup key={groupId} label={groups[groupId]?.name}>
             {sortBy(groupScenes, ['order']).map(({ id, name }) => (

@@ -11,7 +11,6 @@ import { IoEye, IoLayers } from 'react-icons/io5';
 
 import {
   BulbRow,
-  Button,
   Dialog,
   FieldError,
   SectionCard,
@@ -74,13 +73,9 @@ export function ScheduleEditor({
       title={t(params.scheduleId ? 'details.edit' : 'add.custom')}
       subtitle={`${records.network.name} · times in ${records.network.timezone}`}
       isDirty={form.isDirty}
-      error={form.saveError}
+      mutation={form.mutation}
       summary={<span className="text-danger">{Object.values(errors).join(' ')}</span>}
-      actions={
-        <Button type="submit" variant="primary" isLoading={form.isSaving}>
-          {t('editor.save')}
-        </Button>
-      }
+      submitLabel={t('editor.save')}
       onSubmit={form.submit}
       onClose={onClose}
     >

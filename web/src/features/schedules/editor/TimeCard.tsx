@@ -11,6 +11,7 @@ import {
   TextField,
 } from '../../../components';
 import { useRecords } from '../../../data';
+import { NEEDS_LOCATION_MESSAGE } from '../../overview/networkText';
 import type { ScheduleFieldsProps } from './useScheduleForm';
 
 const OFFSET_STEP_MINUTES = 5;
@@ -76,9 +77,7 @@ export function TimeCard({ values, errors, onChange }: ScheduleFieldsProps): Rea
           {values.endKind === 'none' && <p className="hint">{t('noEndHint')}</p>}
         </div>
       </div>
-      {needsLocation && (
-        <p className="hint">Sunset and sunrise need this network’s location. Set it in the app.</p>
-      )}
+      {needsLocation && <p className="hint">{NEEDS_LOCATION_MESSAGE}</p>}
       <FieldError message={errors.startKind ?? errors.endKind} />
     </SectionCard>
   );

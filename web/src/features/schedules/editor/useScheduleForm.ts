@@ -3,8 +3,6 @@ import {
   convertFormValuesToSchedule,
   createScheduleFormSchema,
   getScheduleUpdate,
-  LIMITS,
-  type ScheduleFormError,
   type ScheduleFormValues,
 } from '@eavelight/core';
 import {
@@ -13,7 +11,9 @@ import {
   removeDeletedReferences,
   type ScheduleEditorParams,
   suggestScheduleName,
+  translateFormError,
 } from '@eavelight/core/text';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
@@ -34,21 +34,18 @@ interface ScheduleForm {
   action: ScheduleWrite['action'];
   suggestedName: string;
   isDirty: boolean;
-  isSaving: boolean;
-  saveError: Error | null;
+  mutation: UseMutationResult<void, Error, ScheduleWrite>;
   submit: () => void;
 }
 
 export function useScheduleForm(params: ScheduleEditorParams, onSaved: () => void): ScheduleForm {
   const records = useRecords();
   const [initialValues] = useState(() => getInitialValues(records, params));
-  const [identity] = useState(
-    () =>
-      records.schedules[params.scheduleId ?? ''] ?? {
-        id: createId(),
-        createdAt: new Date().toISOString(),
-      },
-  );
+  const [newIdentity] = useState(() => ({ id: createId(), createdAt: new Date().toISOString() }));
+  const record = records.schedules[params.scheduleId ?? ''];
+  // A schedule that was deleted while the form was open is saved as a new one.
+  const savedSchedule = record?.isRemovalPending ? undefined : record;
+  const identity = savedSchedule ?? newIdentity;
   const [enteredValues, setEnteredValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
@@ -59,16 +56,13 @@ export function useScheduleForm(params: ScheduleEditorParams, onSaved: () => voi
   const issues =
     createScheduleFormSchema(records.network).safeParse({ ...values, name }).error?.issues ?? [];
   const errors = Object.fromEntries(
-    issues.map(({ path, message }) => [
-      String(path[0]),
-      i18n.t(`schedules:errors.${message as ScheduleFormError}`, { maxLength: LIMITS.nameLength }),
-    ]),
+    issues.map(({ path, message }) => [String(path[0]), translateFormError(message)]),
   );
   const draft = issues.length === 0 ? { ...schedule, name } : null;
 
   const mutation = useNetworkMutation(
     (networkId, edited: ScheduleWrite) =>
-      params.scheduleId
+      savedSchedule
         ? api.updateSchedule(
             networkId,
             edited.id,
@@ -91,8 +85,7 @@ export function useScheduleForm(params: ScheduleEditorParams, onSaved: () => voi
     action: schedule.action,
     suggestedName,
     isDirty: !isEqual(enteredValues, initialValues),
-    isSaving: mutation.isPending,
-    saveError: mutation.error,
+    mutation,
     submit: () => {
       setIsSubmitted(true);
       if (draft) mutation.mutate(draft);

@@ -134,7 +134,7 @@ function Building({ roof, colors }: (typeof BUILDINGS)[number]): ReactElement {
 }
 
 /** A street of lit rooflines, for a dark background. */
-export const Streetscape = memo(function Streetscape({
+export const StreetIllustration = memo(function StreetIllustration({
   className,
 }: {
   className: string;

@@ -6,12 +6,12 @@ import { IoPhonePortraitOutline } from 'react-icons/io5';
 import { EmptyState, QueryFallback } from '../../components';
 import { overviewQuery } from '../../data';
 
-interface NetworksGateProps {
+interface RequireNetworksProps {
   children: (overviews: NetworkOverview[]) => ReactElement;
 }
 
 /** Renders `children` once the overview has loaded with at least one network. */
-export function NetworksGate({ children }: NetworksGateProps): ReactElement {
+export function RequireNetworks({ children }: RequireNetworksProps): ReactElement {
   const query = useQuery(overviewQuery);
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length > 0) return children(query.data);

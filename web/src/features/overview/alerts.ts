@@ -9,20 +9,20 @@ import { IoAlarm, IoAlertCircle, IoFlashOff, IoHardwareChip, IoHourglass } from 
 import { formatCount } from '../../components';
 import { describeGateway } from './networkText';
 
-const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'info'];
+const TONES_BY_SEVERITY: Tone[] = ['danger', 'warning', 'info'];
 
-interface Problem {
+interface Alert {
   tone: Tone;
   icon: IconType;
   label: string;
-  advice: string;
+  hint: string;
   /** Relative to the network's page. */
   path: string;
 }
 
-export type AttentionItem = Problem & Pick<NetworkOverview, 'network'>;
+export type NetworkAlert = Alert & Pick<NetworkOverview, 'network'>;
 
-function getProblems(overview: NetworkOverview, now: number): Problem[] {
+function getOverviewAlerts(overview: NetworkOverview, now: number): Alert[] {
   const {
     network,
     offlineDeviceCount,
@@ -33,12 +33,12 @@ function getProblems(overview: NetworkOverview, now: number): Problem[] {
   const validUntil = overview.scheduleValidUntil
     ? Date.parse(overview.scheduleValidUntil)
     : Infinity;
-  return compact<Problem | false>([
+  return compact<Alert | false>([
     network.gateway !== null &&
       !isGatewayReady(network) && {
         ...describeGateway(network),
         icon: IoHardwareChip,
-        advice: network.gateway.isOnline
+        hint: network.gateway.isOnline
           ? 'Move it closer to a light that has power.'
           : 'Check its power and internet.',
         path: 'devices',
@@ -47,28 +47,28 @@ function getProblems(overview: NetworkOverview, now: number): Problem[] {
       tone: 'danger',
       icon: IoAlarm,
       label: `${formatCount(failedScheduleCount, 'schedule')} couldn’t be sent`,
-      advice: 'Some lights didn’t answer.',
+      hint: 'Some lights didn’t answer.',
       path: 'schedules',
     },
     failedDeviceCount > 0 && {
       tone: 'danger',
       icon: IoAlertCircle,
       label: `Setup failed on ${formatCount(failedDeviceCount, 'device')}`,
-      advice: 'Reset and retry in the app.',
+      hint: 'Reset and retry in the app.',
       path: 'devices?status=failed',
     },
     offlineDeviceCount > 0 && {
       tone: 'warning',
       icon: IoFlashOff,
       label: `${formatCount(offlineDeviceCount, 'device')} offline`,
-      advice: 'Check the power.',
+      hint: 'Check the power.',
       path: 'devices?status=offline',
     },
     validUntil < now + millisecondsInWeek && {
       tone: 'warning',
       icon: IoHourglass,
       label: `Schedule dates ${validUntil < now ? 'ran' : 'run'} out on ${formatValidUntil(validUntil, network.timezone)}`,
-      advice: 'Open the app on site to extend them.',
+      hint: 'Open the app on site to extend them.',
       path: 'schedules',
     },
     pendingScheduleCount > 0 &&
@@ -76,19 +76,16 @@ function getProblems(overview: NetworkOverview, now: number): Problem[] {
         tone: 'info',
         icon: IoAlarm,
         label: `${formatCount(pendingScheduleCount, 'schedule')} waiting`,
-        advice: 'Open the app on site.',
+        hint: 'Open the app on site.',
         path: 'schedules',
       },
   ]);
 }
 
-/** What someone has to act on, most urgent first. */
-export function getAttentionItems(
-  overviews: readonly NetworkOverview[],
-  now: number,
-): AttentionItem[] {
-  const items = overviews.flatMap((overview) =>
-    getProblems(overview, now).map((problem) => ({ ...problem, network: overview.network })),
+/** What someone has to act on, most severe first. */
+export function getAlerts(overviews: readonly NetworkOverview[], now: number): NetworkAlert[] {
+  const alerts = overviews.flatMap((overview) =>
+    getOverviewAlerts(overview, now).map((alert) => ({ ...alert, network: overview.network })),
   );
-  return sortBy(items, [({ tone }) => TONES_BY_URGENCY.indexOf(tone)]);
+  return sortBy(alerts, [({ tone }) => TONES_BY_SEVERITY.indexOf(tone)]);
 }

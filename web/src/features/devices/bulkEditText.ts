@@ -1,7 +1,14 @@
 import type { Network } from '@eavelight/api';
 import { isGatewayReady } from '@eavelight/core';
 
-/** Says what will carry group changes and removals to the devices. */
+import { formatCount } from '../../components';
+
+/** Such as "Move 20 devices", or only `verb` if `deviceCount` is 0. */
+export function formatActionLabel(verb: string, deviceCount: number): string {
+  return deviceCount > 0 ? `${verb} ${formatCount(deviceCount, 'device')}` : verb;
+}
+
+/** Names the controller that will send group changes and removals to the devices. */
 export function describeDelivery(network: Network): string {
   if (isGatewayReady(network))
     return 'Your gateway applies the changes one device at a time. Offline devices get theirs when they’re back.';

@@ -4,17 +4,17 @@ import { IoCheckmark, IoChevronForward, IoNotifications } from 'react-icons/io5'
 import { Link } from 'react-router';
 
 import { Badge, EmptyState, IconAvatar, SectionCard, useCurrentTime } from '../../components';
-import { getAttentionItems } from './attention';
+import { getAlerts } from './alerts';
 
-export function AttentionCard({ overviews }: { overviews: NetworkOverview[] }): ReactElement {
-  const items = getAttentionItems(overviews, useCurrentTime());
+export function AlertsCard({ overviews }: { overviews: NetworkOverview[] }): ReactElement {
+  const alerts = getAlerts(overviews, useCurrentTime());
   return (
     <SectionCard
       icon={IoNotifications}
       title="Needs attention"
-      trailing={items.length > 0 && <Badge tone="warning" label={String(items.length)} />}
+      trailing={alerts.length > 0 && <Badge tone="warning" label={String(alerts.length)} />}
     >
-      {items.length === 0 && (
+      {alerts.length === 0 && (
         <EmptyState
           icon={IoCheckmark}
           title="All is well"
@@ -22,7 +22,7 @@ export function AttentionCard({ overviews }: { overviews: NetworkOverview[] }): 
         />
       )}
       <ul className="-mx-2 empty:hidden">
-        {items.map(({ network, tone, icon, label, advice, path }) => (
+        {alerts.map(({ network, tone, icon, label, hint, path }) => (
           <li key={`${network.id} ${label}`}>
             <Link
               to={`/networks/${network.id}/${path}`}
@@ -32,7 +32,7 @@ export function AttentionCard({ overviews }: { overviews: NetworkOverview[] }): 
               <span className="min-w-0 flex-1">
                 <span className="block text-secondary font-semibold">{label}</span>
                 <span className="block truncate text-xs">{network.name}</span>
-                <span className="block text-xs text-muted">{advice}</span>
+                <span className="block text-xs text-muted">{hint}</span>
               </span>
               <IoChevronForward aria-hidden className="text-muted" />
             </Link>
