@@ -15,7 +15,7 @@ import { secureStorage } from './src/services/secureStorage';
 import { createSocketPushGateway } from './src/services/socketPushGateway';
 import { speechRecognizer } from './src/services/speechRecognizer';
 import { openSystemSettings } from './src/services/systemSettings';
-import { getSyncEngine } from './src/sync/acquireSyncEngine';
+import { getSyncEngine } from './src/sync';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. See app/.env.example.');

@@ -6,7 +6,7 @@ import { App } from '@eavelight/app/src/App';
 import { runBackgroundSync } from '@eavelight/app/src/control';
 import type { PlatformServices } from '@eavelight/app/src/services';
 import { createSocketPushGateway } from '@eavelight/app/src/services/socketPushGateway';
-import { getSyncEngine } from '@eavelight/app/src/sync/acquireSyncEngine';
+import { getSyncEngine } from '@eavelight/app/src/sync';
 import { registerRootComponent } from 'expo';
 import { Linking } from 'react-native';
 

@@ -13,8 +13,7 @@ import { ErrorState, OverlayHost, Screen } from './components';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { type PlatformServices, ServicesContext } from './services';
-import { SyncProvider } from './sync';
-import { getSyncEngine } from './sync/acquireSyncEngine';
+import { getSyncEngine, SyncProvider } from './sync';
 import { FONTS, ThemeProvider } from './theme';
 
 void preventAutoHideAsync();

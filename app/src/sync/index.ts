@@ -1,4 +1,4 @@
-export { acquireSyncEngine } from './acquireSyncEngine';
+export { acquireSyncEngine, getSyncEngine } from './acquireSyncEngine';
 export { AllocationError } from './addresses/addressStore';
 export type { Edit, EditOfKind, RecordEdit, RejectionCode, SyncNotice } from './edits/edit';
 export type { NetworkSync, NewGroup, NewNetwork } from './network/networkSync';
