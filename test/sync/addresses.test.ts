@@ -43,6 +43,17 @@ test('the next block is leased at half, and a lost response wastes none', async 
   expect(await phone.network.allocateUnicastAddress(200)).toBe(0x0401);
 });
 
+test('a network without free blocks is asked once for each kind of address', async () => {
+  fixture.seedNetwork();
+  fixture.injectFault('POST', '/address-blocks', 'limit_exceeded');
+  const phone = await fixture.startSyncedPhone();
+
+  await phone.network.pull();
+
+  const requests = fixture.getRequests('POST', '/address-blocks');
+  expect(requests.map(({ body }) => body.kind)).toEqual(['unicast', 'group']);
+});
+
 test('allocation fails when the blocks are used up and the server is unreachable', async () => {
   fixture.seedNetwork();
   const phone = await fixture.startSyncedPhone();

@@ -47,6 +47,14 @@ export class SyncFixture {
     return phone;
   }
 
+  /** Starts a synced phone, disconnects it, and waits for the end of its running exchanges. */
+  async startOfflinePhone(session = this.owner) {
+    const phone = await this.startSyncedPhone(session);
+    phone.setConnected(false);
+    await phone.engine.synchronize();
+    return phone;
+  }
+
   addMember(role: Role) {
     const session = this.server.seedUser();
     this.server.setRole(NETWORK_ID, session.user.id, role);

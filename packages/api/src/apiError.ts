@@ -36,3 +36,7 @@ export class ApiError extends Error {
     return !this.isTransient && this.code !== 'unauthenticated';
   }
 }
+
+export function isApiError(error: unknown, code: ApiErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}

@@ -1,6 +1,6 @@
 export type * from './generated/schema';
 export { type ApiClient, createApiClient } from './apiClient';
-export { ApiError, type ApiErrorCode } from './apiError';
+export { ApiError, type ApiErrorCode, isApiError } from './apiError';
 export * from './controllerEdits';
 export {
   applyChangePage,

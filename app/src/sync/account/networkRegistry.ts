@@ -1,4 +1,4 @@
-import { ApiError } from '@eavelight/api';
+import { isApiError } from '@eavelight/api';
 import { uniq } from 'es-toolkit';
 
 import { NetworkSync, type NewNetwork } from '../network/networkSync';
@@ -68,7 +68,7 @@ export class NetworkRegistry {
         // The list may predate the upload of a new network, so only a 404 proves a removal.
         await networkList.saveNetwork(await api.getNetwork(networkId));
       } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+        if (!isApiError(error, 'not_found')) throw error;
         await queue.rejectNetwork(networkId, error);
         await this.removeNetwork(networkId);
       }

@@ -4,6 +4,7 @@ import {
   type ApiClient,
   ApiError,
   type ControllerLease,
+  isApiError,
   type LeaseRequest,
   leaseSchema,
 } from '@eavelight/api';
@@ -68,6 +69,8 @@ export class AddressStore {
   record: Readonly<ControllerRecord>;
   private readonly writes = new SerialQueue();
   private readonly requests = new SerialQueue();
+  /** The kinds that the network has no block of. That is final, as addresses are never reused. */
+  private readonly exhaustedKinds = new Set<AddressKind>();
 
   constructor(private readonly options: AddressStoreOptions) {
     this.record = {
@@ -100,7 +103,7 @@ export class AddressStore {
       const lease = await api
         .leaseController(networkId, this.record.controllerId, getRequest())
         .catch((error: unknown) => {
-          if (error instanceof ApiError && error.code === 'no_controller_address') return null;
+          if (isApiError(error, 'no_controller_address')) return null;
           throw error;
         });
       if (lease && isEqual(lease, this.record.lease)) return;
@@ -112,11 +115,13 @@ export class AddressStore {
   replenishBlocks(): Promise<void> {
     return this.requests.run(async () => {
       for (const kind of ADDRESS_KINDS) {
+        if (this.exhaustedKinds.has(kind)) continue;
         const blocks = this.record.blocks.filter((block) => block.kind === kind);
         if (sumBy(blocks, ({ start, end }) => end - start) > BLOCK_SIZES[kind] / 2) continue;
         await this.leaseBlock(kind).catch((error: unknown) => {
           // In a full network the remaining addresses are still usable.
-          if (!(error instanceof ApiError && error.code === 'limit_exceeded')) throw error;
+          if (!isApiError(error, 'limit_exceeded')) throw error;
+          this.exhaustedKinds.add(kind);
         });
       }
     });

@@ -1,4 +1,10 @@
-import { ApiError, type ChangePage, type NetworkStatus, pullChanges } from '@eavelight/api';
+import {
+  ApiError,
+  type ChangePage,
+  isApiError,
+  type NetworkStatus,
+  pullChanges,
+} from '@eavelight/api';
 
 import type { AccountContext } from '../account/accountContext';
 import { getCreatedIds } from '../edits/dependents';
@@ -45,7 +51,7 @@ export class ServerExchange {
   async run(): Promise<void> {
     const { addressStore, cache } = this.replica;
     await this.exchangeChanges().catch((error: unknown) => {
-      if (error instanceof ApiError && error.code === 'not_found') this.listeners.onNotFound();
+      if (isApiError(error, 'not_found')) this.listeners.onNotFound();
       throw error;
     });
     this.listeners.onRecords();
@@ -73,7 +79,7 @@ export class ServerExchange {
       await this.uploadEdits();
     } catch (error) {
       // An edit that the server keeps failing on must not hide other people's changes.
-      if (error instanceof ApiError && error.code === 'internal_error') await this.pullRecords();
+      if (isApiError(error, 'internal_error')) await this.pullRecords();
       throw error;
     }
     await this.pullRecords();
