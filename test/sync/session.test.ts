@@ -51,8 +51,7 @@ test('a reinstall that keeps only secure storage starts signed out', async () =>
 });
 
 test("a 401 returns to sign-in and keeps the queue for that user's next session", async () => {
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
   await phone.network.submitEdit(renameEdit);
   fixture.server.revokeSessions(fixture.owner.user.id);
 
@@ -66,8 +65,7 @@ test("a 401 returns to sign-in and keeps the queue for that user's next session"
 
 test("another user neither sees nor uploads the previous user's queue", async () => {
   const installer = fixture.addMember('installer');
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
   await phone.network.submitEdit(renameEdit);
   await phone.engine.signOut();
 
@@ -107,6 +105,55 @@ test('sign-out revokes the token and clears records, keys and queries', async ()
   expect(phone.engine.queryClient.getQueryData(['members', NETWORK_ID])).toBeUndefined();
   const client = fixture.server.createClient(fixture.owner.token);
   await expect(client.getUser()).rejects.toMatchObject({ status: 401 });
+});
+
+describe('after signing out offline', () => {
+  let phone;
+  const getUser = () => fixture.server.createClient(fixture.owner.token).getUser();
+  const waitForTokenRemoval = () =>
+    waitUntil(() =>
+      expect([...phone.secureStorage.values].join()).not.toContain(fixture.owner.token),
+    );
+
+  beforeEach(async () => {
+    phone = await fixture.startPhone(fixture.owner, { isConnected: false });
+    fixture.injectFault('POST', '/auth/sign-out', 'dropRequest');
+    await phone.engine.signOut();
+  });
+
+  test('a restart stays signed out', async () => {
+    await phone.restart();
+
+    expect(phone.state.sessionStatus).toBe('signedOut');
+  });
+
+  test('the token is revoked when the connection returns, also after a restart', async () => {
+    await phone.restart(() => fixture.server.setFaultInjector(null));
+
+    phone.setConnected(true);
+
+    await waitForTokenRemoval();
+    await expect(getUser()).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('a token that the server has already revoked is erased', async () => {
+    fixture.server.revokeSessions(fixture.owner.user.id);
+    fixture.server.setFaultInjector(null);
+
+    phone.setConnected(true);
+
+    await waitForTokenRemoval();
+  });
+
+  test("the revocation leaves the same user's next session alone", async () => {
+    await fixture.signIn(phone, fixture.owner.user.email);
+    fixture.server.setFaultInjector(null);
+
+    await fixture.reconnect(phone);
+
+    await expect(getUser()).rejects.toMatchObject({ status: 401 });
+    await expect(phone.engine.api.getUser()).resolves.toEqual(fixture.owner.user);
+  });
 });
 
 test('query results survive a restart', async () => {

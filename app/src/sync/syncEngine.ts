@@ -15,6 +15,7 @@ import { createStore } from 'zustand/vanilla';
 import { AccountSync } from './account/accountSync';
 import { createQueryClient } from './account/queryCache';
 import { loadSession, removeSession, saveSession } from './account/session';
+import { TokenRevoker } from './account/tokenRevoker';
 import type { SyncDependencies } from './dependencies';
 import type { NetworkSync, NewNetwork } from './network/networkSync';
 import { SIGNED_OUT_STATE, type SyncState } from './state';
@@ -29,7 +30,8 @@ export class SyncEngine {
   readonly api: ApiClient;
   readonly createId: () => string;
   private account: AccountSync | null = null;
-  private isStarted = false;
+  /** Non-null while the engine runs. */
+  private revoker: TokenRevoker | null = null;
   private readonly signedOutQueryClient = createQueryClient();
   private readonly notifications = new Emitter<Notification>();
   private readonly transitions = new SerialQueue();
@@ -59,20 +61,20 @@ export class SyncEngine {
   /** Restores the stored session without waiting for the server. Repeated calls do nothing. */
   start(): Promise<void> {
     return this.transitions.run(async () => {
-      if (this.isStarted) return;
+      if (this.revoker) return;
       const session = await loadSession(this.dependencies);
       if (session) await this.openAccount(session);
       else this.store.setState(SIGNED_OUT_STATE);
-      this.isStarted = true;
+      this.revoker = new TokenRevoker(this.dependencies);
     });
   }
 
   /** Ends all requests and timers, and keeps the stored session. */
   stop(): Promise<void> {
     return this.transitions.run(async () => {
-      await this.account?.stop();
+      await Promise.all([this.account?.stop(), this.revoker?.stop()]);
       this.account = null;
-      this.isStarted = false;
+      this.revoker = null;
       this.store.setState(this.store.getInitialState());
     });
   }
@@ -93,13 +95,9 @@ export class SyncEngine {
   /** Works offline. Edits that have not been uploaded wait for this user's next sign-in. */
   async signOut(): Promise<void> {
     const { token } = this.getAccount();
-    const revocation = createApiClient({ baseUrl: this.dependencies.apiUrl, getToken: () => token })
-      .signOut()
-      .catch((error: unknown) => {
-        // Without the server, erasing the only copy of the token ends the session.
-        if (!(error instanceof ApiError)) throw error;
-      });
-    await Promise.all([this.endSession(token), revocation]);
+    await this.revoker?.addToken(token);
+    await this.endSession(token);
+    await this.revoker?.revokeTokens();
   }
 
   async signOutAll(): Promise<void> {
@@ -117,7 +115,11 @@ export class SyncEngine {
 
   /** Resolves to whether everything was uploaded and refreshed. */
   async synchronize(): Promise<boolean> {
-    return this.account?.synchronize() ?? false;
+    const [isSynchronized = false] = await Promise.all([
+      this.account?.synchronize(),
+      this.revoker?.revokeTokens(),
+    ]);
+    return isSynchronized;
   }
 
   async updateUser(changes: UserUpdate): Promise<void> {
