@@ -53,8 +53,8 @@ export interface ControllerContext {
   ): Promise<void>;
   /** Sends a complete state and awaits its retries, without changing the displayed state. */
   sendState(devices: readonly Device[], state: LightState): Promise<void>;
-  /** Sends a device its displayed state, without overwriting a concurrent command. */
-  restoreState(device: Device): Promise<void>;
+  /** Sends devices their displayed states, without overwriting a concurrent command. */
+  restoreStates(devices: readonly Device[]): Promise<void>;
   /** `sendState`, and records `displayed` as the devices' state. */
   applyState(devices: readonly Device[], displayed: DisplayedState): Promise<void>;
   /** Ends effect streaming to these devices without sending anything. */
@@ -62,7 +62,7 @@ export interface ControllerContext {
   /** Requests a reconciler pass. Record changes and new connections already do. */
   requestReconciliation(): void;
   /** For failures of work that no caller awaits. Expected radio failures are ignored. */
-  reportError(error: unknown): void;
+  reportError: (error: unknown) => void;
 }
 
 export interface EffectRequest extends DeliveryOptions {
@@ -104,5 +104,5 @@ export interface ScheduleRunner {
  */
 export const COMMAND_DELAY = 0;
 export const KEYFRAME_DELAY = 1;
-/** A transition, which every controller computes itself, or the state for a Scene Store. */
+/** A transition, whose state every controller computes itself, or the state for a Scene Store. */
 export const UNDISPLAYED_DELAY = 2;

@@ -30,7 +30,7 @@ function expectOutput({ network }: Scenario, device: Device, expected: object, s
   expect({ [label]: network.getOutput(device.name) }).toMatchObject({ [label]: expected });
 }
 
-export function storesSchedules(
+function storesSchedules(
   {
     network: {
       backend: { records },

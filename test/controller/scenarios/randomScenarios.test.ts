@@ -7,7 +7,6 @@ import {
   expectSubscriptions,
   expectUnattendedDay,
   isSynced,
-  storesSchedules,
 } from './invariants';
 import { CONTROLLER_NAMES, Scenario } from './scenario';
 
@@ -26,13 +25,6 @@ async function removeFaultsAndSettle(scenario: Scenario) {
   scenario.hasLoss = false;
   for (const { name } of scenario.getDevices()) scenario.network.setPower(name, true);
   if (scenario.controllers.size === 0) scenario.startController('phone');
-  if (scenario.network.backend.records.network.gatewayId && !scenario.controllers.has('gateway')) {
-    // Phones cannot tell a stopped gateway from one that sends transitions without internet.
-    for (const { id } of scenario
-      .getDevices()
-      .filter((device) => !storesSchedules(scenario, device)))
-      scenario.unconfirmedIds.add(id);
-  }
   for (let waitCount = 0; waitCount < 60 && !isSynced(scenario); waitCount++)
     await jest.advanceTimersByTimeAsync(10_000);
   await jest.advanceTimersByTimeAsync(READ_BACK_MS);

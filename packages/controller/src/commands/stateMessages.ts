@@ -49,7 +49,7 @@ export function isDimmable(device: Device): boolean {
 }
 
 /** A Status has no TID, so its value tells it from the late reply to an earlier Set. */
-function isEcho(reportedValue: number | undefined, expectedValue: number): boolean {
+export function isEcho(reportedValue: number | undefined, expectedValue: number): boolean {
   return reportedValue !== undefined && Math.abs(reportedValue - expectedValue) <= ECHO_TOLERANCE;
 }
 

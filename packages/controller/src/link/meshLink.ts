@@ -14,7 +14,7 @@ export interface MeshLink {
   isConnected(): boolean;
   subscribeToConnection(listener: (isConnected: boolean) => void): () => void;
   /** Every decrypted message, other controllers' Sets included. */
-  subscribeToMessages(listener: (message: AccessMessage) => void): () => void;
+  subscribeToMessages: (listener: (message: AccessMessage) => void) => () => void;
   /** Null until the controller has keys and an address. */
   getLimiter(): PduLimiter | null;
   createTid(): number;

@@ -11,6 +11,7 @@ import { createCoalescedTask, subscribeToMinutes } from './timers';
 import { displayTransitions } from './transitions/displayTransitions';
 import { resumeSchedule } from './transitions/restoreState';
 import { TransitionSender } from './transitions/transitionSender';
+import { startTransitionVerification } from './transitions/verifyTransitions';
 import { WriterElection } from './tables/writerElection';
 
 function createPlanner(
@@ -51,6 +52,7 @@ export function createScheduleRunner(context: ControllerContext): ScheduleRunner
     // A background task ends right after its last write, before the next update.
     context.link.subscribeToConnection(sendReport),
   ];
+  if (!sender) subscriptions.push(startTransitionVerification(context));
   let lastDay: EpochDay | null = null;
   requestUpdate();
 

@@ -6,9 +6,10 @@ import { runConcurrently } from '../async';
 import { getDevicesByAddress } from '../commands/addressing';
 import type { ControllerHost } from '../host';
 import type { MeshLink } from '../link/meshLink';
-import type { StatusStore } from './statusStore';
-import { readPower } from './readPower';
+import { runWhileConnected } from '../link/runWhileConnected';
 import { getTableRecord } from '../schedules/tables/tableRecord';
+import { readPower } from './readPower';
+import type { StatusStore } from './statusStore';
 
 const POLL_CONCURRENCY = 3;
 /** Each worker's pause before a request, so that polling takes under 20 PDUs in 10 s. */
@@ -35,7 +36,6 @@ export class HealthMonitor {
   readonly subscribeToRecoveries = this.recoveries.subscribe.bind(this.recoveries);
   private readonly lastPollTimes = new Map<string, number>();
   private readonly subscriptions: (() => void)[];
-  private abortController: AbortController | undefined;
   private suspendedUntil = -Infinity;
 
   constructor(private readonly options: HealthMonitorOptions) {
@@ -46,12 +46,7 @@ export class HealthMonitor {
         const device = getDevicesByAddress(devices).get(src);
         if (device && configurations[device.id]?.isSetUp) this.recordHealth(device.id, 'online');
       }),
-      link.subscribeToConnection((isConnected) => {
-        this.abortController?.abort();
-        if (!isConnected) return;
-        this.abortController = new AbortController();
-        this.pollRepeatedly(this.abortController.signal).catch(reportError);
-      }),
+      runWhileConnected(link, (signal) => this.pollRepeatedly(signal), reportError),
     ];
   }
 
@@ -69,7 +64,6 @@ export class HealthMonitor {
   }
 
   dispose(): void {
-    this.abortController?.abort();
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 

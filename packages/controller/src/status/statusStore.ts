@@ -51,22 +51,25 @@ export class StatusStore {
     if (deviceIds.length > 0) this.changes.emit({ kind: 'lightState', deviceIds, origin });
   }
 
-  /** Sets the state where the current one is older or dated in the future. Returns those IDs. */
+  /** Whether a change at `changedAt` wins a merge. A state that is dated in the future loses. */
+  isOlderThan(deviceId: string, changedAt: number, now = this.clock.getTime()): boolean {
+    const current = this.displayedStates.get(deviceId);
+    if (!current) return true;
+    const maxTime = now + MAX_CLOCK_SKEW_MS;
+    const isCurrentValid = current.changedAt <= maxTime;
+    if (isCurrentValid !== changedAt <= maxTime) return !isCurrentValid;
+    return current.changedAt < changedAt;
+  }
+
+  /** Sets the state where the current one is older. */
   mergeDisplayedState(
     deviceIds: readonly string[],
     displayed: DisplayedState,
     origin: StatusOrigin,
-  ): string[] {
-    const maxTime = this.clock.getTime() + MAX_CLOCK_SKEW_MS;
-    const changedIds = deviceIds.filter((deviceId) => {
-      const current = this.displayedStates.get(deviceId);
-      if (!current) return true;
-      const isCurrentValid = current.changedAt <= maxTime;
-      if (isCurrentValid !== displayed.changedAt <= maxTime) return !isCurrentValid;
-      return current.changedAt < displayed.changedAt;
-    });
+  ): void {
+    const now = this.clock.getTime();
+    const changedIds = deviceIds.filter((id) => this.isOlderThan(id, displayed.changedAt, now));
     this.setDisplayedState(changedIds, displayed, origin);
-    return changedIds;
   }
 
   /** Applies a manual `change` to each device's own state. */

@@ -27,6 +27,7 @@ export function displayLastTransition(
   return scheduled;
 }
 
+/** Displays the transitions that lights run by themselves. */
 export function displayTransitions(context: ControllerContext): void {
   const records = context.host.getRecords();
   if (!Object.values(records.schedules).some(isScheduleActive)) return;

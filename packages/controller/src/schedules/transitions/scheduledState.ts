@@ -2,11 +2,14 @@ import type { Device, LightState, NetworkRecords } from '@eavelight/api';
 import {
   getScheduleIdPrefix,
   getSchedulePlan,
+  getTargetDevices,
   hasFingerprintMarker,
   memoizeByIdentity,
   type SchedulePlan,
   type ScheduleSet,
 } from '@eavelight/core';
+
+import { groupBy } from '../../collections';
 
 export interface ScheduledState {
   state: LightState;
@@ -34,7 +37,7 @@ export function getScheduledState({ timeline }: ScheduleSet, now: number): Sched
 }
 
 /** Whether `device` cannot store its schedules. */
-export function dependsOnGateway(
+function dependsOnGateway(
   { configurations }: NetworkRecords,
   { id, scheduleSupport }: Device,
 ): boolean {
@@ -42,6 +45,15 @@ export function dependsOnGateway(
   if (!configuration?.isSetUp) return false;
   const [fingerprint = ''] = configuration.scheduleFingerprints;
   return scheduleSupport === 'none' || hasFingerprintMarker(fingerprint, 'gateway');
+}
+
+/** The devices that need a gateway to send their transitions, by their schedules. */
+export function groupDependentDevices(records: NetworkRecords): Map<ScheduleSet, Device[]> {
+  const { getDeviceSet } = getSchedulePlan(records);
+  const devices = getTargetDevices(records, { kind: 'network' }).filter((device) =>
+    dependsOnGateway(records, device),
+  );
+  return groupBy(devices, ({ id }) => getDeviceSet(id));
 }
 
 const getStoredSet = memoizeByIdentity((plan: SchedulePlan) =>
@@ -58,7 +70,7 @@ const getStoredSet = memoizeByIdentity((plan: SchedulePlan) =>
   ),
 );
 
-/** The schedules of `device` that it has stored in some version, or that a gateway sends to it. */
+/** The schedules of `device` that it has stored in some version. */
 export function getRunningSet(
   records: NetworkRecords,
   device: Device,
@@ -66,7 +78,6 @@ export function getRunningSet(
 ): ScheduleSet {
   const set = plan.getDeviceSet(device.id);
   if (set.schedules.length === 0) return set;
-  if (dependsOnGateway(records, device))
-    return records.network.gatewayId ? set : plan.getSharedSet([]);
+  if (dependsOnGateway(records, device)) return plan.getSharedSet([]);
   return getStoredSet(plan)(set)(records.configurations[device.id]?.scheduleFingerprints ?? []);
 }

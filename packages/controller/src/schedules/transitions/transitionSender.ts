@@ -1,12 +1,11 @@
 import type { Device, LightState } from '@eavelight/api';
-import { areLightStatesEqual, getSchedulePlan, getTargetDevices } from '@eavelight/core';
+import { areLightStatesEqual } from '@eavelight/core';
 
-import { getIds, groupBy } from '../../collections';
+import { groupBy } from '../../collections';
 import type { ControllerContext } from '../../context';
 import type { StatusChange } from '../../status/statusStore';
-import { displayLastTransition } from './displayTransitions';
 import { applyScheduledState, getDisplayedOffState } from './restoreState';
-import { dependsOnGateway, type ScheduledState } from './scheduledState';
+import { getScheduledState, groupDependentDevices, type ScheduledState } from './scheduledState';
 
 /** On a gateway, sends transitions to the devices that cannot store their schedules. */
 export class TransitionSender {
@@ -30,15 +29,10 @@ export class TransitionSender {
   }
 
   sendTransitions(): void {
-    const { context } = this;
-    if (!context.link.isConnected()) return;
-    const records = context.host.getRecords();
-    const { getDeviceSet } = getSchedulePlan(records);
-    const dependentDevices = getTargetDevices(records, { kind: 'network' }).filter((device) =>
-      dependsOnGateway(records, device),
-    );
-    for (const [set, setDevices] of groupBy(dependentDevices, ({ id }) => getDeviceSet(id))) {
-      const scheduled = displayLastTransition(context, set, getIds(setDevices));
+    const { clock, host, link } = this.context;
+    if (!link.isConnected()) return;
+    for (const [set, setDevices] of groupDependentDevices(host.getRecords())) {
+      const scheduled = getScheduledState(set, clock.getTime());
       const devicesByState = groupBy(setDevices, ({ id }) => this.getUnsentState(id, scheduled));
       for (const { id } of setDevices) {
         if (scheduled) this.sentStates.set(id, scheduled);
@@ -54,7 +48,9 @@ export class TransitionSender {
 
   private getUnsentState(deviceId: string, scheduled: ScheduledState | null): LightState | null {
     const sent = this.sentStates.get(deviceId);
-    if (this.context.status.getDisplayedState(deviceId)?.isManual) return null;
+    const { status } = this.context;
+    const isOutdated = scheduled !== null && status.isOlderThan(deviceId, scheduled.changedAt);
+    if (status.getDisplayedState(deviceId)?.isManual && !isOutdated) return null;
     // Nothing else would end a schedule that is removed while it runs.
     if (!scheduled) return sent?.state.on ? getDisplayedOffState(this.context, deviceId) : null;
     const isSent =
