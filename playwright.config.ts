@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import type { ScreenshotOptions } from './test/screenshots/fixtures';
+
 const PHONE_VIEWPORTS = [
   { width: 360, height: 640 },
   { width: 430, height: 932 },
@@ -16,7 +18,7 @@ function findChromium() {
   return path;
 }
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   globalSetup: './test/e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
@@ -41,6 +43,12 @@ export default defineConfig({
       testIgnore: 'console.spec.ts',
       use: { viewport },
     })),
+    {
+      name: 'screenshots-large-text',
+      testDir: 'test/screenshots',
+      testIgnore: 'console.spec.ts',
+      use: { viewport: PHONE_VIEWPORTS[0], fontScale: 2 },
+    },
     { name: 'screenshots-console', testDir: 'test/screenshots', testMatch: 'console.spec.ts' },
   ],
 });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import { createNetwork, selectAllLights } from '../e2e/support/commissioningPage';
-import { getTopButton } from '../e2e/support/effectsPage';
-import { createEmail, test as baseTest } from '../e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { getTopButton } from '../e2e/support/navigation';
+import { captureScreen, captureWithText } from './captureScreen';
+import { createEmail, test as baseTest } from './fixtures';
 
 const SETUP_CODE = '00112233445566778899aabbccddeeff';
 const LONG_NAME = 'Back patio, pergola and the steps down to the vegetable garden';
@@ -78,4 +79,19 @@ test('Add lights with a batch', async ({ phone, simulator }) => {
   await getTopButton(phone, /^Retry Roofline/).click();
   await phone.getByText('Your 6 lights are ready').waitFor();
   await captureScreen(phone, 'add-done');
+});
+
+test('Add lights with searchable lists', async ({ phone, simulator }) => {
+  await simulator.addDevices(range(10).map((index) => ({ type: index < 2 ? 'pixel' : 'white' })));
+  await captureWithText(phone, '10 lights found', 'add-select-long');
+  await phone.getByRole('searchbox').fill('pixel');
+  await captureScreen(phone, 'add-select-search');
+  await getTopButton(phone, 'Clear search').click();
+  await selectAllLights(phone, 10);
+  await phone.getByRole('searchbox').fill('1');
+  await captureScreen(phone, 'add-names-search');
+  await getTopButton(phone, 'Add 10 lights').click();
+  await captureWithText(phone, 'Stay close to your lights', 'add-progress-long');
+  await phone.getByRole('searchbox').fill('1');
+  await captureScreen(phone, 'add-progress-search');
 });

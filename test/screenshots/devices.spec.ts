@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { planDevices } from '../../dev/seed/networkPlans';
 import { type NetworkPlan, seedNetwork } from '../../dev/seed/seedNetwork';
 import { openDeviceList } from '../e2e/support/commissioningPage';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { test as baseTest } from '../e2e/support/fixtures';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
 import { captureScreen } from './captureScreen';
+import { test as baseTest } from './fixtures';
 
 const PLAN: NetworkPlan = {
   name: 'Maple House',

@@ -2,15 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { seedHouse } from '../../dev/seed/seedHouse';
 import type { SeededNetwork } from '../../dev/seed/seedNetwork';
-import {
-  getTopButton,
-  openConnectedNetwork,
-  openEffectsTab,
-  pressAndHold,
-  saveCurrentScene,
-} from '../e2e/support/effectsPage';
-import { expect, test as baseTest } from '../e2e/support/fixtures';
+import { openEffectsTab, saveCurrentScene } from '../e2e/support/effectsPage';
+import { pressAndHold } from '../e2e/support/gestures';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
 import { captureScreen } from './captureScreen';
+import { expect, test as baseTest } from './fixtures';
 
 const test = baseTest.extend<{ house: SeededNetwork; phone: Page }>({
   house: async ({ owner, simulator }, provide) => provide(await seedHouse(owner.api, simulator)),

@@ -1,11 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { HOUSE_PLAN } from '../../dev/seed/networkPlans';
 import { seedHouse } from '../../dev/seed/seedHouse';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { test as baseTest } from '../e2e/support/fixtures';
 import { dragWithin } from '../e2e/support/gestures';
-import { captureScreen } from './captureScreen';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
+import { captureScreen, captureWithText } from './captureScreen';
+import { test as baseTest } from './fixtures';
 
 const LONG_NAME = 'Back patio, pergola and the steps down to the vegetable garden';
 
@@ -25,6 +25,11 @@ const test = baseTest.extend<{ phone: Page }>({
 async function waitForSchedules(phone: Page) {
   await phone.getByText('Candy Cane · 4 lights').waitFor();
   await phone.getByText('Warm White · 3 lights', { exact: true }).waitFor();
+}
+
+function rejectRequest(route: Route) {
+  const json = { code: 'not_allowed', message: 'Not allowed.', fields: [], currentEffect: null };
+  return route.fulfill({ status: 403, json });
 }
 
 test('Home', async ({ phone, simulator }) => {
@@ -86,12 +91,7 @@ test('settings and sync', async ({ phone }) => {
   await phone.getByRole('tab', { name: 'Settings' }).click();
   await captureScreen(phone, 'settings');
   await phone.route('**/me', (route) => route.abort());
-  await phone.route('**/networks/*', (route) =>
-    route.fulfill({
-      status: 403,
-      json: { code: 'not_allowed', message: 'Not allowed.', fields: [], currentEffect: null },
-    }),
-  );
+  await phone.route('**/networks/*', rejectRequest);
   for (const label of ['Network name', 'Your name']) {
     await phone.getByRole('button', { name: label }).click();
     await phone.getByRole('textbox', { name: label }).fill('Rivera');
@@ -102,4 +102,8 @@ test('settings and sync', async ({ phone }) => {
   await getTopButton(phone, 'Close').click();
   await getTopButton(phone, 'Sign out').click();
   await captureScreen(phone, 'settings-sign-out');
+  await getTopButton(phone, 'Cancel').click();
+  await phone.route('**/me', rejectRequest);
+  await getTopButton(phone, '2 changes not saved').click();
+  await captureWithText(phone, 'Dismiss all 2', 'sync-dismiss-all');
 });

@@ -2,9 +2,9 @@ import { addMember } from '../../dev/seed/accounts';
 import { CABIN_PLAN, planDistrict } from '../../dev/seed/networkPlans';
 import { seedHouse } from '../../dev/seed/seedHouse';
 import { seedNetwork } from '../../dev/seed/seedNetwork';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { createEmail, expect, test } from '../e2e/support/fixtures';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
 import { captureScreen } from './captureScreen';
+import { createEmail, expect, test } from './fixtures';
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();

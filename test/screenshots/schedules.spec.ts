@@ -4,8 +4,7 @@ import type { Page } from '@playwright/test';
 import { HOUSE_PLAN } from '../../dev/seed/networkPlans';
 import { seedHouse } from '../../dev/seed/seedHouse';
 import { seedNetwork } from '../../dev/seed/seedNetwork';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { expect, test } from '../e2e/support/fixtures';
+import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
 import {
   closeSheet,
   getScheduleCard,
@@ -15,6 +14,7 @@ import {
 } from '../e2e/support/schedulesPage';
 import { buildLightState, buildScheduleWrite } from '../factories';
 import { captureScreen } from './captureScreen';
+import { expect, test } from './fixtures';
 
 const LONG_GROUP_NAME = 'Second-floor roofline, dormers and the garage gable';
 const LONG_SCHEDULE_NAME = 'Grandma and Grandpa’s fiftieth wedding anniversary garden party';

@@ -3,35 +3,26 @@ import type { Page } from '@playwright/test';
 import { addMember } from '../../dev/seed/accounts';
 import { planDevices } from '../../dev/seed/networkPlans';
 import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { expect, test as baseTest } from '../e2e/support/fixtures';
-import { interceptInternet } from '../e2e/support/internet';
-import {
-  enterInviteCode,
-  openSettingsRow,
-  readCode,
-  removePerson,
-} from '../e2e/support/peoplePage';
-import { captureScreen } from './captureScreen';
+import { getTopButton, openConnectedNetwork, openSettingsRow } from '../e2e/support/navigation';
+import { enterInviteCode, readCode, removePerson } from '../e2e/support/peoplePage';
+import type { InternetLink } from '../support/internetLink';
+import { captureScreen, captureWithText } from './captureScreen';
+import { expect, test as baseTest } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley of Bright Eaves Lighting';
 
-const test = baseTest.extend<{ network: SeededNetwork; phone: Page }>({
+const test = baseTest.extend<{ internet: InternetLink; network: SeededNetwork; phone: Page }>({
+  internet: async ({ createInternetLink }, provide) => provide(await createInternetLink()),
   network: async ({ owner, simulator }, provide) => {
     const groups = { Roofline: planDevices('Roofline', 4, 'colorWhite') };
     await provide(await seedNetwork(owner.api, simulator, { name: 'Maple House', groups }));
   },
-  phone: async ({ owner, network, openPhone }, provide) => {
-    const phone = await openPhone({ email: owner.user.email });
+  phone: async ({ owner, network, internet, openPhone }, provide) => {
+    const phone = await openPhone({ email: owner.user.email, internet });
     await openConnectedNetwork(phone, network.name);
     await provide(phone);
   },
 });
-
-async function captureWithText(phone: Page, text: string, name: string) {
-  await expect(phone.getByText(text).last()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 async function captureSection(phone: Page, heading: string, name: string) {
   await phone
@@ -44,6 +35,12 @@ async function captureSection(phone: Page, heading: string, name: string) {
 test('settings and the photo', async ({ phone }) => {
   await phone.getByRole('switch', { name: 'Roofline power' }).click();
   const buffer = await phone.screenshot({ clip: { x: 90, y: 90, width: 200, height: 100 } });
+  // The menu keeps the colors that it opened with.
+  await phone.emulateMedia({ colorScheme: 'dark' });
+  await openSettingsRow(phone, 'Photo');
+  await captureWithText(phone, 'Take a photo', 'photo-menu-opened-dark');
+  await phone.getByText('Cancel').click();
+  await expect(phone.getByText('Take a photo')).toBeHidden();
   await openSettingsRow(phone, 'Photo');
   await captureWithText(phone, 'Take a photo', 'photo-menu');
   const fileChooser = phone.waitForEvent('filechooser');
@@ -117,16 +114,15 @@ test('Key Refresh and deletion with a light that has no power', async ({
   await captureScreen(phone, 'delete-network-stalled');
 });
 
-test('handover', async ({ phone, apiUrl, createAccount }) => {
-  const setOnline = await interceptInternet(phone, apiUrl);
-  await setOnline(false);
+test('handover', async ({ phone, internet, createAccount }) => {
+  internet.setOnline(false);
   await openSettingsRow(phone, 'Activity');
   await captureWithText(phone, 'We couldn’t load this', 'activity-offline');
   await getTopButton(phone, 'Back').click();
   await phone.getByRole('switch', { name: 'A schedule fails' }).click();
   await openSettingsRow(phone, 'Hand over to customer');
   await captureWithText(phone, 'Connect to the internet to hand over', 'handover-offline');
-  await setOnline(true);
+  internet.setOnline(true);
   await getTopButton(phone, 'Get handover code').click();
   const code = await readCode(phone);
   await captureScreen(phone, 'handover-code');

@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { addMember } from '../../dev/seed/accounts';
 import { HOUSE_PLAN } from '../../dev/seed/networkPlans';
 import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
-import { getTopButton, openConnectedNetwork } from '../e2e/support/effectsPage';
-import { test as baseTest } from '../e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { getTopButton, openConnectedNetwork, openSettingsRow } from '../e2e/support/navigation';
+import { captureScreen, captureWithText } from './captureScreen';
+import { test as baseTest } from './fixtures';
 
 const CHANGES_URL = /\/changes/;
 
@@ -13,11 +11,6 @@ const test = baseTest.extend<{ house: SeededNetwork }>({
   house: async ({ owner, simulator }, provide) =>
     provide(await seedNetwork(owner.api, simulator, HOUSE_PLAN)),
 });
-
-async function captureWithText(phone: Page, text: string, name: string) {
-  await phone.getByText(text).last().waitFor();
-  await captureScreen(phone, name);
-}
 
 test('a network that fails to load, loads and is removed', async ({ owner, house, openPhone }) => {
   const phone = await openPhone({ email: owner.user.email });
@@ -103,4 +96,23 @@ test('a screen that throws while it renders', async ({ owner, house, openPhone }
   await phone.route(CHANGES_URL, (route) => route.fulfill({ json: { ...page, groups } }));
   await phone.getByRole('button', { name: house.name }).click();
   await captureWithText(phone, 'Something went wrong', 'state-crash');
+});
+
+test('a search among the devices of a Key Refresh', async ({
+  owner,
+  house,
+  simulator,
+  createAccount,
+  openPhone,
+}) => {
+  const member = await createAccount('Sam Rivera');
+  await addMember(owner, house.id, member, 'member');
+  await member.api.leaveNetwork(house.id);
+  await simulator.updateCentral('Phone', { isInRange: false });
+  const phone = await openPhone({ email: owner.user.email });
+  await phone.getByRole('button', { name: house.name }).click();
+  await openSettingsRow(phone, 'Show each device');
+  await captureScreen(phone, 'key-refresh-long');
+  await phone.getByRole('searchbox', { name: 'Search devices' }).fill('path');
+  await captureScreen(phone, 'key-refresh-search');
 });
