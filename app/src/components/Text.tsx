@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANTS = {
@@ -10,6 +10,12 @@ const VARIANTS = {
   secondary: { sizeClass: 'text-secondary', weight: 'medium', maxScale: 2 },
   caption: { sizeClass: 'text-caption', weight: 'semibold', maxScale: 1.5 },
 } as const;
+
+/** Bars do not scroll, so their text grows less and leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.35;
+
+/** Limits how far the system's text size enlarges the descendants' text. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 const WEIGHT_CLASSES = { medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
 
@@ -40,9 +46,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { sizeClass, maxScale } = VARIANTS[variant];
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={Math.min(maxScale, inheritedMaxScale)}
       // Unlike View, the native Text does not translate `aria-live`.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       className={`${sizeClass} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}

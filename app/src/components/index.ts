@@ -20,15 +20,19 @@ export * from './fields/PickerField';
 export * from './fields/SearchField';
 export * from './fields/TargetPicker';
 export * from './fields/TextField';
+export * from './fields/useSearch';
 export * from './haptics';
 export * from './Icon';
 export * from './layout/BottomFade';
 export { Card, Divider } from './layout/Card';
+export * from './layout/FieldRow';
 export * from './layout/Headers';
 export * from './layout/ListRow';
 export * from './layout/Screen';
 export * from './layout/SectionCard';
 export * from './layout/Tiles';
+export * from './layout/useIsLargeText';
+export * from './layout/VirtualList';
 export * from './overlays/ListSheet';
 export {
   confirmAction,

@@ -1,6 +1,5 @@
 export const componentsStrings = {
   copied: 'Copied.',
-  justNow: 'just now',
   loadFailed: 'We couldn’t load this',
   staleData: 'This may be out of date.',
 } as const;

@@ -13,5 +13,4 @@ for (const [namespace, strings] of Object.entries(englishResources))
   i18n.addResourceBundle('en', namespace, strings);
 setI18n(i18n);
 
-export { getErrorMessage, i18n } from '@eavelight/core/text';
-export { formatTimeAgo } from './formatTimeAgo';
+export { formatTimeAgo, getErrorMessage, i18n } from '@eavelight/core/text';

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
+import { useIsLargeText } from '../layout/useIsLargeText';
+import { MAX_BAR_FONT_SCALE, Text } from '../Text';
 
 interface ChipProps {
   label: string;
@@ -22,6 +23,7 @@ export function Chip({
   isSelected,
   onPress,
 }: ChipProps): ReactElement {
+  const widthClass = useIsLargeText() ? 'max-w-72' : 'max-w-48';
   const color = isSelected ? 'on-solid' : 'foreground';
   const fillClass = isSelected ? 'border-primary bg-primary' : 'border-divider bg-inset';
   return (
@@ -30,7 +32,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 max-w-48 justify-center active:opacity-60"
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${widthClass}`}
     >
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${fillClass}`}
@@ -41,6 +43,7 @@ export function Chip({
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           className="shrink"
         >
           {label}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { type Tone, TONES } from './tones';
+import { useIsLargeText } from '../layout/useIsLargeText';
 
 interface BadgeProps {
   label: string;
@@ -24,10 +25,17 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 }
 
 export function StatusDot({ label, tone = 'neutral' }: Omit<BadgeProps, 'icon'>): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="flex-row items-center gap-1.5">
       <View className={`h-2 w-2 rounded-full ${TONES[tone].dotClass}`} />
-      <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
+      <Text
+        variant="secondary"
+        color="muted"
+        numberOfLines={isLargeText ? 2 : 1}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

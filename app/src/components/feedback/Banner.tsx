@@ -6,6 +6,7 @@ import { IconButton } from '../controls/IconButton';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { type Tone, TONES } from './tones';
+import { useIsLargeText } from '../layout/useIsLargeText';
 
 interface BannerProps {
   message: string;
@@ -24,23 +25,33 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const { fillClass, color } = TONES[tone];
+  const isLargeText = useIsLargeText();
+  const actionButton = action && (
+    <Pressable
+      role="button"
+      onPress={() => action.onPress()}
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${isLargeText ? '-mt-2 mb-1' : 'max-w-[40%]'}`}
+    >
+      <Text
+        variant="secondary"
+        weight="bold"
+        color={color}
+        className={isLargeText ? 'underline' : 'text-right'}
+      >
+        {action.label}
+      </Text>
+    </Pressable>
+  );
   return (
     <View className={`min-h-11 flex-row items-center gap-2.5 rounded-card px-3 ${fillClass}`}>
-      <Icon name={icon} color={color} />
-      <Text aria-live="polite" variant="secondary" color={color} className="flex-1 py-2.5">
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] justify-center active:opacity-60"
-        >
-          <Text variant="secondary" weight="bold" color={color} className="text-right">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      {!isLargeText && <Icon name={icon} color={color} />}
+      <View className="flex-1">
+        <Text aria-live="polite" variant="secondary" color={color} className="py-2.5">
+          {message}
+        </Text>
+        {isLargeText && actionButton}
+      </View>
+      {!isLargeText && actionButton}
       {onDismiss && (
         <View className="-mx-3">
           <IconButton icon="close" color={color} label={t('dismiss')} onPress={onDismiss} />

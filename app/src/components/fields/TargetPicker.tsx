@@ -1,6 +1,7 @@
 import type { Group } from '@eavelight/api';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '../controls/Chip';
 import { Badge } from '../feedback/Badge';
@@ -30,12 +31,14 @@ export function TargetPicker({
   const selectedTarget = groups.find((group) => group.id === groupId) ?? allLights;
   return (
     <>
-      <Chip
-        label={selectedTarget.name}
-        accessibilityLabel={t('target.label', { name: selectedTarget.name })}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
+      <View className="max-w-48">
+        <Chip
+          label={selectedTarget.name}
+          accessibilityLabel={t('target.label', { name: selectedTarget.name })}
+          trailingIcon="chevron-down"
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       <ListSheet
         title={t('target.title')}
         searchLabel={t('target.search')}

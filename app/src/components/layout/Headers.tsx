@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface HeaderProps {
   title: string;
@@ -19,10 +20,12 @@ function HeaderContent({
   variant,
   children,
 }: HeaderProps & { variant: 'title' | 'heading' }): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <>
       <View className="flex-1">
-        <Text role="heading" variant={variant} numberOfLines={1}>
+        <Text role="heading" variant={variant} numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
         {subtitle ? (

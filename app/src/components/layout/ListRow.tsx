@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Switch } from '../controls/Switch';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const ROW_CLASS = 'min-h-11 flex-row items-center gap-3';
 
@@ -27,10 +28,12 @@ function RowContent({
   trailing,
   isDestructive,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <>
       {leading}
-      {icon && (
+      {icon && !isLargeText && (
         <View
           className={`h-9 w-9 items-center justify-center rounded-tile ${isDestructive ? 'bg-danger-fill' : 'bg-inset'}`}
         >
@@ -38,7 +41,11 @@ function RowContent({
         </View>
       )}
       <View className="flex-1">
-        <Text weight="semibold" color={isDestructive ? 'danger' : 'foreground'} numberOfLines={2}>
+        <Text
+          weight="semibold"
+          color={isDestructive ? 'danger' : 'foreground'}
+          numberOfLines={isLargeText ? 4 : 2}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -3,6 +3,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '../Text';
 import { ObservedScrollView } from './ObservedScrollView';
 
 /** The `contentContainerStyle` of a list that fills a screen. It clears the floating controls. */
@@ -43,8 +44,10 @@ export function Screen({
       }}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {header}
-        {notice}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {header}
+          {notice}
+        </MaxFontScaleContext>
         <View className="flex-1">
           {isScrollable ? (
             <ObservedScrollView
@@ -61,11 +64,15 @@ export function Screen({
               pointerEvents="box-none"
               className="absolute inset-x-0 bottom-0 flex-row items-center justify-end gap-3 px-4 py-3"
             >
-              {floating}
+              <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{floating}</MaxFontScaleContext>
             </View>
           ) : null}
         </View>
-        {footer ? <View className="gap-2.5 px-4 py-3">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-2.5 px-4 py-3">
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -30,14 +30,16 @@ export function SectionCard({
   const heading = (
     <>
       <Icon name={icon} />
-      <Text role="heading" variant="subheading" className="flex-1">
-        {title}
-      </Text>
-      {detail ? (
-        <Text variant="secondary" color="muted">
-          {detail}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="heading" variant="subheading" className="shrink">
+          {title}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="secondary" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </>
   );
   return (

@@ -7,8 +7,10 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { playSelectionHaptic } from '../haptics';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const MAX_LABEL_WORD_LENGTH = 11;
+const LARGE_TEXT_COLUMN_COUNT = 3;
 
 interface GradientSwatchProps {
   colors: readonly string[];
@@ -126,7 +128,13 @@ interface TileGridProps {
   children: ReactNode;
 }
 
-export function TileGrid({ columnCount = 4, children }: TileGridProps): ReactElement {
+/** Large labels need wider tiles. */
+export function useTileColumnCount(maxColumnCount = 4): number {
+  return useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : maxColumnCount;
+}
+
+export function TileGrid({ columnCount: maxColumnCount, children }: TileGridProps): ReactElement {
+  const columnCount = useTileColumnCount(maxColumnCount);
   return (
     <View className="-mx-1 -mt-1 flex-row flex-wrap gap-y-2">
       {Children.toArray(children)

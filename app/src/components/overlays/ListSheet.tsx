@@ -1,48 +1,63 @@
-import { filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { NoMatches, SEARCH_THRESHOLD, SearchField } from '../fields/SearchField';
+import { SEARCH_THRESHOLD } from '../fields/SearchField';
+import { useSearch } from '../fields/useSearch';
+import { VirtualList } from '../layout/VirtualList';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetFrame';
 
-interface ListSheetProps<Item> extends Omit<SheetProps, 'children' | 'isScrollable'> {
+interface ListItem {
+  id: string;
+  name: string;
+}
+
+interface ListProps<Item> {
   items: readonly Item[];
   searchLabel: string;
   renderItem: (item: Item) => ReactElement;
 }
 
+/** Unmounts with the sheet's content, so the sheet always opens without a query. */
+function SearchableList<Item extends ListItem>({
+  items,
+  searchLabel,
+  renderItem,
+}: ListProps<Item>): ReactElement {
+  const { matches, searchField, noMatchesMessage } = useSearch(items, searchLabel);
+  return (
+    <>
+      {searchField}
+      <VirtualList
+        data={matches}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListEmptyComponent={noMatchesMessage}
+        contentContainerStyle={{ paddingHorizontal: 0 }}
+      />
+    </>
+  );
+}
+
 /** A sheet of rows. A long list is virtualized and searchable. */
-export function ListSheet<Item extends { id: string; name: string }>({
+export function ListSheet<Item extends ListItem>({
   items,
   searchLabel,
   renderItem,
   ...sheetProps
-}: ListSheetProps<Item>): ReactElement {
-  const [query, setQuery] = useState('');
-  if (items.length <= SEARCH_THRESHOLD) {
-    return (
-      <Sheet {...sheetProps}>
+}: ListProps<Item> & Omit<SheetProps, 'children' | 'isScrollable'>): ReactElement {
+  const isLong = items.length > SEARCH_THRESHOLD;
+  return (
+    <Sheet {...sheetProps} isScrollable={!isLong}>
+      {isLong ? (
+        <SearchableList items={items} searchLabel={searchLabel} renderItem={renderItem} />
+      ) : (
         <View>
           {items.map((item) => (
             <Fragment key={item.id}>{renderItem(item)}</Fragment>
           ))}
         </View>
-      </Sheet>
-    );
-  }
-  return (
-    <Sheet {...sheetProps} isScrollable={false}>
-      <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
-      <FlashList
-        data={filterByName(items, query)}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => renderItem(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<NoMatches query={query} />}
-      />
+      )}
     </Sheet>
   );
 }

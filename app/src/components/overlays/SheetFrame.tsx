@@ -7,7 +7,7 @@ import { ThemeScope, useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { IsOnSurfaceContext } from '../layout/Card';
 import { ScrollEventsContext } from '../layout/ObservedScrollView';
-import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, Text } from '../Text';
 import { SheetPanBlocker } from './SheetPanBlocker';
 
 const LIST_HEIGHT_RATIO = 0.6;
@@ -67,13 +67,19 @@ export function SheetFrame({
     };
   });
 
+  // The content is independent of the scroll view or the bar that renders the sheet.
+  const content = (
+    <ScrollEventsContext value={null}>
+      <MaxFontScaleContext value={Infinity}>{children}</MaxFontScaleContext>
+    </ScrollEventsContext>
+  );
   const body = isScrollable ? (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-3 px-4 pt-1">{children}</View>
+      <View className="gap-3 px-4 pt-1">{content}</View>
     </ScrollView>
   ) : (
     <View className="shrink gap-3 px-4" style={{ height: windowHeight * LIST_HEIGHT_RATIO }}>
-      {children}
+      {content}
     </View>
   );
 
@@ -113,16 +119,16 @@ export function SheetFrame({
         onAccessibilityEscape={onClose}
       >
         <IsOnSurfaceContext value>
-          <View className="flex-row items-center pb-1 pl-4 pr-1.5">
-            <Text role="heading" variant="heading" numberOfLines={3} className="my-1.5 flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
-          </View>
-          <ScrollEventsContext value={null}>
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <View className="flex-row items-center pb-1 pl-4 pr-1.5">
+              <Text role="heading" variant="heading" numberOfLines={3} className="my-1.5 flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </View>
             {isDraggable ? body : <SheetPanBlocker>{body}</SheetPanBlocker>}
-          </ScrollEventsContext>
-          {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
+            {footer ? <View className="gap-2.5 px-4 pt-4">{footer}</View> : null}
+          </MaxFontScaleContext>
         </IsOnSurfaceContext>
         <View style={{ height: windowHeight * BOTTOM_PADDING_RATIO }} />
       </ThemeScope>

@@ -7,7 +7,7 @@ import { ThemeScope, useTheme } from '../../theme';
 import { Button } from '../controls/Button';
 import { FLOATING_SHADOW_STYLE } from '../controls/IconButton';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, Text } from '../Text';
 import { hideToast, type ToastOptions } from './overlayStore';
 
 const SHORT_DURATION_MS = 3000;
@@ -47,19 +47,21 @@ export function Toast({ toast }: { toast: ToastOptions }): ReactElement {
           className="min-h-[52px] flex-row items-center gap-2.5 rounded-card border-2 border-outline bg-surface pl-3"
         >
           <Icon size={22} {...TONE_ICONS[tone]} />
-          <Text variant="secondary" weight="semibold" className="flex-1 py-2 pr-3">
-            {message}
-          </Text>
-          {action && (
-            <Button
-              variant="link"
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <Text variant="secondary" weight="semibold" className="flex-1 py-2 pr-3">
+              {message}
+            </Text>
+            {action && (
+              <Button
+                variant="link"
+                label={action.label}
+                onPress={() => {
+                  hideToast();
+                  action.onPress();
+                }}
+              />
+            )}
+          </MaxFontScaleContext>
         </View>
       </ThemeScope>
     </Animated.View>

@@ -49,3 +49,14 @@ test('a failed load recovers when the connection returns', async () => {
 
   expect(await screen.findByText(/“Lamp 1”/)).toBeOnTheScreen();
 });
+
+test('a search continues into older pages on request', async () => {
+  await renderWithEntries(60);
+  await openSettingsRow('Activity');
+
+  await fillField('Search activity', 'sam lamp 57');
+  await pressButton('Search older activity');
+
+  expect(await screen.findByText(/“Lamp 57”/)).toBeOnTheScreen();
+  expect(screen.queryByText(/“Lamp 1”/)).toBeNull();
+});

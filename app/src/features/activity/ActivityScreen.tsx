@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import {
   Banner,
   BarHeader,
+  Button,
   EmptyState,
   LIST_CONTENT_STYLE,
   LoadingState,
@@ -14,6 +14,8 @@ import {
   Screen,
   StaleDataBanner,
   usePullToRefresh,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { useNetwork } from '../../sync';
@@ -26,6 +28,10 @@ export function ActivityScreen(): ReactElement {
   const refreshProps = usePullToRefresh(query.refetch);
   const header = <BarHeader title={t('title')} subtitle={useNetwork().name} />;
   const entries = query.data;
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(
+    entries ?? [],
+    t('search'),
+  );
 
   if (!entries?.length) {
     return (
@@ -45,18 +51,21 @@ export function ActivityScreen(): ReactElement {
 
   function renderFooter(): ReactElement | null {
     if (query.isFetchingNextPage) return <LoadingState />;
-    if (!query.isFetchNextPageError) return null;
-    return (
-      <Banner
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common:tryAgain'), onPress: fetchNextPage }}
-      />
-    );
+    if (query.isFetchNextPageError) {
+      return (
+        <Banner
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common:tryAgain'), onPress: fetchNextPage }}
+        />
+      );
+    }
+    if (!isSearching || !query.hasNextPage) return null;
+    return <Button variant="link" label={t('searchOlder')} onPress={fetchNextPage} />;
   }
 
-  const rows = entries.map((entry, index) => ({
+  const rows = matches.map((entry, index) => ({
     entry,
-    isFirstOfDay: !isSameDay(entry.occurredAt, entries[index - 1]?.occurredAt ?? 0),
+    isFirstOfDay: !isSameDay(entry.occurredAt, matches[index - 1]?.occurredAt ?? 0),
   }));
   return (
     <Screen isScrollable={false} header={header}>
@@ -65,15 +74,17 @@ export function ActivityScreen(): ReactElement {
           <StaleDataBanner query={query} />
         </View>
       )}
-      <FlashList
+      {searchField && <View className="px-4">{searchField}</View>}
+      <VirtualList
         {...refreshProps}
         data={rows}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <ActivityRow {...item} />}
+        ListEmptyComponent={noMatchesMessage}
         ListFooterComponent={renderFooter()}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={fetchNextPage}
+        // A query without matches would otherwise download the whole history.
+        onEndReached={isSearching ? undefined : fetchNextPage}
       />
     </Screen>
   );

@@ -8,15 +8,20 @@ import {
 import { useEffect } from 'react';
 
 import { useApi, useNetworkSync } from '../../sync';
+import { describeActivityAction } from '@eavelight/core/text';
 
 type ActivityPages = InfiniteData<ActivityPage>;
+/** `name` is the entry's sentence. */
+type SearchableEntry = ActivityEntry & { name: string };
 
 function getQueryKey(networkId: string): string[] {
   return ['activity', networkId];
 }
 
-function flattenPages({ pages }: ActivityPages): ActivityEntry[] {
-  return pages.flatMap(({ entries }) => entries);
+function flattenPages({ pages }: ActivityPages): SearchableEntry[] {
+  return pages
+    .flatMap(({ entries }) => entries)
+    .map((entry) => ({ ...entry, name: `${entry.actorName} ${describeActivityAction(entry)}` }));
 }
 
 function keepFirstPage(data: ActivityPages | undefined): ActivityPages | undefined {
@@ -24,7 +29,7 @@ function keepFirstPage(data: ActivityPages | undefined): ActivityPages | undefin
 }
 
 /** Only the first page outlives the screen, because cached pages are persisted and refetched. */
-export function useActivity(): UseInfiniteQueryResult<ActivityEntry[]> {
+export function useActivity(): UseInfiniteQueryResult<SearchableEntry[]> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { networkId } = useNetworkSync();

@@ -56,6 +56,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        maxFontSizeMultiplier={1.5}
         style={{ fontSize: 26, letterSpacing: 8 }}
       />
       <Button label={t('signIn')} isLoading={isSubmitting} onPress={() => void submitCode(code)} />

@@ -1,13 +1,13 @@
 import type { Integration, IntegrationToken } from '@eavelight/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Banner,
   Button,
   confirmAction,
   CopyField,
+  FieldRow,
   ListRow,
   SectionCard,
   showToast,
@@ -80,7 +80,6 @@ export function LinkCard({
     variant: 'secondary',
     isCompact: true,
     isDisabled: isBusy,
-    className: 'flex-1',
   } as const;
   return (
     <SectionCard
@@ -116,10 +115,10 @@ export function LinkCard({
           subtitle={t('hiddenDetail')}
         />
       )}
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <Button {...buttonProps} label={t('replace')} onPress={replacement.run} />
         <Button {...buttonProps} label={t('delete')} onPress={deletion.run} />
-      </View>
+      </FieldRow>
     </SectionCard>
   );
 }

@@ -18,6 +18,7 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 const LIGHTS = [{ name: 'Left' }, { name: 'Right' }];
+const LAMPS = Array.from({ length: 9 }, (_, index) => ({ name: `Lamp ${index}` }));
 const SETUP_CODE = '00112233445566778899aabbccddeeff';
 
 test('lights are numbered in the order of selection', async () => {
@@ -35,14 +36,13 @@ test('lights are numbered in the order of selection', async () => {
 });
 
 test('a long list of new lights can be searched, and the matches selected', async () => {
-  const lamps = Array.from({ length: 8 }, (_, index) => ({ name: `Lamp ${index}` }));
-  await renderAddLights([...LIGHTS, ...lamps]);
-  await screen.findByText('10 lights found');
+  await renderAddLights([...LIGHTS, ...LAMPS]);
+  await screen.findByText('11 lights found');
 
   await fillField('Search new lights', 'lamp');
-  await pressButton('Select all 8');
+  await pressButton('Select all 9');
 
-  expect(await screen.findByText('Continue with 8 lights')).toBeOnTheScreen();
+  expect(await screen.findByText('Continue with 9 lights')).toBeOnTheScreen();
 });
 
 test('Done opens the group of the new lights', async () => {
@@ -175,4 +175,27 @@ test('Add more lights lists only the remaining lights', async () => {
 
   await screen.findByText('1 light found');
   expect(await screen.findByRole('checkbox', { name: 'Right' })).not.toBeChecked();
+});
+
+test('a long list of names can be searched, and every light is still added', async () => {
+  await renderAddLights(LAMPS);
+  await pressButton('Select all 9');
+  await pressButton('Continue with 9 lights');
+
+  await fillField('Search names', '7');
+
+  await waitFor(() => expect(screen.getAllByLabelText(/^Rename /)).toHaveLength(1));
+  expect(screen.getByLabelText('Rename Roofline 7')).toBeOnTheScreen();
+  expect(screen.getByText('Add 9 lights')).toBeOnTheScreen();
+});
+
+test('a long list of jobs can be searched', async () => {
+  await renderAddLights(LAMPS);
+  await pressButton('Select all 9');
+  await startBatch([]);
+
+  await fillField('Search these lights', '7');
+
+  await waitFor(() => expect(screen.getAllByText(/^Roofline \d$/)).toHaveLength(1));
+  expect(screen.getByText('Roofline 7')).toBeOnTheScreen();
 });

@@ -79,6 +79,7 @@ export const commissioningStrings = {
   naming: {
     title: 'Group and names',
     names: 'Names',
+    search: 'Search names',
     namesHint: 'Tap one to change it',
     rename: 'Rename {{name}}',
     renameTitle: 'Name this light',
@@ -98,6 +99,7 @@ export const commissioningStrings = {
   progress: {
     title: 'Adding to {{name}}',
     finishedTitle: 'Added to {{name}}',
+    search: 'Search these lights',
     label: 'Overall progress',
     jobLabel: '{{name}} progress',
     count: '{{doneCount, number}} of {{totalCount, number}}',

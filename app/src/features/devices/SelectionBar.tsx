@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Text } from '../../components';
+import { Button, MAX_BAR_FONT_SCALE, MaxFontScaleContext, Text } from '../../components';
 
 interface SelectionBarProps {
   selectedCount: number;
@@ -19,17 +19,20 @@ export function SelectionBar({
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation('devices', { keyPrefix: 'list' });
   return (
-    <View className="min-h-11 flex-row items-center gap-2 pl-4 pr-0.5">
-      <Text aria-live="polite" weight="semibold" className="flex-1">
-        {t('selectedCount', { count: selectedCount })}
-      </Text>
-      {selectableCount > 1 && (
-        <Button
-          variant="link"
-          label={areAllSelected ? t('selectNone') : t('selectAll', { count: selectableCount })}
-          onPress={() => onChange(!areAllSelected)}
-        />
-      )}
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Text aria-live="polite" weight="semibold">
+          {t('selectedCount', { count: selectedCount })}
+        </Text>
+        {selectableCount > 1 && (
+          <Button
+            variant="link"
+            className="-mx-3.5"
+            label={areAllSelected ? t('selectNone') : t('selectAll', { count: selectableCount })}
+            onPress={() => onChange(!areAllSelected)}
+          />
+        )}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,10 +1,18 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon, type IconName, NoMatches, SearchField, Text } from '../../components';
+import {
+  Icon,
+  type IconName,
+  NoMatches,
+  SearchField,
+  Text,
+  useTileColumnCount,
+  VirtualList,
+} from '../../components';
 import { createEffectRows, type EffectRow } from './effectRows';
 import { type EffectSelectionProps, EffectTiles } from './EffectTiles';
 import { type ListedSection, useEffectSections } from './useEffectSections';
@@ -86,9 +94,10 @@ export function EffectList({
   const listRef = useRef<FlashListRef<EffectRow>>(null);
   const [query, setQuery] = useState('');
   const [collapsedIds, setCollapsedIds] = useState<readonly string[]>([]);
+  const columnCount = useTileColumnCount();
   const rows = useMemo(
-    () => createEffectRows(sections, query, collapsedIds),
-    [sections, query, collapsedIds],
+    () => createEffectRows(sections, query, collapsedIds, columnCount),
+    [sections, query, collapsedIds, columnCount],
   );
 
   function changeQuery(nextQuery: string): void {
@@ -99,7 +108,7 @@ export function EffectList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}
@@ -124,8 +133,6 @@ export function EffectList({
       }
       ListEmptyComponent={<NoMatches query={query} />}
       contentContainerStyle={contentContainerStyle}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       onScroll={onScroll}
     />
   );

@@ -3,16 +3,14 @@ import { uniq } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet, useSheet } from '../../components';
+import { Button, Sheet, useSheet, useTileColumnCount } from '../../components';
 import { useRecords } from '../../sync';
 import { EffectList } from './EffectList';
-import { TILES_PER_ROW } from './effectRows';
 import { type EffectSelectionProps, EffectTiles } from './EffectTiles';
 import { MotionNotice } from './MotionNotice';
 import { useEffectOptions } from './useEffectOptions';
 import { useFavoriteEffectIds } from './useEffectSections';
 
-const SHORTCUT_COUNT = 2 * TILES_PER_ROW;
 const SUGGESTED_EFFECT_IDS = [
   'builtin-every-third-bulb',
   'builtin-aurora',
@@ -43,13 +41,14 @@ export function EffectPicker({
   // An effect from the sheet keeps its shortcut, so that tiles do not move when another is tapped.
   const [pinnedEffectId, setPinnedEffectId] = useState(selectedEffectId);
 
+  const columnCount = useTileColumnCount();
   const suggestions = uniq([
     ...favoriteIds,
-    ...Object.keys(customEffects).slice(-TILES_PER_ROW),
+    ...Object.keys(customEffects).slice(-columnCount),
     ...SUGGESTED_EFFECT_IDS,
   ])
     .flatMap((id) => findEffect(id, customEffects) ?? [])
-    .slice(0, SHORTCUT_COUNT);
+    .slice(0, 2 * columnCount);
   const extraEffect = [selectedEffectId, pinnedEffectId]
     .map((id) => findEffect(id, customEffects))
     .find((effect) => effect && !suggestions.includes(effect));

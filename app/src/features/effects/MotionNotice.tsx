@@ -1,5 +1,10 @@
 import { isStandardColorLight } from '@eavelight/controller';
-import { getGroupCapabilities, getGroupTarget, getTargetDevices } from '@eavelight/core';
+import {
+  getGroupCapabilities,
+  getGroupTarget,
+  getTargetDevices,
+  isGatewayReady,
+} from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +15,7 @@ import { useRecords } from '../../sync';
 export function MotionNotice({ groupId }: { groupId: string | null }): ReactElement | null {
   const { t } = useTranslation('effects');
   const devices = useRecords((records) => getTargetDevices(records, getGroupTarget(groupId)));
-  const isGatewayStreaming = useRecords(
-    ({ network: { gateway } }) => gateway !== null && gateway.isOnline && gateway.isMeshConnected,
-  );
+  const isGatewayStreaming = useRecords(({ network }) => isGatewayReady(network));
 
   function getMessage(): string | null {
     const capabilities = getGroupCapabilities(devices);

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import {
   Button,
+  FieldRow,
   LedRow,
   playSelectionHaptic,
   promptForName,
@@ -80,23 +81,21 @@ export function RandomizeCard({ groupId, isVisible }: RandomizeCardProps): React
         >
           <LedRow state={EFFECT_PREVIEW_STATE} effect={effect} isAnimated={isVisible} />
         </View>
-        <View className="flex-row gap-2.5">
+        <FieldRow>
           <Button
             isCompact
             variant="secondary"
             icon="shuffle"
             label={t('randomize.action')}
-            className="flex-1"
             onPress={generateNextEffect}
           />
           <Button
             isCompact
             icon="bookmark"
             label={t('common:save')}
-            className="flex-1"
             onPress={() => runWithErrorToast(saveResult)}
           />
-        </View>
+        </FieldRow>
       </SectionCard>
       {sheet}
     </>

@@ -5,8 +5,6 @@ import { chunk } from 'es-toolkit';
 import { i18n } from '../../i18n';
 import type { ListedSection } from './useEffectSections';
 
-export const TILES_PER_ROW = 4;
-
 /** A horizontal slice of a section's card. */
 export type EffectRow = { key: string; isLast: boolean } & (
   | { type: 'heading'; sectionId: ListedSection['id']; effectCount: number }
@@ -29,12 +27,13 @@ export function createEffectRows(
   sections: readonly ListedSection[],
   query: string,
   collapsedIds: readonly string[],
+  columnCount: number,
 ): EffectRow[] {
   return sections.flatMap((section): EffectRow[] => {
     const effects = query.trim() === '' ? section.effects : searchSection(section, query);
     if (effects.length === 0) return [];
     const isCollapsed = collapsedIds.includes(section.id);
-    const tileRows = isCollapsed ? [] : chunk(effects, TILES_PER_ROW);
+    const tileRows = isCollapsed ? [] : chunk(effects, columnCount);
     return [
       {
         type: 'heading',

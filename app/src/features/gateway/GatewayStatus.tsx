@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, StatusDot, Text, useCurrentTime } from '../../components';
+import { Banner, FieldRow, StatusDot, Text, useCurrentTime } from '../../components';
 import { formatTimeAgo } from '../../i18n';
 import { useSyncState } from '../../sync';
 
@@ -27,7 +27,7 @@ function ConnectionTile({ connection, isKnown, isConnected }: ConnectionTileProp
     <View
       accessible
       aria-label={`${t('label')}: ${t(state)}`}
-      className="flex-1 gap-0.5 rounded-tile bg-inset px-3 py-2"
+      className="gap-0.5 rounded-tile bg-inset px-3 py-2"
     >
       <Text weight="semibold">{t('label')}</Text>
       <StatusDot label={t(state)} tone={CONNECTION_TONES[state]} />
@@ -52,14 +52,14 @@ export function GatewayStatus({ gateway }: { gateway: Gateway }): ReactElement {
   const advice = getAdvice();
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <ConnectionTile connection="internet" isKnown={isStatusKnown} isConnected={isOnline} />
         <ConnectionTile
           connection="lights"
           isKnown={isPhoneOnline && isOnline}
           isConnected={isMeshConnected}
         />
-      </View>
+      </FieldRow>
       {advice && <Banner tone={isStatusKnown ? 'warning' : 'info'} message={advice} />}
     </>
   );

@@ -1,6 +1,4 @@
 import type { Device } from '@eavelight/api';
-import { filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,14 +9,13 @@ import {
   Card,
   CardGap,
   IconButton,
-  NoMatches,
   playSelectionHaptic,
   runWithErrorToast,
   Screen,
-  SEARCH_THRESHOLD,
-  SearchField,
   Text,
   useDiscardGuard,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import { useLightCommands } from '../../control';
 import type { ScreenProps } from '../../navigation/paramLists';
@@ -77,7 +74,7 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const networkSync = useNetworkSync();
   const [initialDevices] = useState(useGroupContents(groupId).devices);
   const [devices, setDevices] = useState(initialDevices);
-  const [query, setQuery] = useState('');
+  const { matches, searchField, noMatchesMessage } = useSearch(devices, t('search'));
   const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
   const disableGuard = useDiscardGuard(hasChanges);
 
@@ -117,23 +114,18 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
         />
       }
     >
-      <FlashList
-        data={filterByName(devices, query)}
+      <VirtualList
+        data={matches}
         keyExtractor={(device) => device.id}
         renderItem={renderRow}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <Text color="muted">{t('explanation')}</Text>
-            {devices.length > SEARCH_THRESHOLD && (
-              <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-            )}
+            {searchField}
           </View>
         }
-        ListEmptyComponent={<NoMatches query={query} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={noMatchesMessage}
       />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionCard, StatusDot } from '../../components';
+import { ListRow, SectionCard, StatusDot, useIsLargeText } from '../../components';
 import { isOnlineStatus, useGetDeviceStatus } from '../devices/deviceStatus';
 import { EditMembersButton } from './EditMembersButton';
 import { TruncatedList } from './TruncatedList';
@@ -19,6 +19,7 @@ export function DevicesCard({
   const { t } = useTranslation(['groups', 'devices']);
   const navigation = useNavigation();
   const getDeviceStatus = useGetDeviceStatus();
+  const isLargeText = useIsLargeText();
   const onlineCount = devices.filter((device) => isOnlineStatus(getDeviceStatus(device))).length;
   const detail =
     onlineCount === devices.length
@@ -27,11 +28,13 @@ export function DevicesCard({
 
   function renderDevice(device: Device, onPress: () => void): ReactElement {
     const status = getDeviceStatus(device);
+    const statusLabel = t(`devices:statuses.${status}`);
     return (
       <ListRow
         icon={device.kind === 'fan' ? 'aperture' : 'bulb'}
         title={device.name}
-        trailing={<StatusDot tone={STATUS_TONES[status]} label={t(`devices:statuses.${status}`)} />}
+        subtitle={isLargeText ? statusLabel : undefined}
+        trailing={!isLargeText && <StatusDot tone={STATUS_TONES[status]} label={statusLabel} />}
         onPress={onPress}
       />
     );

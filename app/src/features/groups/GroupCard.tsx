@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Card, Icon, LedRow, Text } from '../../components';
+import { Card, Icon, LedRow, Text, useIsLargeText } from '../../components';
 import { useOfflineDeviceCount } from '../../control';
 import { TargetPowerButton, TargetSlider } from './TargetControls';
 import { useGroupContents } from './useGroupContents';
@@ -25,6 +25,7 @@ export const GroupCard = memo(function GroupCard({ group, isVisible }: GroupCard
   const contents = useGroupContents(groupId);
   const preview = useLightPreview(target);
   const offlineCount = useOfflineDeviceCount(target);
+  const isLargeText = useIsLargeText();
   const description = useGroupDescription(groupId);
 
   return (
@@ -38,12 +39,12 @@ export const GroupCard = memo(function GroupCard({ group, isVisible }: GroupCard
       >
         <View className="min-h-11 justify-center pr-14">
           <View className="flex-row items-center gap-1">
-            <Text variant="subheading" numberOfLines={1} className="shrink">
+            <Text variant="subheading" numberOfLines={isLargeText ? 2 : 1} className="shrink">
               {name}
             </Text>
             <Icon name="chevron-forward" size={15} color="muted" />
           </View>
-          <Text variant="secondary" color="muted" numberOfLines={2}>
+          <Text variant="secondary" color="muted" numberOfLines={isLargeText ? 4 : 2}>
             {group.kind === 'zone' && (
               <Text variant="secondary" weight="semibold" color="link">
                 {t('common:zone')} ·{' '}

@@ -1,21 +1,13 @@
 import type { Device, Group, GroupKind } from '@eavelight/api';
-import { filterByName, getDirectGroups, getTargetDevices, sortByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
+import { getDirectGroups, getTargetDevices, sortByName } from '@eavelight/core';
 import { partition } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  CheckboxRow,
-  Divider,
-  NoMatches,
-  SEARCH_THRESHOLD,
-  SearchField,
-  Text,
-} from '../../components';
+import { CheckboxRow, Divider, Text, useSearch, VirtualList } from '../../components';
 import { useRecords } from '../../sync';
+import { SelectionBar } from '../devices/SelectionBar';
 import { setIdsSelected } from './groupForm';
 
 type Member = Device | Group;
@@ -35,7 +27,6 @@ export function MemberChecklist({
 }: MemberChecklistProps): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const tables = useRecords(({ devices, groups }) => ({ devices, groups }));
-  const [query, setQuery] = useState('');
   const candidates = useMemo(
     () =>
       sortByName<Member>(
@@ -45,10 +36,11 @@ export function MemberChecklist({
       ),
     [kind, tables],
   );
+  const search = useSearch(candidates, t(`${kind}.search`));
   const [initialIdSet] = useState(() => new Set(selectedIds));
   const matches = useMemo(
-    () => partition(filterByName(candidates, query), ({ id }) => initialIdSet.has(id)).flat(),
-    [candidates, query, initialIdSet],
+    () => partition(search.matches, ({ id }) => initialIdSet.has(id)).flat(),
+    [search.matches, initialIdSet],
   );
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   const areAllSelected = matches.every(({ id }) => selectedIdSet.has(id));
@@ -65,7 +57,7 @@ export function MemberChecklist({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       keyExtractor={(member) => member.id}
       renderItem={({ item }) => (
@@ -78,38 +70,19 @@ export function MemberChecklist({
       )}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <View className="gap-2 pb-1">
-          <View className="min-h-11 flex-row items-center gap-2">
-            <Text role="heading" variant="subheading">
-              {t(kind === 'zone' ? 'groups' : 'devices')}
-            </Text>
-            <Text variant="secondary" color="muted" className="flex-1">
-              {t('selectedCount', { count: selectedIds.length })}
-            </Text>
-            {matches.length > 1 && (
-              <Button
-                variant="link"
-                className="-mr-3"
-                label={t(areAllSelected ? 'selectNone' : 'selectAll')}
-                onPress={() => selectMembers(matches, !areAllSelected)}
-              />
-            )}
-          </View>
-          {candidates.length > SEARCH_THRESHOLD && (
-            <SearchField label={t(`${kind}.search`)} value={query} onChangeText={setQuery} />
-          )}
+        <View className="gap-1 pt-1">
+          {search.searchField}
+          <SelectionBar
+            selectedCount={selectedIds.length}
+            selectableCount={matches.length}
+            areAllSelected={areAllSelected}
+            onChange={(isSelected) => selectMembers(matches, isSelected)}
+          />
         </View>
       }
       ListEmptyComponent={
-        candidates.length > 0 ? (
-          <NoMatches query={query} />
-        ) : (
-          <Text color="muted">{t(`${kind}.noCandidates`)}</Text>
-        )
+        search.noMatchesMessage ?? <Text color="muted">{t(`${kind}.noCandidates`)}</Text>
       }
-      contentContainerStyle={{ paddingHorizontal: 16 }}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

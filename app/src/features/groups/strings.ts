@@ -42,9 +42,6 @@ export const groupsStrings = {
     'It also leaves {{count}} schedule. A schedule with no other group is deleted.',
   deleteSchedules_other:
     'It also leaves {{count}} schedules. A schedule with no other group is deleted.',
-  selectedCount: '{{count, number}} selected',
-  selectAll: 'Select all',
-  selectNone: 'Select none',
   ungrouped: 'Not in a group',
   limitReached: 'A network holds up to {{count, number}} groups and zones. Delete one first.',
   noAddress: 'Connect to the internet once to create more groups on this phone.',

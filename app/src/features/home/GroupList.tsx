@@ -1,6 +1,6 @@
 import type { Group } from '@eavelight/api';
-import { filterByName, LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { LARGE_NETWORK_DEVICE_COUNT, sortByName } from '@eavelight/core';
+import type { ViewToken } from '@shopify/flash-list';
 import { partition, sortBy } from 'es-toolkit';
 import { openURL } from 'expo-linking';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
@@ -12,10 +12,10 @@ import {
   Card,
   CardGap,
   LIST_CONTENT_STYLE,
-  NoMatches,
   runWithErrorToast,
   SEARCH_THRESHOLD,
-  SearchField,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import { useServices } from '../../services';
 import { useRecords } from '../../sync';
@@ -75,11 +75,9 @@ function ListHeader({ isHouseVisible }: { isHouseVisible: boolean }): ReactEleme
 export function GroupList(): ReactElement {
   const { t } = useTranslation('home');
   const groups = useSortedGroups();
-  const [query, setQuery] = useState('');
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(groups, t('search'));
   const [isHouseVisible, setIsHouseVisible] = useState(true);
   const [visibleGroupIds, setVisibleGroupIds] = useState<readonly string[]>([]);
-  const matchingGroups = useMemo(() => filterByName(groups, query), [groups, query]);
-  const isSearching = query !== '';
 
   const updateVisibleGroups = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Group>[] }) => {
@@ -90,23 +88,17 @@ export function GroupList(): ReactElement {
 
   return (
     <>
-      {(groups.length > SEARCH_THRESHOLD || isSearching) && (
-        <View className="px-4 pb-3">
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-        </View>
-      )}
-      <FlashList
-        data={matchingGroups}
+      {searchField && <View className="px-4 pb-3">{searchField}</View>}
+      <VirtualList
+        data={matches}
         keyExtractor={(group) => group.id}
         renderItem={({ item }) => (
           <GroupCard group={item} isVisible={visibleGroupIds.includes(item.id)} />
         )}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={isSearching ? null : <ListHeader isHouseVisible={isHouseVisible} />}
-        ListEmptyComponent={isSearching ? <NoMatches query={query} /> : <NoGroups />}
+        ListEmptyComponent={noMatchesMessage ?? <NoGroups />}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onViewableItemsChanged={updateVisibleGroups}
         onScroll={({ nativeEvent }) =>
           setIsHouseVisible(nativeEvent.contentOffset.y < HOUSE_HIDDEN_OFFSET)

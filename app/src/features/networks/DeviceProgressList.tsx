@@ -1,19 +1,16 @@
 import type { Device } from '@eavelight/api';
-import { filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
   Divider,
   LIST_CONTENT_STYLE,
-  NoMatches,
-  SEARCH_THRESHOLD,
-  SearchField,
   StatusDot,
   Text,
   type Tone,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import { DeviceAvatar } from '../devices/DeviceAvatar';
 
@@ -50,30 +47,25 @@ export function DeviceProgressList({
   rows: readonly DeviceProgressRow[];
 }): ReactElement {
   const { t } = useTranslation('devices');
-  const [query, setQuery] = useState('');
-  const isSearching = query !== '';
-  const namedRows = useMemo(
-    () => (isSearching ? rows.map((row) => ({ ...row, name: row.device.name })) : null),
-    [rows, isSearching],
+  const namedRows = useMemo(() => rows.map((row) => ({ ...row, name: row.device.name })), [rows]);
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(
+    namedRows,
+    t('list.search'),
   );
   return (
-    <FlashList
-      data={namedRows ? filterByName(namedRows, query) : rows}
+    <VirtualList
+      data={matches}
       keyExtractor={({ device }) => device.id}
       renderItem={renderRow}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <View className="gap-3 pb-2">
-          {header}
-          {(rows.length > SEARCH_THRESHOLD || isSearching) && (
-            <SearchField label={t('list.search')} value={query} onChangeText={setQuery} />
-          )}
+          {!isSearching && header}
+          {searchField}
         </View>
       }
-      ListEmptyComponent={isSearching ? <NoMatches query={query} /> : null}
-      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={noMatchesMessage}
       contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

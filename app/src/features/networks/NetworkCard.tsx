@@ -1,27 +1,31 @@
 import type { Network } from '@eavelight/api';
-import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
+import { LARGE_NETWORK_DEVICE_COUNT } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Card, House, Text } from '../../components';
+import { Badge, Card, Text, useIsLargeText } from '../../components';
 import { useNetworkPath } from '../../control';
 import { describeNetwork } from './describeNetwork';
 import { PATH_APPEARANCE } from './pathAppearance';
 import { NetworkPhoto, NetworkThumbnail } from '../photo/NetworkPhoto';
+import { NetworkHouse } from './NetworkHouse';
 
 interface NetworkCardProps {
   network: Network;
-  hasPicture: boolean;
+  isCompact: boolean;
 }
 
-export function NetworkCard({ network, hasPicture }: NetworkCardProps): ReactElement {
+export function NetworkCard({ network, isCompact }: NetworkCardProps): ReactElement {
   const { t } = useTranslation('networks');
   const navigation = useNavigation();
   const controlPath = useNetworkPath(network);
-  const hasDevices = network.deviceCount > 0;
-  const path = hasDevices ? controlPath : 'empty';
+  const path = network.deviceCount > 0 ? controlPath : 'empty';
+  // As on Home, a house does not represent a large site.
+  const hasPicture = !isCompact && network.deviceCount <= LARGE_NETWORK_DEVICE_COUNT;
+  const isLargeText = useIsLargeText();
+  const badge = <Badge label={t(`paths.${path}`)} {...PATH_APPEARANCE[path]} />;
   return (
     <Pressable
       role="button"
@@ -31,7 +35,7 @@ export function NetworkCard({ network, hasPicture }: NetworkCardProps): ReactEle
       <Card isPadded={false}>
         {hasPicture && (
           <View>
-            <House state={{ ...DEFAULT_LIGHT_STATE, on: hasDevices }} />
+            <NetworkHouse network={network} />
             <NetworkPhoto network={network} />
           </View>
         )}
@@ -44,8 +48,9 @@ export function NetworkCard({ network, hasPicture }: NetworkCardProps): ReactEle
             <Text variant="secondary" color="muted">
               {describeNetwork(network)}
             </Text>
+            {isLargeText && <View className="items-start pt-1.5">{badge}</View>}
           </View>
-          <Badge label={t(`paths.${path}`)} {...PATH_APPEARANCE[path]} />
+          {!isLargeText && badge}
         </View>
       </Card>
     </Pressable>

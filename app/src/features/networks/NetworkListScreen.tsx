@@ -1,7 +1,6 @@
-import { DEFAULT_LIGHT_STATE, filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
+import { DEFAULT_LIGHT_STATE } from '@eavelight/core';
 import { getCalendars } from 'expo-localization';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,14 +13,13 @@ import {
   House,
   IconButton,
   LoadingState,
-  NoMatches,
   promptForName,
   runWithErrorToast,
   Screen,
-  SEARCH_THRESHOLD,
-  SearchField,
   TitleHeader,
   usePullToRefresh,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useSyncEngine, useSyncState } from '../../sync';
@@ -59,26 +57,17 @@ function NetworkList(): ReactElement {
   const { t } = useTranslation('networks');
   const engine = useSyncEngine();
   const networks = useSyncState((state) => state.networks);
-  const [query, setQuery] = useState('');
+  const { matches, searchField, noMatchesMessage } = useSearch(networks, t('search'));
   const refreshProps = usePullToRefresh(() => engine.synchronize());
-  const isLong = networks.length > SEARCH_THRESHOLD;
-
   return (
     <>
-      {isLong && (
-        <View className="px-4 pb-3">
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-        </View>
-      )}
-      <FlashList
-        data={isLong ? filterByName(networks, query) : networks}
+      {searchField && <View className="px-4 pb-3">{searchField}</View>}
+      <VirtualList
+        data={matches}
         keyExtractor={(network) => network.id}
-        renderItem={({ item }) => <NetworkCard network={item} hasPicture={!isLong} />}
+        renderItem={({ item }) => <NetworkCard network={item} isCompact={searchField !== null} />}
         ItemSeparatorComponent={CardGap}
-        ListEmptyComponent={<NoMatches query={query} />}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={noMatchesMessage}
         {...refreshProps}
       />
     </>

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, openTab, pressButton, renderApp } from '../../../../test/app';
+import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../../test/app';
 
 async function renameNetwork(name) {
   await openTab('Settings');
@@ -33,4 +33,17 @@ test('a rejected edit is explained and can be retried', async () => {
   await pressButton('Try again');
 
   await waitFor(() => expect(app.getRecords().network.name).toBe('Main House'));
+});
+
+test('several rejected edits are dismissed at once', async () => {
+  const app = await renderApp();
+  app.server.setFaultInjector(({ method }) => (method === 'PATCH' ? 'not_allowed' : null));
+  await renameNetwork('Main House');
+  await screen.findAllByLabelText('1 change not saved');
+  await pressControl('switch', 'A schedule fails');
+  await pressButton('2 changes not saved');
+
+  await pressButton('Dismiss all 2');
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });

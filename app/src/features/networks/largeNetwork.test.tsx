@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { openURL } from 'expo-linking';
 
-import { fillField, openTab, pressButton, renderApp } from '../../../../test/app';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  waitForTextRemoval,
+} from '../../../../test/app';
 import { buildDevice, buildGroup } from '../../../../test/factories';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
@@ -53,4 +59,18 @@ test('a search in a long device order keeps each position', async () => {
 
   expect(await screen.findByText('Lamp 187')).toBeOnTheScreen();
   expect(screen.getByText('187')).toBeOnTheScreen();
+});
+
+test('a list in a sheet reopens without its last query', async () => {
+  await renderLargeNetwork(9);
+  await pressButton('Open Street');
+  await pressButton('Show all 9');
+  await fillField('Search devices', 'gazebo');
+  await screen.findByText(/gazebo/);
+  await pressButton('Close');
+  await waitForTextRemoval(/gazebo/);
+
+  await pressButton('Show all 9');
+
+  expect(await screen.findByLabelText('Search devices')).toHaveDisplayValue('');
 });

@@ -1,5 +1,4 @@
 import type { Notification } from '@eavelight/api';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,8 @@ import {
   Screen,
   StaleDataBanner,
   usePullToRefresh,
+  useSearch,
+  VirtualList,
 } from '../../components';
 import { useApi, useSyncState } from '../../sync';
 import { NotificationCard } from './NotificationCard';
@@ -56,6 +57,11 @@ export function NotificationsScreen(): ReactElement {
   const query = useNotifications();
   const markedIds = useMarkAsRead(query.data);
   const refreshProps = usePullToRefresh(query.refetch);
+  const entries = (query.data ?? []).map((notification) => ({
+    ...notification,
+    name: [notification.networkName, notification.title, notification.body].join(' '),
+  }));
+  const { matches, searchField, noMatchesMessage } = useSearch(entries, t('search'));
   const header = <BarHeader title={t('title')} />;
 
   if (!query.data?.length) {
@@ -80,9 +86,10 @@ export function NotificationsScreen(): ReactElement {
           <StaleDataBanner query={query} />
         </View>
       )}
-      <FlashList
+      {searchField && <View className="px-4 pb-3">{searchField}</View>}
+      <VirtualList
         {...refreshProps}
-        data={query.data}
+        data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <NotificationCard
@@ -91,8 +98,8 @@ export function NotificationsScreen(): ReactElement {
           />
         )}
         ItemSeparatorComponent={CardGap}
+        ListEmptyComponent={noMatchesMessage}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { createFakePushGateway } from '../../../../dev/services/fakePushGateway';
 import {
+  fillField,
   openSettingsRow,
   openTab,
   pressButton,
@@ -72,4 +74,20 @@ test('a toggle that is changed offline uploads later', async () => {
       gatewayOffline: false,
     }),
   );
+});
+
+test('a long list can be searched by network', async () => {
+  const pushGateway = createFakePushGateway();
+  const { getRecords } = await renderApp({ services: { pushGateway } });
+  await openSettingsRow('Notifications');
+  await screen.findByText('No notifications');
+  for (const index of range(9))
+    pushGateway.emitNotification('gatewayOffline', {
+      ...getRecords().network,
+      name: `Site ${index}`,
+    });
+
+  await fillField('Search notifications', 'site 7');
+
+  await waitFor(() => expect(screen.getAllByText(/^Site \d$/)).toHaveLength(1));
 });

@@ -1,5 +1,6 @@
 export const notificationsStrings = {
   title: 'Notifications',
+  search: 'Search notifications',
   unreadLabel: 'Notifications, {{count}} unread',
   toast: '{{networkName}}: {{title}}',
   missed: 'You have {{count}} new notifications.',

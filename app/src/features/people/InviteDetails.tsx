@@ -7,6 +7,7 @@ import {
   CodeDisplay,
   confirmAction,
   copyText,
+  FieldRow,
   runWithErrorToast,
   showToast,
   useAsyncAction,
@@ -37,21 +38,19 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactElement {
   return (
     <View className="gap-3">
       <CodeDisplay code={invite.inviteCode} caption={t('validity', { duration })} />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <Button
           variant="secondary"
           icon="copy-outline"
-          className="flex-1"
           label={t('copy')}
           onPress={() => runWithErrorToast(() => copyText(code))}
         />
         <Button
           icon="share-outline"
-          className="flex-1"
           label={t('share')}
           onPress={() => runWithErrorToast(() => Share.share({ message }))}
         />
-      </View>
+      </FieldRow>
       <Button
         variant="link"
         className="-my-1.5"

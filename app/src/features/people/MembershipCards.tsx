@@ -9,17 +9,9 @@ import { useSyncState } from '../../sync';
 import { TruncatedList } from '../groups/TruncatedList';
 import { describeInvite } from './describeInvite';
 import type { Invite, Member } from './useMemberships';
+import { getInitials } from '@eavelight/core/text';
 
 const ROLE_TONES: Record<Role, Tone> = { owner: 'info', installer: 'warning', member: 'success' };
-
-function getInitials(name: string): string {
-  const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
-  return words
-    .slice(0, 2)
-    .map(([initial]) => initial)
-    .join('')
-    .toUpperCase();
-}
 
 function MemberAvatar({ member }: { member: Member }): ReactElement {
   const { fillClass, color } = TONES[ROLE_TONES[member.role]];

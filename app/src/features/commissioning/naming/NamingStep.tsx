@@ -1,9 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarHeader, Button, Card, CardGap, promptForName, Screen, Text } from '../../../components';
+import {
+  BarHeader,
+  Button,
+  Card,
+  CardGap,
+  promptForName,
+  Screen,
+  Text,
+  useSearch,
+  VirtualList,
+} from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { useRecords } from '../../../sync';
 import { GroupField } from '../../devices/GroupField';
@@ -50,6 +60,7 @@ export function NamingStep({
     groupForm.groupName || t('defaultBaseName'),
     existingNames,
   );
+  const { matches, searchField, noMatchesMessage } = useSearch(drafts, t('naming.search'));
   useBackOverride(true, onBack);
 
   async function renameDraft(draft: DeviceDraft): Promise<void> {
@@ -76,9 +87,9 @@ export function NamingStep({
       }
     >
       <KeepAwake />
-      <FlashList
+      <VirtualList
         ref={listRef}
-        data={drafts}
+        data={matches}
         keyExtractor={({ uuid }) => uuid}
         renderItem={({ item }) => (
           <DraftCard
@@ -102,11 +113,10 @@ export function NamingStep({
                 {t('naming.namesHint')}
               </Text>
             </View>
+            {searchField && <View className="pb-3">{searchField}</View>}
           </>
         }
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={noMatchesMessage}
       />
       {codeDraft && (
         <SetupCodeSheet

@@ -5,7 +5,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, House, ProgressBar, Text, useAnnouncement } from '../../../components';
+import {
+  Card,
+  House,
+  MAX_BAR_FONT_SCALE,
+  ProgressBar,
+  Text,
+  useAnnouncement,
+} from '../../../components';
 import { isJobDone, STAGE_PROGRESS } from './jobs';
 
 const ILLUSTRATION_STATE = { ...DEFAULT_LIGHT_STATE, on: true };
@@ -25,7 +32,12 @@ export function BatchProgress({
     <Card>
       <View accessible aria-live="polite" className="items-center gap-0.5">
         <Text variant="display">{t('count', { doneCount, totalCount: jobs.length })}</Text>
-        <Text variant="secondary" color="muted" className="text-center">
+        <Text
+          variant="secondary"
+          color="muted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="text-center"
+        >
           {message}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Button, Card, Icon, ListRow, ProgressBar } from '../../../components';
+import { Button, Card, Icon, ListRow, ProgressBar, useIsLargeText } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { useRecords, useSyncState } from '../../../sync';
 import { useTheme } from '../../../theme';
@@ -55,16 +55,21 @@ export const JobCard = memo(function JobCard(props: JobCardProps) {
     job.deviceId ? records.devices[job.deviceId]?.kind : undefined,
   );
   const isOnline = useSyncState((state) => state.isOnline);
+  const isLargeText = useIsLargeText();
   const hasError = job.stage === 'failed';
   const failure = job.failure === 'noAddresses' && isOnline ? 'noAddressesOnline' : job.failure;
+  const accessory = <JobAccessory {...props} />;
   return (
     <Card hasError={hasError}>
       <ListRow
-        leading={<DeviceAvatar kind={kind} isOnline={isJobDone(job)} hasError={hasError} />}
+        leading={
+          !isLargeText && <DeviceAvatar kind={kind} isOnline={isJobDone(job)} hasError={hasError} />
+        }
         title={job.name}
         subtitle={failure ? t(`failures.${failure}`) : t(`stages.${job.stage}`)}
-        trailing={<JobAccessory {...props} />}
+        trailing={!(isLargeText && hasError) && accessory}
       />
+      {isLargeText && hasError && accessory}
       {isJobActive(job) && (
         <ProgressBar
           label={t('jobLabel', { name: job.name })}

@@ -1,11 +1,19 @@
 import type { CommissioningJob } from '@eavelight/controller';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, BarHeader, CardGap, confirmAction, Screen } from '../../../components';
+import {
+  Banner,
+  BarHeader,
+  CardGap,
+  confirmAction,
+  Screen,
+  useSearch,
+  VirtualList,
+} from '../../../components';
 import { useBackOverride } from '../../devices/useBackOverride';
 import { KeepAwake } from '../KeepAwake';
 import { SetupCodeSheet } from '../SetupCodeSheet';
@@ -39,16 +47,17 @@ export function ProgressStep({
   const listRef = useRef<FlashListRef<CommissioningJob>>(null);
   const hasUserScrolledRef = useRef(false);
   const [codeJob, setCodeJob] = useState<CommissioningJob | null>(null);
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(jobs, t('search'));
   const isComplete = jobs.every(isJobDone);
 
   // The list follows the active job, and ends on the first job that needs the user.
-  const focusedIndex = jobs.findIndex(isRunning ? isJobActive : (job) => !isJobDone(job));
+  const focusedIndex = matches.findIndex(isRunning ? isJobActive : (job) => !isJobDone(job));
   useEffect(() => {
-    if (isComplete) listRef.current?.scrollToTop();
+    if (isComplete || isSearching) listRef.current?.scrollToTop();
     else if (focusedIndex >= 0 && !(isRunning && hasUserScrolledRef.current)) {
       void listRef.current?.scrollToIndex({ index: Math.max(0, focusedIndex - 1), animated: true });
     }
-  }, [focusedIndex, isComplete, isRunning]);
+  }, [focusedIndex, isComplete, isRunning, isSearching]);
 
   useEffect(() => {
     if (isRunning) return;
@@ -75,7 +84,7 @@ export function ProgressStep({
       footer={<BatchActions {...actionProps} />}
     >
       {isRunning && <KeepAwake />}
-      {!isComplete && (
+      {!isComplete && !isSearching && (
         <View className="gap-3 px-4 pb-3">
           {blocker && (
             <Banner icon={blocker.icon} message={blocker.title} action={blocker.action} />
@@ -83,21 +92,23 @@ export function ProgressStep({
           <BatchProgress jobs={jobs} isRunning={isRunning} />
         </View>
       )}
-      <FlashList
+      {searchField && <View className="px-4 pb-3">{searchField}</View>}
+      <VirtualList
         ref={listRef}
-        data={jobs}
+        data={matches}
         keyExtractor={({ uuid }) => uuid}
         renderItem={({ item }) => (
           <JobCard job={item} onBlink={blink} onRetry={retry} onEnterCode={setCodeJob} />
         )}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
-          isComplete ? <BatchSuccess deviceCount={jobs.length}>{nextStep}</BatchSuccess> : null
+          isComplete && !isSearching ? (
+            <BatchSuccess deviceCount={jobs.length}>{nextStep}</BatchSuccess>
+          ) : null
         }
+        ListEmptyComponent={noMatchesMessage}
         ListFooterComponent={isComplete ? finishedNotice : null}
         ListFooterComponentStyle={{ paddingTop: 12 }}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScrollBeginDrag={() => {
           hasUserScrolledRef.current = true;
         }}

@@ -1,7 +1,5 @@
-import { filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
 import { difference, union, xor } from 'es-toolkit';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,11 +8,11 @@ import {
   Button,
   CardGap,
   ListRow,
-  NoMatches,
   playSelectionHaptic,
   Screen,
-  SEARCH_THRESHOLD,
-  SearchField,
+  useIsLargeText,
+  useSearch,
+  VirtualList,
 } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { SelectionBar } from '../../devices/SelectionBar';
@@ -48,8 +46,11 @@ export function ScanStep({
   onSubmit,
 }: ScanStepProps): ReactElement {
   const { t } = useTranslation('commissioning');
-  const [query, setQuery] = useState('');
-  const matches = filterByName(candidates, query);
+  const isLargeText = useIsLargeText();
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(
+    candidates,
+    t('scan.search'),
+  );
   const header = <BarHeader title={title} />;
 
   function toggleCandidate(candidate: Candidate): void {
@@ -72,27 +73,7 @@ export function ScanStep({
       footer={<Button label={submitLabel} isDisabled={selected.length === 0} onPress={onSubmit} />}
     >
       <KeepAwake />
-      <View className={`gap-2 px-4 ${isMultiple ? 'pb-1' : 'pb-3'}`}>
-        <ListRow
-          leading={<ScanIndicator size={60} />}
-          title={t('scan.found', { count: candidates.length })}
-          subtitle={hint}
-        />
-        {(candidates.length > SEARCH_THRESHOLD || query !== '') && (
-          <SearchField label={t('scan.search')} value={query} onChangeText={setQuery} />
-        )}
-      </View>
-      {isMultiple && (
-        <SelectionBar
-          selectedCount={selected.length}
-          selectableCount={matches.length}
-          areAllSelected={difference(matches, selected).length === 0}
-          onChange={(areAllSelected) =>
-            setSelected(areAllSelected ? union(selected, matches) : difference(selected, matches))
-          }
-        />
-      )}
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={({ uuid }) => uuid}
         renderItem={({ item }) => (
@@ -105,10 +86,33 @@ export function ScanStep({
           />
         )}
         ItemSeparatorComponent={CardGap}
-        ListEmptyComponent={<NoMatches query={query} />}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View className={`gap-1 ${isMultiple ? '' : 'pb-3'}`}>
+            {!isSearching && (
+              <View className="pb-1">
+                <ListRow
+                  leading={!isLargeText && <ScanIndicator size={60} />}
+                  title={t('scan.found', { count: candidates.length })}
+                  subtitle={hint}
+                />
+              </View>
+            )}
+            {searchField}
+            {isMultiple && (
+              <SelectionBar
+                selectedCount={selected.length}
+                selectableCount={matches.length}
+                areAllSelected={difference(matches, selected).length === 0}
+                onChange={(areAllSelected) =>
+                  setSelected(
+                    areAllSelected ? union(selected, matches) : difference(selected, matches),
+                  )
+                }
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={noMatchesMessage}
       />
     </Screen>
   );

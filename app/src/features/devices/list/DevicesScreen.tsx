@@ -1,10 +1,19 @@
 import type { Device } from '@eavelight/api';
 import { type DeviceFilter, EMPTY_FILTER } from '@eavelight/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { BarHeader, Button, Divider, EmptyState, Screen, useSheet } from '../../../components';
+import {
+  BarHeader,
+  Button,
+  Divider,
+  EmptyState,
+  Screen,
+  useSheet,
+  VirtualList,
+} from '../../../components';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { useGetDeviceStatus } from '../deviceStatus';
 import { SelectionBar } from '../SelectionBar';
@@ -90,14 +99,16 @@ export function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>): Re
     >
       <FilterBar filter={filter} devicesByStatus={devicesByStatus} onChange={updateFilter} />
       {selectedIds && (
-        <SelectionBar
-          selectedCount={selectedIds.size}
-          selectableCount={selectableIds.length}
-          areAllSelected={selectableIds.every((id) => selectedIds.has(id))}
-          onChange={(isSelected) => setDevicesSelected(selectableIds, isSelected)}
-        />
+        <View className="px-4">
+          <SelectionBar
+            selectedCount={selectedIds.size}
+            selectableCount={selectableIds.length}
+            areAllSelected={selectableIds.every((id) => selectedIds.has(id))}
+            onChange={(isSelected) => setDevicesSelected(selectableIds, isSelected)}
+          />
+        </View>
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={matches}
         keyExtractor={({ id }) => id}
@@ -124,9 +135,6 @@ export function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>): Re
             />
           </EmptyState>
         }
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {selectedIds && (
         <MoveSheet

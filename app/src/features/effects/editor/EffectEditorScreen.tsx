@@ -5,12 +5,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Banner,
   BarHeader,
   Button,
+  FieldRow,
   IconButton,
   LedRow,
   PickerField,
@@ -103,7 +103,7 @@ export function EffectEditorScreen({
         isLive={livePreview.isEnabled}
         onLiveChange={livePreview.setIsEnabled}
       />
-      <View className="flex-row items-start gap-2.5">
+      <FieldRow>
         <Controller
           control={control}
           name="name"
@@ -118,25 +118,23 @@ export function EffectEditorScreen({
               error={fieldState.error?.message}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
-              className="flex-[3]"
             />
           )}
         />
-        <View className="flex-[2]">
-          <Controller
-            control={control}
-            name="pattern"
-            render={({ field }) => (
-              <PickerField
-                label={t('editor.pattern')}
-                options={EFFECT_PATTERNS.map((value) => ({ value, label: t(`patterns.${value}`) }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        </View>
-      </View>
+
+        <Controller
+          control={control}
+          name="pattern"
+          render={({ field }) => (
+            <PickerField
+              label={t('editor.pattern')}
+              options={EFFECT_PATTERNS.map((value) => ({ value, label: t(`patterns.${value}`) }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </FieldRow>
       {effect.pattern === 'strobe' && <Banner message={t('editor.strobeWarning')} />}
       <Controller
         control={control}

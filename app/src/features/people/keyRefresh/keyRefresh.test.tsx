@@ -55,3 +55,14 @@ test('going on without a device secures the rest and keeps a warning', async () 
   expect(screen.getByLabelText('Light 2, Left for later')).toBeOnTheScreen();
   expect(app.getRecords().network.keyRefresh).toBeNull();
 });
+
+test('a long list of devices can be searched', async () => {
+  const app = await renderApp({ layout: buildRooflineLayout(9), central: { isInRange: false } });
+  removeMember(app);
+  await openSettingsRow('Show each device');
+
+  await fillField('Search devices', '7');
+
+  await waitFor(() => expect(screen.getAllByLabelText(/^Light \d, /)).toHaveLength(1));
+  expect(screen.getByLabelText(/^Light 7, /)).toBeOnTheScreen();
+});

@@ -53,6 +53,8 @@ const actions = {
 export const activityStrings = {
   title: 'Activity',
   sentence: '{{actor}} {{action}}',
+  search: 'Search activity',
+  searchOlder: 'Search older activity',
   today: 'Today',
   yesterday: 'Yesterday',
   emptyTitle: 'No activity yet',
