@@ -16,6 +16,7 @@ class GroupRow(SyncedRow):
         CheckConstraint("kind = 'group' OR device_ids = '{}'", name="zone_has_no_devices"),
         CheckConstraint("kind = 'zone' OR group_ids = '{}'", name="group_has_no_groups"),
         UniqueConstraint("mesh_group_address", "network_id"),
+        UniqueConstraint("name", "network_id"),
     )
 
     name: Mapped[str]

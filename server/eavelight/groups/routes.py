@@ -25,6 +25,7 @@ def list_groups(access: NetworkAccess) -> GroupList:
 @blueprint.input(GroupCreate, arg_name="body")
 @blueprint.output({}, status_code=204)
 def create_group(access: NetworkAccess, body: GroupCreate) -> None:
+    """Create a group or zone. A name that is in use gets a number, as in "Porch 2"."""
     service.create_groups(access, [body])
 
 
@@ -33,6 +34,7 @@ def create_group(access: NetworkAccess, body: GroupCreate) -> None:
 @blueprint.input(GroupUpdate, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_group(access: NetworkAccess, group_id: UUID, body: GroupUpdate) -> None:
+    """Change the name or members. A name that is in use gets a number, as in "Porch 2"."""
     service.update_group(access, group_id, body)
 
 

@@ -19,6 +19,7 @@ from eavelight.devices.models import DeviceRow
 from eavelight.devices.schemas import DeviceKind
 from eavelight.errors.exceptions import InvalidFieldsError
 from eavelight.groups.models import GroupRow
+from eavelight.groups.names import choose_distinct_names
 from eavelight.groups.schemas import Group, GroupCreate, GroupKind, GroupUpdate
 from eavelight.limits import MAX_GROUP_COUNT
 from eavelight.networks.models import NetworkRow
@@ -35,6 +36,7 @@ def create_groups(access: NetworkAccess, creations: list[GroupCreate]) -> None:
         return
 
     addresses = assign_group_addresses(network, creations)
+    names = choose_distinct_names(network, {creation.id: creation.name for creation in creations})
     valid_device_ids = find_active_device_ids(
         network, chain.from_iterable(creation.device_ids for creation in creations)
     )
@@ -45,7 +47,7 @@ def create_groups(access: NetworkAccess, creations: list[GroupCreate]) -> None:
         Group(
             id=creation.id,
             network_id=network.id,
-            name=creation.name,
+            name=names[creation.id],
             kind=creation.kind,
             mesh_group_address=addresses[creation.id],
             device_ids=filter_ids(creation.device_ids, valid_device_ids),
@@ -76,7 +78,7 @@ def update_group(access: NetworkAccess, group_id: UUID, update: GroupUpdate) -> 
     network = access.network
     group = group_repository.get_by_id(network, group_id)
     if update.name is not MISSING and update.name != group.name:
-        group.name = update.name
+        group.name = choose_distinct_names(network, {group_id: update.name})[group_id]
         record_activity(access, ActivityAction.GROUP_RENAMED, [group.name])
 
     previous_members = (group.device_ids, group.group_ids)

@@ -1,7 +1,6 @@
 """Turns a webhook's body into a command for the gateway."""
 
 import time
-import unicodedata
 from uuid import UUID
 
 from pydantic import MISSING
@@ -19,6 +18,7 @@ from eavelight.database.session import db
 from eavelight.errors.exceptions import ApiError, InvalidFieldsError
 from eavelight.errors.schemas import ErrorCode
 from eavelight.groups.models import GroupRow
+from eavelight.groups.names import fold_name
 from eavelight.hooks.authentication import HookAccess
 from eavelight.hooks.schemas import HookAction, IftttHookRequest
 from eavelight.light_state import LightStateChange
@@ -76,9 +76,3 @@ def resolve_name(
         )
         raise ApiError(ErrorCode.AMBIGUOUS_NAME, message)
     return matches[0]
-
-
-def fold_name(name: str) -> str:
-    """Ignore letter case, and the typographic apostrophe that phone keyboards insert."""
-    folded_name = unicodedata.normalize("NFKC", name).casefold()
-    return folded_name.replace("\N{RIGHT SINGLE QUOTATION MARK}", "'")

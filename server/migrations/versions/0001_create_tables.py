@@ -316,6 +316,7 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "mesh_group_address", "network_id", name=op.f("uq_groups_mesh_group_address_network_id")
         ),
+        sa.UniqueConstraint("name", "network_id", name=op.f("uq_groups_name_network_id")),
     )
     op.create_index(
         op.f("ix_groups_network_id_revision_id"),

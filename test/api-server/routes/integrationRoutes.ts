@@ -6,6 +6,7 @@ import { without } from 'es-toolkit';
 
 import { createFieldError, RouteError } from '../errors';
 import type { HostedNetwork } from '../hostedNetwork';
+import { foldName } from '../names';
 import type { NetworkContext, RouteTable } from '../routeTable';
 import type { ServerState } from '../serverState';
 import { relayCommand } from './gatewayRoutes';
@@ -45,7 +46,7 @@ function resolveName<Named extends { id: string; name: string }>(
   text: string,
 ): Named {
   const [match, otherMatch] = records.filter(({ id, name }) =>
-    [id, name.toLowerCase()].includes(text.trim().toLowerCase()),
+    [id, foldName(name)].includes(foldName(text)),
   );
   if (!match) throw new RouteError('unknown_name');
   if (otherMatch) throw new RouteError('ambiguous_name');

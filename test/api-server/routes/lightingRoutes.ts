@@ -4,6 +4,7 @@ import { getGroupScenes, LIMITS } from '@eavelight/core';
 import { isEffectNewer } from '../../../app/src/sync/edits/apply/effectEdits';
 import { RouteError } from '../errors';
 import type { HostedNetwork } from '../hostedNetwork';
+import { foldName } from '../names';
 import type { RouteTable } from '../routeTable';
 import { recordActivity } from './activityRoutes';
 
@@ -21,6 +22,18 @@ function checkScheduleNotDeleted(hosted: HostedNetwork, scheduleId: string): voi
     throw new RouteError('record_deleted');
 }
 
+/** Returns `requestedName`, with the lowest unused number from 2 if another group has that name. */
+function chooseDistinctName(hosted: HostedNetwork, groupId: string, requestedName: string): string {
+  const otherGroups = Object.values(hosted.records.groups).filter(({ id }) => id !== groupId);
+  const usedKeys = new Set(otherGroups.map(({ name }) => foldName(name)));
+  let name = requestedName;
+  for (let number = 2; usedKeys.has(foldName(name)); number++) {
+    const suffix = ` ${number}`;
+    name = requestedName.slice(0, LIMITS.nameLength - suffix.length).trimEnd() + suffix;
+  }
+  return name;
+}
+
 function addGroupRoutes(table: RouteTable): void {
   table.addNetworkRoute('get', '/groups', 'control', ({ hosted }) => ({
     groups: Object.values(hosted.records.groups),
@@ -32,8 +45,9 @@ function addGroupRoutes(table: RouteTable): void {
       (other) => other.id !== group.id && other.meshGroupAddress === meshGroupAddress,
     );
     if (isAddressUsed) throw new RouteError('address_conflict');
-    hosted.applyEdit({ kind: 'createGroup', group: { ...group, meshGroupAddress } });
-    recordActivity({ hosted, user }, 'groupCreated', group.name);
+    const name = chooseDistinctName(hosted, group.id, group.name);
+    hosted.applyEdit({ kind: 'createGroup', group: { ...group, name, meshGroupAddress } });
+    recordActivity({ hosted, user }, 'groupCreated', name);
   });
   table.addNetworkRoute(
     'patch',
@@ -42,7 +56,9 @@ function addGroupRoutes(table: RouteTable): void {
     ({ getParameter, hosted, readBody }) => {
       const groupId = getParameter('id');
       hosted.checkExists('groups', groupId);
-      hosted.applyEdit({ kind: 'updateGroup', groupId, changes: readBody('GroupUpdate') });
+      const changes = readBody('GroupUpdate');
+      changes.name &&= chooseDistinctName(hosted, groupId, changes.name);
+      hosted.applyEdit({ kind: 'updateGroup', groupId, changes });
     },
   );
   table.addNetworkRoute('delete', '/groups/:id', 'commission', ({ getParameter, hosted }) => {
