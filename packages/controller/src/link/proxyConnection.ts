@@ -10,12 +10,12 @@ import {
 
 import { getBackoffMs, waitForValue, type WaitOptions, waitUntil } from '../async';
 import { hasEntries } from '../collections';
+import type { ControllerKind } from '../context';
 import type { ControllerHost } from '../host';
 import type { MeshLink, MessageOptions, ResponseDecoder } from './meshLink';
 import type { NetworkCredentials } from './networkCredentials';
 import { ProxySelector } from './proxySelector';
 import type { Scanner } from './scanner';
-import type { ControllerKind } from '../context';
 
 const INITIAL_RECONNECTION_DELAY_MS = 500;
 const MAX_RECONNECTION_DELAY_MS = 15_000;
@@ -183,24 +183,27 @@ export class ProxyConnection implements MeshLink {
     localNode: LocalNode,
     signal: AbortSignal,
   ): Promise<void> {
-    if (!client.isConnected) return;
     const { credentials } = this.options;
+    const isUsable = (): boolean =>
+      this.canConnect() && credentials.findCurrentGeneration(client.proxyKeySet) !== undefined;
+    // The keys can change while the connection is being opened.
+    if (!client.isConnected || !isUsable()) return client.disconnect();
+    const adoptProxyKeys = (): void => credentials.adoptProxyKeys(client.proxyKeySet);
     const connectionEnd = waitForValue(
       (resolve) => {
         const subscriptions = [
           localNode.subscribe((message) => this.messages.emit(message)),
           client.subscribeToDisconnect(resolve),
+          client.subscribeToBeacons(adoptProxyKeys),
           this.subscribeToPrerequisites(() => {
-            const hasMissedKeyRefresh =
-              credentials.findCurrentGeneration(client.proxyKeySet) === undefined;
-            if (!this.canConnect() || hasMissedKeyRefresh) resolve(null);
+            if (!isUsable()) resolve(null);
           }),
         ];
         return () => subscriptions.forEach((unsubscribe) => unsubscribe());
       },
       { signal },
     );
-    credentials.adoptProxyKeys(client.proxyKeySet);
+    adoptProxyKeys();
     this.client = client;
     this.connectionChanges.emit(true);
     await connectionEnd;

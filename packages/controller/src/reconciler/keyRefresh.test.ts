@@ -93,6 +93,22 @@ describe('Key Refresh', () => {
     expect(network.simulator.listDevices().every(({ output }) => output.isOn)).toBe(true);
   });
 
+  it('leaves a connected phone in control whose records stop at phase 1', async () => {
+    const network = createNetwork();
+    network.backend.startKeyRefresh();
+    const stalePhone = await network.connectController({
+      name: 'stale phone',
+      hasDeviceKeys: false,
+      backend: new MemoryBackend(network.backend.records, network.backend.keys, 0),
+    });
+    network.startController();
+    await waitForRefresh(network);
+
+    await stalePhone.setState('Front', { on: true });
+
+    expect(network.getOutput('B').isOn).toBe(true);
+  });
+
   it('waits for an unpowered device while the others stay controllable', async () => {
     const network = createNetwork();
     const phone = await network.connectController();

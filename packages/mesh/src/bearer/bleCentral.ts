@@ -46,7 +46,7 @@ export interface GattConnection {
   readonly mtu: number;
   /** Writes without response to Data In. The caller serializes writes and applies a timeout. */
   write(value: Uint8Array): Promise<void>;
-  /** Never rejects. */
+  /** Always resolves, within seconds: reconnecting and commissioning wait for it. */
   disconnect(): Promise<void>;
 }
 

@@ -87,14 +87,6 @@ export class LocalNode {
     return this.messages.subscribe(listener);
   }
 
-  /** True for the Network ID of any receive key. */
-  matchesNetwork(advertisement: MeshAdvertisement): boolean {
-    if (advertisement.type !== 'networkId') return false;
-    return this.keyStore.networkKeys.some(({ networkId }) =>
-      equalBytes(networkId, advertisement.networkId),
-    );
-  }
-
   /** True for the Node Identity of `address` under any receive key. */
   matchesNode(advertisement: MeshAdvertisement, address: number): boolean {
     if (advertisement.type !== 'nodeIdentity') return false;

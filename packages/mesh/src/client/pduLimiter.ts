@@ -64,6 +64,11 @@ export class PduLimiter {
       : Math.max(1, Math.ceil(expiryTime - performance.now()));
   }
 
+  /** The time that a new interactive PDU would wait, behind those that are already waiting. */
+  getInteractiveWaitMs(): number {
+    return this.getWaitMs('interactive', this.waiters.interactive.size + 1);
+  }
+
   /**
    * Pauses background PDUs and withholds `reservedPduCount` from the drag's intermediate values,
    * until the returned function is called.

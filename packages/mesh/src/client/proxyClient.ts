@@ -28,19 +28,12 @@ export interface SendOptions {
   keySet?: KeySet;
 }
 
-interface ResponseOptions<T> extends SendOptions {
+export interface RequestOptions<T> extends SendOptions {
   /** Returns the decoded response, or null if `message` is not the response. */
   matchResponse: (message: AccessMessage) => T | null;
   /** Measured from the end of each transmission. */
   timeoutMs?: number;
-}
-
-export interface RequestOptions<T> extends ResponseOptions<T> {
   attemptCount?: number;
-}
-
-export interface CollectOptions<T> extends ResponseOptions<T> {
-  expectedSources: readonly number[];
 }
 
 /** Resolves after the proxy has sent an authentic beacon and confirmed an empty reject list. */
@@ -87,6 +80,11 @@ export class ProxyClient {
     return this.failures.subscribe(listener);
   }
 
+  /** Each authentic beacon can change `proxyKeySet`. Returns the unsubscribe function. */
+  subscribeToBeacons(listener: () => void): () => void {
+    return this.link.beacons.subscribe(listener);
+  }
+
   /** Never rejects. */
   disconnect(): Promise<void> {
     const disconnection = this.link.bearer.close();
@@ -117,16 +115,6 @@ export class ProxyClient {
     );
   }
 
-  /**
-   * Sends an acknowledged message once. Returns the responses by source, when all of
-   * `expectedSources` have answered or at the timeout.
-   */
-  collect<T>(options: CollectOptions<T>): Promise<Map<number, T>> {
-    return this.runOperation(options.signal, (signal) =>
-      this.collectResponses({ ...options, signal }),
-    );
-  }
-
   private async requestWithRetries<T>(options: RequestOptions<T>): Promise<T> {
     const {
       dst,
@@ -136,8 +124,10 @@ export class ProxyClient {
     } = options;
     for (let attempt = 1; attempt <= attemptCount; attempt++) {
       try {
-        const responses = await this.collect({ ...options, expectedSources: [dst] });
-        for (const response of responses.values()) return response;
+        const response = await this.runOperation(signal, (attemptSignal) =>
+          this.attemptRequest({ ...options, timeoutMs, signal: attemptSignal }),
+        );
+        if (response !== null) return response;
       } catch (error) {
         if (attempt === attemptCount) throw error;
         // A node also rejects a transfer while it is reassembling another sender's message.
@@ -151,34 +141,26 @@ export class ProxyClient {
     );
   }
 
-  private async collectResponses<T>(options: CollectOptions<T>): Promise<Map<number, T>> {
-    const { timeoutMs = DEFAULT_RESPONSE_TIMEOUT_MS } = options;
-    const pendingSources = new Set(options.expectedSources);
-    const responses = new Map<number, T>();
-    const completion = new Deferred<void>(options.signal);
+  /** Resolves with null at the timeout. */
+  private attemptRequest<T>(options: RequestOptions<T> & { timeoutMs: number }): Promise<T | null> {
+    const completion = new Deferred<T | null>(options.signal);
     let unsentPduCount = countPdus(options.payload.length);
 
     const unsubscribe = this.localNode.subscribe((message) => {
       // A message that arrives before the last PDU is written answers an earlier request.
       if (unsentPduCount > 0) return;
-      if (message.dst !== this.localNode.address || !pendingSources.has(message.src)) return;
+      if (message.dst !== this.localNode.address || message.src !== options.dst) return;
       try {
         const response = options.matchResponse(message);
-        if (response === null) return;
-        responses.set(message.src, response);
-        pendingSources.delete(message.src);
-        if (pendingSources.size === 0) completion.resolve();
+        if (response !== null) completion.resolve(response);
       } catch (error) {
         completion.reject(error);
       }
     });
     this.sendMessage(options, () => unsentPduCount--)
-      .then(() =>
-        pendingSources.size > 0 ? completion.waitWithTimeout(timeoutMs, undefined) : undefined,
-      )
-      .then(completion.resolve, completion.reject);
-    await completion.promise.finally(unsubscribe);
-    return responses;
+      .then(() => completion.waitWithTimeout(options.timeoutMs, null))
+      .catch(completion.reject);
+    return completion.promise.finally(unsubscribe);
   }
 
   /** `onPduBuilt` is called immediately before each PDU is written. */

@@ -1,4 +1,5 @@
 import { Deferred } from '../async/deferred';
+import { Emitter } from '../async/emitter';
 import {
   decodeSecureBeacon,
   encodeSecureBeacon,
@@ -35,6 +36,7 @@ export class ProxyLink {
   /** The keys that authenticated the proxy's last beacon, once `open` has resolved. */
   proxyKeys: DerivedKeySet;
   readonly bearer: GattBearer;
+  readonly beacons = new Emitter<void>();
   private proxyBeacon: SecureBeacon | null = null;
   private announcedAt = -Infinity;
   private pendingBeacon: Deferred<boolean> | null = null;
@@ -158,6 +160,7 @@ export class ProxyLink {
       this.proxyKeys = keys;
       this.localNode.handleBeacon(beacon);
       this.pendingBeacon?.resolve(true);
+      this.beacons.emit();
       return;
     }
     // A node has one subnet, so the proxy has moved to keys that this node lacks.

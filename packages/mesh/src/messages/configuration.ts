@@ -35,20 +35,12 @@ const subnet = { netKeyIndex: keyIndex };
 export const ConfigNetKeyAdd = defineMessage(0x8040, { ...subnet, netKey: key });
 export const ConfigNetKeyUpdate = defineMessage(0x8045, { ...subnet, netKey: key });
 export const ConfigNetKeyStatus = defineMessage(0x8044, { ...status, ...subnet });
-export const ConfigNetKeyGet = defineMessage(0x8042);
-export const ConfigNetKeyList = defineMessage(0x8043, { netKeyIndexes: listField(packedKeyIndex) });
 
 const keyIndexPair = { netKeyIndex: packedKeyIndex, appKeyIndex: packedKeyIndex };
 export const ConfigAppKeyAdd = defineMessage(0x00, { ...keyIndexPair, appKey: key });
 export const ConfigAppKeyUpdate = defineMessage(0x01, { ...keyIndexPair, appKey: key });
 export const ConfigAppKeyDelete = defineMessage(0x8000, keyIndexPair);
 export const ConfigAppKeyStatus = defineMessage(0x8003, { ...status, ...keyIndexPair });
-export const ConfigAppKeyGet = defineMessage(0x8001, subnet);
-export const ConfigAppKeyList = defineMessage(0x8002, {
-  ...status,
-  ...subnet,
-  appKeyIndexes: listField(packedKeyIndex),
-});
 
 export const ConfigKeyRefreshPhaseGet = defineMessage(0x8015, subnet);
 export const ConfigKeyRefreshPhaseSet = defineMessage(0x8016, {
@@ -107,15 +99,6 @@ const transmit = { count: unsignedField(3), intervalSteps: unsignedField(5) };
 export const ConfigRelayGet = defineMessage(0x8026);
 export const ConfigRelaySet = defineMessage(0x8027, { relay: featureSetting, ...transmit });
 export const ConfigRelayStatus = defineMessage(0x8028, { relay: featureState, ...transmit });
-
-export const ConfigNetworkTransmitSet = defineMessage(0x8024, transmit);
-export const ConfigNetworkTransmitStatus = defineMessage(0x8025, transmit);
-
-export const ConfigGattProxySet = defineMessage(0x8013, { gattProxy: featureSetting });
-export const ConfigGattProxyStatus = defineMessage(0x8014, { gattProxy: featureState });
-
-export const ConfigBeaconSet = defineMessage(0x800a, { beacon: featureSetting });
-export const ConfigBeaconStatus = defineMessage(0x800b, { beacon: featureSetting });
 
 export const ConfigNodeIdentitySet = defineMessage(0x8047, { ...subnet, identity: featureSetting });
 export const ConfigNodeIdentityStatus = defineMessage(0x8048, {

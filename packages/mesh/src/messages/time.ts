@@ -35,16 +35,6 @@ export const TimeZoneStatus = defineMessage(0x823d, {
   ...zoneChange,
 });
 
-export const TaiUtcDeltaSet = defineMessage(0x823f, {
-  newTaiUtcDelta: unsignedField(16, 0, 0x7fff),
-  taiOfDeltaChange: taiSeconds,
-});
-
-/** 0 none, 1 authority, 2 relay, 3 client. */
-const role = { timeRole: unsignedField(8, 0, 3) };
-export const TimeRoleSet = defineMessage(0x8239, role);
-export const TimeRoleStatus = defineMessage(0x823a, role);
-
 export function convertUnixToTaiSeconds(unixTimeMs: number): number {
   return Math.floor(unixTimeMs / 1000) - TAI_EPOCH_UNIX_SECONDS + TAI_UTC_DELTA_SECONDS;
 }
