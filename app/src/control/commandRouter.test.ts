@@ -34,6 +34,7 @@ async function createRouter({ gateway = null, isInRange = true } = {}) {
   });
   const target = network.getTarget('Roofline');
   return {
+    network,
     phone,
     relayCommand,
     setBrightness: (brightness, isFinal = true) =>
@@ -71,6 +72,38 @@ describe('without a control path', () => {
     await site.setBrightness(37);
     expect(site.getUnsentCommand().reason).toBe(reason);
   });
+});
+
+describe('a command whose connection drops before any light has acknowledged it', () => {
+  async function sendInterruptedCommand({ network: { simulator }, setBrightness, setInRange }) {
+    simulator.setLossRate(1);
+    const isSent = setBrightness(37);
+    await jest.advanceTimersByTimeAsync(500);
+    setInRange(false);
+    simulator.setLossRate(0);
+    await advanceUntilSettled(isSent);
+  }
+
+  it('is reported', async () => {
+    const site = await createRouter();
+    await sendInterruptedCommand(site);
+    expect(site.getUnsentCommand().reason).toBe('noPath');
+  });
+
+  it('is relayed if there is a gateway', async () => {
+    const site = await createRouter({ gateway: buildGateway() });
+    await sendInterruptedCommand(site);
+    expect((await site.getOutput()).brightness).toBe(37);
+  });
+});
+
+it('sends the queued commands before the radio is released', async () => {
+  const site = await createRouter();
+  void site.setBrightness(10);
+  void site.setBrightness(37);
+  await jest.advanceTimersByTimeAsync(1);
+  await advanceUntilSettled(site.phone.controller.stop());
+  expect([(await site.getOutput()).brightness, site.getUnsentCommand()]).toEqual([37, null]);
 });
 
 describe('with a gateway', () => {

@@ -116,7 +116,7 @@ export class CommandRouter {
       if (this.isLocal()) {
         // A relayed value that arrived later would overwrite this one.
         await this.pendingRelay;
-        await this.options.controller.executeCommand(command);
+        await this.options.controller.executeCommand(command, { awaitsAcknowledgment: true });
         return null;
       }
       const unavailableReason = this.getRelayUnavailableReason();

@@ -43,7 +43,10 @@ export class CommandRelay {
     await this.waitForRecordsInOrder();
     const controller = this.options.getController();
     if (!controller) throw new CommandError('gateway_out_of_range', 'No controller is running.');
-    return controller.executeCommand(relayed.command, deadline);
+    // A command that has started is finished, so the server must not report it as expired.
+    return new Promise((resolve, reject) => {
+      controller.executeCommand(relayed.command, { deadline, onTransmit: resolve }).then(resolve, reject);
+    });
   }
 
   /** Converts `expiresAt` from the server's clock to that of `performance.now()`. */

@@ -31,6 +31,8 @@ export interface DeliveryOptions {
   /** False for an intermediate value of a drag, which is sent once. */
   isFinal: boolean;
   signal?: AbortSignal;
+  /** Called after each multicast is written. */
+  onTransmit?: () => void;
 }
 
 /** What the effect player and the schedule runner use of the controller. */

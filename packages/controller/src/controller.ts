@@ -3,6 +3,7 @@ import { SerialQueue } from '@eavelight/mesh';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { waitWithTimeout, type WaitOptions } from './async';
+import type { ExecutionOptions } from './commands/commandQueue';
 import { Commissioner } from './commissioning/commissioner';
 import { type ControllerOptions, createComponents } from './components';
 import type { CommissioningHost } from './host';
@@ -31,11 +32,8 @@ export interface Controller {
   isConnected(): boolean;
   /** Resolves with false on timeout or abort. */
   waitForConnection(options: WaitOptions): Promise<boolean>;
-  /**
-   * Resolves once the command is transmitted. Rejects with a `CommandError`, also if the command is
-   * still queued when `performance.now()` passes `deadline`.
-   */
-  executeCommand(command: Command, deadline?: number): Promise<CommandResult>;
+  /** Resolves once the command is transmitted. Rejects with a `CommandError`. */
+  executeCommand(command: Command, options?: ExecutionOptions): Promise<CommandResult>;
   /** Attempts all outstanding work now, and resolves when the pass ends. */
   reconcile(): Promise<void>;
   createCommissioner(commissioningHost: CommissioningHost): Commissioner;
@@ -68,7 +66,9 @@ export function createController(options: ControllerOptions): Controller {
     const reconcilerStop = reconciler.stop();
     if (link.isConnected()) {
       // An interrupted Scene Store needs the connection to restore its light, which can start a stream.
-      const lastMessages = reconcilerStop.then(() => effectPlayer.finishStreaming());
+      const lastMessages = Promise.all([reconcilerStop, commandExecutor.waitUntilIdle()]).then(() =>
+        effectPlayer.finishStreaming(),
+      );
       await waitWithTimeout(lastMessages.catch(reportError), RELEASE_TIMEOUT_MS);
     }
     await Promise.all([link.stop(), reconcilerStop]);
@@ -85,7 +85,7 @@ export function createController(options: ControllerOptions): Controller {
     dispose: () => lifecycleQueue.run(releaseRadio).finally(components.disposeComponents),
     isConnected: () => link.isConnected(),
     waitForConnection: (waitOptions) => link.waitForConnection(waitOptions),
-    executeCommand: (command, deadline) => commandExecutor.executeCommand(command, deadline),
+    executeCommand: (command, execution) => commandExecutor.executeCommand(command, execution),
     reconcile: () => reconciler.reconcileNow(),
     createCommissioner(commissioningHost) {
       const commissioner = new Commissioner({ ...components, commissioningHost });

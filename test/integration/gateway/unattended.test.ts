@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { createEffectChange } from '@eavelight/core';
 import { LightHslSetUnacknowledged, TimeGet, TimeSet } from '@eavelight/mesh';
@@ -12,9 +11,6 @@ import { waitUntil } from '../../support/waitUntil';
 import { type GatewaySite, setUpGatewaySites, waitForColor, waitForLogLine } from './gatewaySite';
 import { connectOfflinePhone } from './offlinePhone';
 import { readStateText } from './readStateText';
-
-/** Spans several keyframes of an effect at speed 10. */
-const KEYFRAME_OBSERVATION_MS = 4_000;
 
 const startSite = setUpGatewaySites();
 
@@ -109,12 +105,11 @@ test('stops an effect for a local command without internet, and reports it later
   await waitUntil(async () =>
     expect(await readStateText(site.gateway)).toMatch(/updateStatus.*"r":0,"g":0,"b":255/),
   );
-  site.simulator.resetStatistics();
-  await delay(KEYFRAME_OBSERVATION_MS);
-  expect(getMessages(site, LightHslSetUnacknowledged)).toEqual([]);
-  expect(site.getColors()).toEqual(['#0000ff']);
+  await waitForColor(site, '#0000ff');
 
+  // A stream that was still running would end on its palette when the gateway stops.
   await site.gateway.restart();
+  expect(site.getColors()).toEqual(['#0000ff']);
   site.internet.setOnline(true);
   await waitForGateway(site.api, site.networkId);
   await waitUntil(async () => {

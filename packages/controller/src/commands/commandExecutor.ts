@@ -1,11 +1,11 @@
-import type { Command, CommandResult, SetStateCommand } from '@eavelight/api';
+import type { Command, CommandResult, Device, SetStateCommand } from '@eavelight/api';
 import { deriveGroupState, getTargetDevices, planVoicePhrase } from '@eavelight/core';
 import { HealthAttentionSet, HealthAttentionStatus, isMeshError } from '@eavelight/mesh';
 
 import { getIds } from '../collections';
 import { COMMAND_DELAY, type ControllerContext, type ScheduleRunner } from '../context';
 import { CommandError } from './commandError';
-import { CommandQueue } from './commandQueue';
+import { CommandQueue, type Execution, type ExecutionOptions } from './commandQueue';
 import { DragPacer } from './dragPacer';
 import type { MessageDelivery } from './messageDelivery';
 import { planStateChange } from './planStateChange';
@@ -23,6 +23,11 @@ export interface CommandExecutorOptions extends Pick<
   reportError: (error: unknown) => void;
 }
 
+interface Transmission extends CommandResult {
+  /** The devices of the last messages. Their acknowledgment shows that the proxy received all. */
+  lastDevices?: readonly Device[];
+}
+
 function createOutOfRangeError(cause?: unknown): CommandError {
   return new CommandError('gateway_out_of_range', 'No mesh proxy is connected.', { cause });
 }
@@ -30,23 +35,27 @@ function createOutOfRangeError(cause?: unknown): CommandError {
 /** Carries out the commands of the app's screens and of the relay. */
 export class CommandExecutor {
   private readonly dragPacer: DragPacer;
-  private readonly queue: CommandQueue<CommandResult>;
+  private readonly queue: CommandQueue<Transmission>;
+  private lastExecution: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly options: CommandExecutorOptions) {
     this.dragPacer = new DragPacer(options.link);
     this.queue = new CommandQueue({
-      executeCommand: (command, signal) => this.dispatchCommand(command, signal),
+      executeCommand: (command, execution) => this.dispatchCommand(command, execution),
       getDragIntervalMs: () => this.dragPacer.getIntervalMs(),
     });
   }
 
   /** Resolves once the command is transmitted; retries continue afterwards. */
-  async executeCommand(command: Command, deadline?: number): Promise<CommandResult> {
-    try {
-      return await this.queue.enqueueCommand(command, deadline);
-    } catch (error) {
-      throw isMeshError(error) ? createOutOfRangeError(error) : error;
-    }
+  executeCommand(command: Command, options: ExecutionOptions = {}): Promise<CommandResult> {
+    const execution = this.runCommand(command, options);
+    this.lastExecution = Promise.allSettled([execution]);
+    return execution;
+  }
+
+  /** Resolves when the commands so far have settled. */
+  async waitUntilIdle(): Promise<void> {
+    await this.lastExecution;
   }
 
   /** Commands are never kept for a later connection. */
@@ -56,14 +65,34 @@ export class CommandExecutor {
     this.options.delivery.cancelAllRetries();
   }
 
-  private async dispatchCommand(command: Command, signal: AbortSignal): Promise<CommandResult> {
-    if (!this.options.link.isConnected()) throw createOutOfRangeError();
+  private async runCommand(command: Command, options: ExecutionOptions): Promise<CommandResult> {
+    const { summary, lastDevices } = await this.queue
+      .enqueueCommand(command, options)
+      .catch((error: unknown) => {
+        throw isMeshError(error) ? createOutOfRangeError(error) : error;
+      });
+    if (options.awaitsAcknowledgment && lastDevices) {
+      const isConnected = await this.options.delivery.waitForAcknowledgment(lastDevices);
+      if (!isConnected) throw createOutOfRangeError();
+    }
+    return { summary };
+  }
+
+  private async dispatchCommand(command: Command, execution: Execution): Promise<Transmission> {
+    const { link } = this.options;
+    if (!link.isConnected()) throw createOutOfRangeError();
+    const waitMs = link.getLimiter()?.getInteractiveWaitMs() ?? 0;
+    if (performance.now() + waitMs > (execution.deadline ?? Infinity)) {
+      throw new CommandError(
+        'command_expired',
+        `A limiter wait of ${waitMs} ms exceeds the deadline.`,
+      );
+    }
     switch (command.kind) {
       case 'voicePhrase':
-        return this.executeVoicePhrase(command.phrase, signal);
+        return this.executeVoicePhrase(command.phrase, execution);
       case 'setState':
-        await this.setState(command, signal);
-        break;
+        return this.setState(command, execution);
       case 'blink':
         this.blinkDevice(command.deviceId);
         break;
@@ -73,7 +102,11 @@ export class CommandExecutor {
     return { summary: null };
   }
 
-  private async setState(command: SetStateCommand, signal: AbortSignal): Promise<void> {
+  private async setState(
+    command: SetStateCommand,
+    { signal, onTransmit }: Execution,
+    summary: string | null = null,
+  ): Promise<Transmission> {
     const { delivery, host, sender, status } = this.options;
     const { target, isFinal, previewEffect } = command;
     const records = host.getRecords();
@@ -83,21 +116,30 @@ export class CommandExecutor {
     }
     if (!isFinal) this.dragPacer.continueDrag();
     const initialPduCount = delivery.sentPduCount;
-    for (const operation of planStateChange(records, command, status.getDisplayedState)) {
-      await sender.sendOperation(operation, {
-        isFinal,
-        signal,
-        previewEffect,
-        delay: COMMAND_DELAY,
-      });
-      status.applyChange(
-        getIds(operation.devices),
-        operation.change,
-        isFinal ? 'local' : 'transient',
-      );
+    const origin = isFinal ? 'local' : 'transient';
+    const operations = planStateChange(records, command, status.getDisplayedState);
+    for (const operation of operations) {
+      let isTransmitted = false;
+      try {
+        await sender.sendOperation(operation, {
+          isFinal,
+          signal,
+          previewEffect,
+          delay: COMMAND_DELAY,
+          onTransmit() {
+            isTransmitted = true;
+            onTransmit?.({ summary });
+          },
+        });
+        isTransmitted = true;
+      } finally {
+        // The lights obey the first transmission, even if its repetitions fail.
+        if (isTransmitted) status.applyChange(getIds(operation.devices), operation.change, origin);
+      }
     }
     if (isFinal) this.dragPacer.endDrag();
     else this.dragPacer.recordPduCount(delivery.sentPduCount - initialPduCount);
+    return { summary, lastDevices: operations.at(-1)?.devices };
   }
 
   private blinkDevice(deviceId: string): void {
@@ -112,7 +154,7 @@ export class CommandExecutor {
       .catch(reportError);
   }
 
-  private async executeVoicePhrase(phrase: string, signal: AbortSignal): Promise<CommandResult> {
+  private async executeVoicePhrase(phrase: string, execution: Execution): Promise<CommandResult> {
     const { host, status } = this.options;
     const records = host.getRecords();
     const plan = planVoicePhrase(phrase, {
@@ -123,7 +165,7 @@ export class CommandExecutor {
     if (!plan.isUnderstood) {
       throw new CommandError(plan.errorCode, `The phrase was rejected with ${plan.errorCode}.`);
     }
-    for (const command of plan.commands) await this.setState(command, signal);
+    for (const command of plan.commands) await this.setState(command, execution, plan.summary);
     return { summary: plan.summary };
   }
 }

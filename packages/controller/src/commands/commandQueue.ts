@@ -1,10 +1,24 @@
-import type { Command, SetStateCommand } from '@eavelight/api';
+import type { Command, CommandResult, SetStateCommand } from '@eavelight/api';
 import { getTargetKey } from '@eavelight/core';
 
 import { CommandError } from './commandError';
 
 /** Ten commands a second. */
 const MIN_COMMAND_INTERVAL_MS = 100;
+
+export interface ExecutionOptions {
+  /** The latest `performance.now()` at which transmission may start. */
+  deadline?: number;
+  /** Called once transmission has started. On a large site, the rest can take a minute. */
+  onTransmit?: (result: CommandResult) => void;
+  /** Also rejects if the proxy disconnects before any device has acknowledged. */
+  awaitsAcknowledgment?: boolean;
+}
+
+export interface Execution extends ExecutionOptions {
+  /** Aborts when a final value supersedes an intermediate one. */
+  signal: AbortSignal;
+}
 
 interface Waiter<Result> {
   resolve: (result: Result) => void;
@@ -13,15 +27,13 @@ interface Waiter<Result> {
 
 interface QueueEntry<Result> {
   command: Command;
-  /** The latest `performance.now()` at which the command may start. */
-  deadline: number;
+  options: ExecutionOptions;
   waiters: Waiter<Result>[];
   abortController: AbortController;
 }
 
 export interface CommandQueueOptions<Result> {
-  /** `signal` aborts when a final value supersedes an intermediate one. */
-  executeCommand: (command: Command, signal: AbortSignal) => Promise<Result>;
+  executeCommand: (command: Command, execution: Execution) => Promise<Result>;
   /** The interval before the next intermediate value, where it must exceed the minimum. */
   getDragIntervalMs?: () => number;
 }
@@ -49,10 +61,10 @@ export class CommandQueue<Result> {
   constructor(private readonly options: CommandQueueOptions<Result>) {}
 
   /** Settles with the outcome of `command`, or of the command that it was merged into. */
-  enqueueCommand(command: Command, deadline = Infinity): Promise<Result> {
+  enqueueCommand(command: Command, options: ExecutionOptions = {}): Promise<Result> {
     return new Promise((resolve, reject) => {
       const waiters = [{ resolve, reject }];
-      const entry = { command, deadline, waiters, abortController: new AbortController() };
+      const entry = { command, options, waiters, abortController: new AbortController() };
       const queuedEntry = this.entries.at(-1);
       const earlierEntry =
         queuedEntry ?? (isIntermediateCommand(command) ? null : this.runningEntry);
@@ -79,7 +91,7 @@ export class CommandQueue<Result> {
   }
 
   private rejectExpiredEntries(): void {
-    while (this.entries[0] && this.entries[0].deadline < performance.now()) {
+    while ((this.entries[0]?.options.deadline ?? Infinity) < performance.now()) {
       const error = new CommandError('command_expired', 'The deadline passed in the queue.');
       this.entries.shift()?.waiters.forEach(({ reject }) => reject(error));
     }
@@ -104,7 +116,8 @@ export class CommandQueue<Result> {
     this.runningEntry = entry;
     this.lastStartTime = performance.now();
     try {
-      const result = await this.options.executeCommand(entry.command, entry.abortController.signal);
+      const execution = { ...entry.options, signal: entry.abortController.signal };
+      const result = await this.options.executeCommand(entry.command, execution);
       entry.waiters.forEach(({ resolve }) => resolve(result));
     } catch (error) {
       entry.waiters.forEach(({ reject }) => reject(error));

@@ -121,6 +121,16 @@ describe('a final value', () => {
     expect(getDistinctOutputs(network, 'color')).toEqual(['#ff0000']);
   });
 
+  it('is displayed if the proxy disconnects between its transmissions', async () => {
+    const { network, phone } = await connectToRoofline(51);
+    const execution = phone.controller.executeCommand(
+      { kind: 'setState', target: network.getTarget('Roofline'), change: RED, isFinal: true },
+      { onTransmit: () => network.simulator.disconnectCentral('phone') },
+    );
+    await expect(advanceUntilSettled(execution)).rejects.toThrow('No mesh proxy');
+    expect(phone.getState('Roofline')).toMatchObject(RED);
+  });
+
   it('reaches all of 30 lights at 20 % PDU loss', async () => {
     const { network, phone } = await connectToRoofline(30);
     network.simulator.setLossRate(0.2);

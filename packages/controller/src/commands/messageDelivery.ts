@@ -1,5 +1,5 @@
 import type { Device, NetworkRecords } from '@eavelight/api';
-import { countPdus, delay, isGroupAddress } from '@eavelight/mesh';
+import { countPdus, delay, Emitter, isGroupAddress } from '@eavelight/mesh';
 
 import { waitUntil } from '../async';
 import type { CommandMessage, DeliveryOptions } from '../context';
@@ -8,11 +8,11 @@ import type { MeshLink, MessageOptions } from '../link/meshLink';
 import { getAddresses, getDevicesByAddress } from './addressing';
 
 /** More replies than this to one multicast would collide. */
-const MAX_ACKNOWLEDGED_DEVICE_COUNT = 50;
-const UNACKNOWLEDGED_TRANSMISSION_COUNT = 3;
-const TRANSMISSION_INTERVAL_MS = 60;
+export const MAX_ACKNOWLEDGED_DEVICE_COUNT = 50;
+export const UNACKNOWLEDGED_TRANSMISSION_COUNT = 3;
+export const TRANSMISSION_INTERVAL_MS = 60;
 /** A node delays its reply to a group message by up to 500 ms. */
-const ACKNOWLEDGMENT_TIMEOUT_MS = 1_000;
+export const ACKNOWLEDGMENT_TIMEOUT_MS = 1_000;
 const MAX_RETRY_COUNT = 4;
 
 export interface Delivery {
@@ -51,6 +51,7 @@ function getMessageAddresses(
 export class MessageDelivery {
   sentPduCount = 0;
   private readonly retriesByDeviceId = new Map<string, AbortController>();
+  private readonly retryCompletions = new Emitter<void>();
 
   constructor(private readonly options: MessageDeliveryOptions) {}
 
@@ -64,11 +65,26 @@ export class MessageDelivery {
     for (const abortController of this.retriesByDeviceId.values()) abortController.abort();
   }
 
+  /**
+   * Waits until the retries of one of `devices` have ended. Resolves with false if a disconnection
+   * ended them, because the proxy may never have received the messages.
+   */
+  async waitForAcknowledgment(devices: readonly Device[]): Promise<boolean> {
+    const isPending = (): boolean =>
+      devices.length > 0 && devices.every(({ id }) => this.retriesByDeviceId.has(id));
+    await waitUntil(
+      (listener) => this.retryCompletions.subscribe(listener),
+      () => !isPending(),
+      {},
+    );
+    return this.options.link.isConnected();
+  }
+
   /** Resolves once the multicasts are written. */
   async deliverMessages(
     devices: readonly Device[],
     allMessages: readonly CommandMessage[],
-    { isFinal, signal }: DeliveryOptions,
+    { isFinal, signal, onTransmit }: DeliveryOptions,
   ): Promise<Delivery> {
     this.cancelRetries(devices);
     const messages = allMessages.filter((message) =>
@@ -79,6 +95,7 @@ export class MessageDelivery {
       variant: isAcknowledged ? 'acknowledged' : 'unacknowledged',
       transmissionCount: isFinal && !isAcknowledged ? UNACKNOWLEDGED_TRANSMISSION_COUNT : 1,
       messageOptions: { priority: isFinal ? 'interactive' : 'drag', signal },
+      onTransmit,
     });
     const { configurations } = this.options.host.getRecords();
     const retries = (isAcknowledged ? devices : [])
@@ -95,6 +112,7 @@ export class MessageDelivery {
       variant: 'acknowledged' | 'unacknowledged';
       transmissionCount: number;
       messageOptions: MessageOptions;
+      onTransmit?: () => void;
     },
   ): Promise<void> {
     const records = this.options.host.getRecords();
@@ -105,6 +123,7 @@ export class MessageDelivery {
         if (index > 0) await delay(TRANSMISSION_INTERVAL_MS, plan.messageOptions.signal);
         for (const address of addresses) {
           await this.sendPayloads(address, payloads, plan.messageOptions);
+          plan.onTransmit?.();
         }
       }
     }
@@ -161,6 +180,7 @@ export class MessageDelivery {
       unsubscribe();
       if (this.retriesByDeviceId.get(device.id) === abortController) {
         this.retriesByDeviceId.delete(device.id);
+        this.retryCompletions.emit();
       }
     }
   }

@@ -80,7 +80,7 @@ export function createFanSpeedMessage(fanSpeed: number, transaction: Transaction
   };
 }
 
-function createHslMessage(
+export function createHslMessage(
   color: Rgb,
   brightness: number,
   transaction: Transaction,
@@ -114,7 +114,10 @@ function createCtlMessage(state: LightState, transaction: Transaction): CommandM
   };
 }
 
-function createLightnessMessage(brightness: number, transaction: Transaction): CommandMessage {
+export function createLightnessMessage(
+  brightness: number,
+  transaction: Transaction,
+): CommandMessage {
   const lightness = convertBrightnessToLightness(brightness);
   return {
     acknowledged: LightLightnessSet.encode({ lightness, ...transaction }),

@@ -1,4 +1,5 @@
 import type { Device, EffectDefinition, LightState } from '@eavelight/api';
+import { delay } from '@eavelight/mesh';
 
 import { getIds } from '../collections';
 import type { CommandMessage, DeliveryOptions, EffectPlayer } from '../context';
@@ -13,7 +14,6 @@ import {
   isDimmable,
   type Transaction,
 } from './stateMessages';
-import { delay } from '@eavelight/mesh';
 
 const IDLE_POLL_INTERVAL_MS = 50;
 
@@ -95,8 +95,7 @@ export class StateSender {
       return this.sendMessages(devices, createLightMessages(state, createTransaction), options);
     }
     if (devices.length > 0) {
-      const { isFinal, signal, previewEffect = null } = options;
-      const request = { devices, state, previewEffect, isFinal, signal };
+      const request = { ...options, devices, state, previewEffect: options.previewEffect ?? null };
       await this.options.getEffectPlayer().playEffect(request);
     }
     return { retries: Promise.resolve() };

@@ -26,7 +26,7 @@ async function sendStartMessages(
   playback: EffectPlayback,
 ): Promise<void> {
   const { clock, host, link } = context;
-  const { devices, isFinal, signal } = request;
+  const { devices, isFinal, signal, onTransmit } = request;
   const hasPixelLights = devices.some(isPixelLight);
   const layoutGroup = findLayoutGroup(host.getRecords(), devices);
   const playMessage = createPlayMessage(
@@ -49,7 +49,7 @@ async function sendStartMessages(
   await context.deliverMessages(
     devices,
     messages.filter(({ appliesTo }) => devices.some(appliesTo)),
-    { isFinal, signal },
+    { isFinal, signal, onTransmit },
   );
 }
 

@@ -2,6 +2,7 @@ import type { Device, Group, NetworkRecords } from '@eavelight/api';
 import { getDeviceGroups, getGroupDevices } from '@eavelight/core';
 
 import { getIds } from '../collections';
+import { hasColor } from '../commands/stateMessages';
 
 export function isPixelLight(device: Device): boolean {
   // A new light's `pixelCount` is read only after its setup.
@@ -9,11 +10,7 @@ export function isPixelLight(device: Device): boolean {
 }
 
 export function isStandardColorLight(device: Device): boolean {
-  return !isPixelLight(device) && device.capabilities.includes('rgb');
-}
-
-export function isWhiteOnlyLight({ capabilities }: Device): boolean {
-  return capabilities.includes('dim') && !capabilities.includes('rgb');
+  return !isPixelLight(device) && hasColor(device);
 }
 
 /**

@@ -1,19 +1,8 @@
 import type { EffectDefinition } from '@eavelight/api';
-import {
-  type Clock,
-  convertBrightnessToLightness,
-  convertRgbToMeshHsl,
-  getSpreadColor,
-} from '@eavelight/core';
-import {
-  LightHslSet,
-  LightHslSetUnacknowledged,
-  LightHslStatus,
-  LightLightnessSet,
-  LightLightnessSetUnacknowledged,
-  LightLightnessStatus,
-} from '@eavelight/mesh';
+import { type Clock, getSpreadColor } from '@eavelight/core';
+import { LightHslStatus } from '@eavelight/mesh';
 
+import { createHslMessage, createLightnessMessage, isDimmable } from '../commands/stateMessages';
 import { type CommandMessage, KEYFRAME_DELAY } from '../context';
 import {
   ANIMATION_CLOCK_PERIOD_MS,
@@ -27,8 +16,7 @@ import {
   getEffectChecksum,
   splitBytes,
 } from '../vendor';
-import { isPixelLight, isStandardColorLight, isWhiteOnlyLight } from './lightSelection';
-import { hasColor, isDimmable } from '../commands/stateMessages';
+import { isPixelLight, isStandardColorLight } from './lightSelection';
 
 const KEYFRAME_TRANSITION = { transitionTime: 0, delay: KEYFRAME_DELAY };
 
@@ -72,17 +60,10 @@ export function createFirstColorMessage(
   { effect, brightness }: EffectPlayback,
   tid: number,
 ): CommandMessage {
-  const values = {
-    ...convertRgbToMeshHsl(getSpreadColor(effect, 0), brightness),
-    tid,
-    ...KEYFRAME_TRANSITION,
-  };
   return {
-    unacknowledged: LightHslSetUnacknowledged.encode(values),
-    acknowledged: LightHslSet.encode(values),
+    ...createHslMessage(getSpreadColor(effect, 0), brightness, { tid, ...KEYFRAME_TRANSITION }),
+    // A keyframe can change the color before the light replies.
     isAcknowledgment: (payload) => LightHslStatus.decode(payload) !== null,
-    // Pixel lights obey it too, so it must not go to a group that has other pixel lights.
-    appliesTo: hasColor,
     isRequiredBy: isStandardColorLight,
   };
 }
@@ -92,15 +73,5 @@ export function createSteadyWhiteMessage(
   { brightness }: EffectPlayback,
   tid: number,
 ): CommandMessage {
-  const values = {
-    lightness: convertBrightnessToLightness(brightness),
-    tid,
-    ...KEYFRAME_TRANSITION,
-  };
-  return {
-    unacknowledged: LightLightnessSetUnacknowledged.encode(values),
-    acknowledged: LightLightnessSet.encode(values),
-    isAcknowledgment: (payload) => LightLightnessStatus.decode(payload) !== null,
-    appliesTo: isWhiteOnlyLight,
-  };
+  return createLightnessMessage(brightness, { tid, ...KEYFRAME_TRANSITION });
 }
