@@ -24,8 +24,11 @@ export class RemoteCentral implements BleCentral {
   private readonly stateChanges = new Emitter<BluetoothState>();
   private readonly handles = new Map<number, HandleCallbacks>();
   private nextHandle = 1;
+  /** The result of a request that times out, after which no event would correct a guess. */
+  private lastState: BluetoothState = 'poweredOff';
 
   constructor(private readonly socket: Socket<ServerEvents, ClientEvents>) {
+    this.stateChanges.subscribe((state) => (this.lastState = state));
     socket.on('state', (state) => this.stateChanges.emit(state));
     socket.on('advertisement', (handle, advertisement) => {
       const serviceData = new Uint8Array(advertisement.serviceData);
@@ -42,7 +45,7 @@ export class RemoteCentral implements BleCentral {
   }
 
   getState(): Promise<BluetoothState> {
-    return this.sendRequest('getState').catch(() => 'poweredOff');
+    return this.sendRequest('getState').catch(() => this.lastState);
   }
 
   subscribeToState(listener: (state: BluetoothState) => void): () => void {
@@ -50,7 +53,7 @@ export class RemoteCentral implements BleCentral {
   }
 
   requestPermission(): Promise<BluetoothState> {
-    return this.sendRequest('requestPermission').catch(() => 'poweredOff');
+    return this.sendRequest('requestPermission').catch(() => this.lastState);
   }
 
   startScan(

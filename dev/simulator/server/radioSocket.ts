@@ -10,10 +10,12 @@ type RadioSocket = Socket<ClientEvents, ServerEvents>;
 function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioRequests {
   const scanStoppers = new Map<number, () => void>();
   const connections = new Map<number, GattConnection>();
+  const connectingHandles = new Set<number>();
 
   async function releaseHandle(handle: number): Promise<void> {
     scanStoppers.get(handle)?.();
     scanStoppers.delete(handle);
+    connectingHandles.delete(handle);
     await connections.get(handle)?.disconnect();
     connections.delete(handle);
   }
@@ -41,6 +43,7 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
       scanStoppers.set(handle, stopScan);
     },
     async connect(handle, peripheralId, service, refreshGatt) {
+      connectingHandles.add(handle);
       const connection = await central.connect(peripheralId, {
         service,
         refreshGatt,
@@ -48,7 +51,8 @@ function createRequestHandlers(socket: RadioSocket, central: BleCentral): RadioR
         onDisconnect: () => endHandle(handle, `Peripheral ${peripheralId} disconnected`),
       });
       connections.set(handle, connection);
-      if (socket.disconnected) await releaseHandle(handle);
+      // A client that has timed out releases the handle before its connection exists.
+      if (!connectingHandles.delete(handle) || socket.disconnected) await releaseHandle(handle);
       return connection.mtu;
     },
     async write(handle, value) {

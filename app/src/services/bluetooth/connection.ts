@@ -1,3 +1,4 @@
+import { waitWithTimeout } from '@eavelight/controller';
 import {
   type ConnectOptions,
   Deferred,
@@ -9,6 +10,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
 
 const CONNECT_TIMEOUT_MS = 15_000;
+const DISCONNECT_TIMEOUT_MS = 5_000;
 /** The smallest ATT MTU at which no mesh PDU needs proxy segmentation. */
 const REQUESTED_MTU = 69;
 const CLIENT_CONFIGURATION_DESCRIPTOR_UUID = '2902';
@@ -58,9 +60,10 @@ export class PhoneGattConnection implements GattConnection {
     const removeSubscriptions = () => {
       for (const subscription of this.subscriptions) subscription.remove();
     };
-    this.disconnection ??= this.manager
-      .cancelDeviceConnection(this.peripheralId)
-      .then(removeSubscriptions, removeSubscriptions);
+    this.disconnection ??= waitWithTimeout(
+      this.manager.cancelDeviceConnection(this.peripheralId),
+      DISCONNECT_TIMEOUT_MS,
+    ).then(removeSubscriptions, removeSubscriptions);
     return this.disconnection;
   }
 

@@ -235,6 +235,14 @@ describe('connecting', () => {
     expect(options.onDisconnect).not.toHaveBeenCalled();
   });
 
+  it('stops waiting for a disconnection that the system never confirms', async () => {
+    manager.cancelDeviceConnection.mockReturnValue(new Promise(jest.fn()));
+    const onResolved = jest.fn();
+    void (await connectPeripheral()).disconnect().then(onResolved);
+    await jest.advanceTimersByTimeAsync(5_000);
+    expect(onResolved).toHaveBeenCalled();
+  });
+
   it('rejects if the connection is lost during setup', async () => {
     manager.readDescriptorForDevice.mockImplementation(() => new Promise(manager.dropConnection));
     await expect(connectPeripheral()).rejects.toThrow('disconnected');

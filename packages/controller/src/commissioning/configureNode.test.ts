@@ -1,3 +1,5 @@
+import { ConfigModelAppBind } from '@eavelight/mesh';
+
 import { advanceUntil, advanceUntilSettled, createTestNetwork } from '../../../../test/controller';
 
 const SINGLE_CONNECTION_LIGHT = { type: 'colorWhite', maxConnectionCount: 1 };
@@ -27,6 +29,17 @@ test('a light gets the command that its group received during its configuration'
   await advanceUntilSettled(batch);
 
   expect(network.getOutput('B').color).toBe('#0000ff');
+});
+
+test('a light does not fail because the proxy disconnects three times', async () => {
+  const network = createTestNetwork({ devices: { A: 'colorWhite' }, groups: { Roofline: ['A'] } });
+  const phone = await network.connectController();
+  const step = { opcode: ConfigModelAppBind.opcode };
+  network.simulator.injectFault({ step, effect: 'disconnect', count: 3 });
+
+  await advanceUntilSettled(startCommissioning(network, phone, ['B']));
+
+  expect(getStages(phone)).toEqual(['done']);
 });
 
 test.each([

@@ -1,10 +1,12 @@
 import { isMeshError, MeshError, type ProxyClient } from '@eavelight/mesh';
 
+import { isConnectionError } from '../reconciler/deviceConfigurator';
 import type { CommissioningDependencies } from './types';
 
 /** Covers discovery, connection and a GATT refresh, with one failed connection. */
 const PROXY_TIMEOUT_MS = 20_000;
 const ADVERTISEMENT_TIMEOUT_MS = 5_000;
+const MAX_CONNECTION_COUNT = 4;
 
 export interface NewNode {
   deviceId: string;
@@ -36,6 +38,25 @@ export async function configureOverDirectConnection(
   await runConfiguration(dependencies, deviceId, client, signal).finally(() => client.disconnect());
 }
 
+/** A lost connection says nothing about the node, so the work continues on the next one. */
+async function configureThroughProxy(
+  dependencies: CommissioningDependencies,
+  { deviceId }: NewNode,
+  signal: AbortSignal,
+): Promise<void> {
+  const { link } = dependencies;
+  for (let connectionCount = 1; ; connectionCount++) {
+    await link.waitForConnection({ timeoutMs: PROXY_TIMEOUT_MS, signal });
+    const client = link.getClient();
+    try {
+      return await runConfiguration(dependencies, deviceId, client, signal);
+    } catch (error) {
+      const isInterrupted = isConnectionError(error) && !client.isConnected;
+      if (!isInterrupted || connectionCount === MAX_CONNECTION_COUNT) throw error;
+    }
+  }
+}
+
 /**
  * Configures a new node through the network's proxy, which saves a reconnection. With no other
  * node in range, the new one becomes that proxy. If no relay reaches it, it is connected directly.
@@ -45,10 +66,8 @@ export async function configureNode(
   node: NewNode,
   signal: AbortSignal,
 ): Promise<void> {
-  const { link } = dependencies;
-  await link.waitForConnection({ timeoutMs: PROXY_TIMEOUT_MS, signal });
   try {
-    await runConfiguration(dependencies, node.deviceId, link.getClient(), signal);
+    await configureThroughProxy(dependencies, node, signal);
   } catch (error) {
     if (!isMeshError(error, 'responseTimeout') && !isMeshError(error, 'transferTimeout'))
       throw error;
@@ -63,5 +82,5 @@ export async function sendMissedCommand(
 ): Promise<void> {
   const device = host.getRecords().devices[deviceId];
   if (device?.kind !== 'light' || !context.status.getDisplayedState(deviceId)?.isManual) return;
-  await context.restoreState(device).catch((error: unknown) => context.reportError(error));
+  await context.restoreStates([device]).catch((error: unknown) => context.reportError(error));
 }

@@ -36,6 +36,19 @@ const getSyncStatus = (network, name) =>
   getDeviceSyncStatus(network.backend.records, network.getDevice(name).id);
 
 describe('regrouping', () => {
+  it('resumes when an exhausted lease is renewed', async () => {
+    const network = createNetwork();
+    const lease = { ...network.backend.createLease(), sequenceEnd: 2 };
+    updateMembers(network, 'Porch', 'addDeviceIds', ['A', 'B']);
+    const { host } = await network.connectController({ lease, isOnline: false });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    await host.requestLease({ ivIndex: 0, isRenewal: true });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(getSyncStatus(network, 'B')).toBe('applied');
+  });
+
   it('moves the subscriptions and reports progress', async () => {
     const network = createNetwork();
     const { controller } = await network.connectController();

@@ -105,6 +105,7 @@ export class Reconciler {
     const snapshot = [
       host.getRecords(),
       host.getKeys(),
+      host.getLease(),
       host.areRecordsComplete(),
       isDeferringToGateway(),
     ];
