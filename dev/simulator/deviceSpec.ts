@@ -29,6 +29,10 @@ const deviceSettingsSchema = adjustableSettingsSchema.extend({
     .regex(/^([0-9a-f]{2}){1,32}$/i)
     .nullable(),
   supportsHmac: z.boolean(),
+  /** As in nRF Connect SDK, a Scheduler entry without a next run keeps its predecessor's timer. */
+  keepsSchedulerTimers: z.boolean(),
+  /** A firmware version that gives each generic and light model its own subscription list. */
+  hasSeparateSubscriptionLists: z.boolean(),
   replayListSize: count,
   temperatureRange: z.tuple([z.int(), z.int()]),
   pixelCount: count,

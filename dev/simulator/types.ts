@@ -60,7 +60,7 @@ export interface DeviceSummary extends DeviceSettings {
 
 export interface DeviceInfo extends DeviceSummary {
   isProvisioned: boolean;
-  /** The subscription list that the light models of the primary element share. */
+  /** The subscription list of the primary element's OnOff Server. */
   subscriptions: number[];
   /** The models of the primary element that are bound to the application key. */
   boundModels: ModelIdentifier[];

@@ -53,10 +53,16 @@ function isKeyAccepted({ configuration, elementIndex, model, message }: ModelReq
     : configuration.boundModelKeys.includes(getModelKey(elementIndex, model));
 }
 
-function isModelAddressed({ configuration, elementIndex, model, message }: ModelRequest): boolean {
+function isModelAddressed({
+  node,
+  configuration,
+  elementIndex,
+  model,
+  message,
+}: ModelRequest): boolean {
   if (message.dst === configuration.address + elementIndex) return true;
   if (message.dst === ALL_NODES_ADDRESS) return elementIndex === 0;
-  const listKey = getSubscriptionListKey(elementIndex, model);
+  const listKey = getSubscriptionListKey(elementIndex, model, node.settings);
   return listKey !== null && (configuration.subscriptionLists[listKey] ?? []).includes(message.dst);
 }
 

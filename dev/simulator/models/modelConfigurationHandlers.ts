@@ -68,7 +68,7 @@ function updateSubscriptions(
 ): { status: number; addresses: number[] } {
   const { status, elementIndex } = locateModel(request, target);
   if (status !== ConfigStatusCode.success) return { status, addresses: [] };
-  const listKey = getSubscriptionListKey(elementIndex, target.model);
+  const listKey = getSubscriptionListKey(elementIndex, target.model, request.node.settings);
   if (listKey === null) return { status: ConfigStatusCode.notASubscribeModel, addresses: [] };
   const { subscriptionLists } = request.configuration;
   const previousAddresses = subscriptionLists[listKey] ?? [];

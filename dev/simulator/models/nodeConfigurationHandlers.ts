@@ -24,7 +24,7 @@ const DEFAULT_RETRANSMIT = { count: 2, intervalSteps: 1 };
 
 export const nodeConfigurationHandlers: MessageHandler[] = [
   defineHandler(SERVER, ConfigCompositionDataGet, ({ node: { settings } }) => {
-    const composition = getDeviceComposition(settings.type, settings.replayListSize);
+    const composition = getDeviceComposition(settings.type, settings);
     return ConfigCompositionDataStatus.encode({
       page: 0,
       data: encodeCompositionData(composition),

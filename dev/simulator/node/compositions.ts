@@ -6,7 +6,7 @@ import {
   NodeFeature,
 } from '@eavelight/mesh';
 
-import { DEVICE_TYPES, type DeviceType } from '../deviceSpec';
+import { DEVICE_TYPES, type DeviceSettings, type DeviceType } from '../deviceSpec';
 import { pixelModel } from '../pixel';
 
 export const DEFAULT_REPLAY_LIST_SIZE = 32;
@@ -70,12 +70,15 @@ export const ELEMENTS_BY_TYPE: Record<DeviceType, [CompositionElement, ...Compos
 
 export function getDeviceComposition(
   type: DeviceType,
-  replayListSize: number = DEFAULT_REPLAY_LIST_SIZE,
+  {
+    replayListSize = DEFAULT_REPLAY_LIST_SIZE,
+    hasSeparateSubscriptionLists,
+  }: Partial<DeviceSettings> = {},
 ): CompositionData {
   return {
     companyId: TEST_COMPANY_ID,
     productId: DEVICE_TYPES.indexOf(type) + 1,
-    versionId: 0x0100,
+    versionId: hasSeparateSubscriptionLists ? 0x0009 : 0x0100,
     crpl: replayListSize,
     features: NodeFeature.relay | NodeFeature.proxy,
     elements: ELEMENTS_BY_TYPE[type],

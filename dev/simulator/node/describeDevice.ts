@@ -4,7 +4,7 @@ import type { DeviceInfo, DeviceSummary } from '../types';
 import { listPrimaryModels } from './compositions';
 import { getNetworkKey } from './keys';
 import { renderOutput } from './lightOutput';
-import { getModelKey, LIGHT_LIST_KEY } from './modelKeys';
+import { getModelKey, ON_OFF_LIST_KEY } from './modelKeys';
 import type { SimulatedNode } from './simulatedNode';
 
 export function summarizeDevice(node: SimulatedNode): DeviceSummary {
@@ -24,7 +24,7 @@ export function describeDevice(node: SimulatedNode): DeviceInfo {
   return {
     ...summarizeDevice(node),
     isProvisioned: configuration !== null,
-    subscriptions: [...(configuration?.subscriptionLists[LIGHT_LIST_KEY] ?? [])],
+    subscriptions: [...(configuration?.subscriptionLists[ON_OFF_LIST_KEY] ?? [])],
     boundModels: listPrimaryModels(node.settings.type).filter((model) =>
       configuration?.boundModelKeys.includes(getModelKey(0, model)),
     ),

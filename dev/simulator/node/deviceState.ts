@@ -112,9 +112,10 @@ function isBoundByCommissioning(type: DeviceType, model: ModelIdentifier): boole
 }
 
 function createCommissionedConfiguration(
-  type: DeviceType,
+  settings: DeviceSettings,
   spec: ProvisioningSpec,
 ): NodeConfiguration {
+  const { type } = settings;
   const configuration = createNodeConfiguration(spec);
   if (spec.appKey === undefined) return configuration;
   configuration.appKey = { index: 0, current: spec.appKey, updated: null };
@@ -123,7 +124,7 @@ function createCommissionedConfiguration(
   for (const model of listPrimaryModels(type)) {
     if (isBoundByCommissioning(type, model))
       configuration.boundModelKeys.push(getModelKey(0, model));
-    const listKey = getSubscriptionListKey(0, model);
+    const listKey = getSubscriptionListKey(0, model, settings);
     if (listKey !== null) configuration.subscriptionLists[listKey] = spec.subscriptions ?? [];
   }
   return configuration;
@@ -141,6 +142,8 @@ export function createDeviceState(spec: DeviceSpec, uuid: string): DeviceState {
     rssi: spec.rssi ?? -48 - (parseInt(uuid.slice(-2), 16) % 32),
     setupCode: spec.setupCode ?? null,
     supportsHmac: spec.supportsHmac ?? true,
+    keepsSchedulerTimers: spec.keepsSchedulerTimers ?? false,
+    hasSeparateSubscriptionLists: spec.hasSeparateSubscriptionLists ?? false,
     replayListSize: spec.replayListSize ?? DEFAULT_REPLAY_LIST_SIZE,
     subscriptionCapacity: spec.subscriptionCapacity ?? 8,
     maxConnectionCount: spec.maxConnectionCount ?? 8,
@@ -148,7 +151,8 @@ export function createDeviceState(spec: DeviceSpec, uuid: string): DeviceState {
     temperatureRange: spec.temperatureRange ?? (type === 'white' ? [2200, 6500] : [1800, 6800]),
     pixelCount: spec.pixelCount ?? (type === 'pixel' ? 50 : 1),
   });
-  if (provisioned) state.configuration = createCommissionedConfiguration(type, provisioned);
+  if (provisioned)
+    state.configuration = createCommissionedConfiguration(state.settings, provisioned);
   if (provisioned?.appKey) state.onPowerUp = OnPowerUp.restore;
   Object.assign(state.light, spec.light);
   if (spec.utcOffsetMinutes !== undefined && state.settings.isPowered) {

@@ -1,5 +1,7 @@
 import { ModelId, type ModelIdentifier } from '@eavelight/mesh';
 
+import type { DeviceSettings } from '../deviceSpec';
+
 const VENDOR_FLAG = 1 << 16;
 
 /** The model whose subscription list each model shares. Null means that it cannot subscribe. */
@@ -23,11 +25,13 @@ export function getModelKey(elementIndex: number, model: ModelIdentifier): numbe
 export function getSubscriptionListKey(
   elementIndex: number,
   model: ModelIdentifier,
+  { hasSeparateSubscriptionLists }: DeviceSettings,
 ): number | null {
   if (model.companyId !== undefined) return getModelKey(elementIndex, model);
   const ownerId = LIST_OWNERS[model.modelId];
   if (ownerId === null) return null;
-  return getModelKey(elementIndex, { modelId: ownerId ?? ModelId.genericLevelServer });
+  const lightOwnerId = hasSeparateSubscriptionLists ? model.modelId : ModelId.genericOnOffServer;
+  return getModelKey(elementIndex, { modelId: ownerId ?? lightOwnerId });
 }
 
-export const LIGHT_LIST_KEY = getModelKey(0, { modelId: ModelId.genericLevelServer });
+export const ON_OFF_LIST_KEY = getModelKey(0, { modelId: ModelId.genericOnOffServer });

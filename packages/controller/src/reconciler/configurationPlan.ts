@@ -18,7 +18,7 @@ export interface SubscriptionStep {
 }
 
 export type ConfigurationStep =
-  | { kind: 'readComposition' | 'completeSetup' }
+  | { kind: 'readComposition' | 'findSubscriptionLists' | 'completeSetup' }
   | { kind: 'replaceKeys'; generation: number }
   | SetupStep
   | KeyStep
@@ -41,7 +41,7 @@ export function getPartialSubscriptionKey(address: number): string {
 
 function getSetupSteps(device: Device, configuration: DeviceConfiguration): ConfigurationStep[] {
   if (configuration.isSetUp) return [];
-  const steps: SetupStep[] = [{ kind: 'addAppKey' }, { kind: 'setTtl' }];
+  const steps: ConfigurationStep[] = [{ kind: 'addAppKey' }, { kind: 'setTtl' }];
   const composition = getComposition(device);
   if (composition) {
     if (composition.features & NodeFeature.relay) steps.push({ kind: 'enableRelay' });
@@ -49,8 +49,10 @@ function getSetupSteps(device: Device, configuration: DeviceConfiguration): Conf
     if (hasPrimaryModel(composition, { modelId: ModelId.genericPowerOnOffSetupServer })) {
       steps.push({ kind: 'setOnPowerUp' });
     }
+    // A device that repeats its setup after `replaceKeys` has kept its subscriptions.
+    if (configuration.groupAddresses.length === 0) steps.push({ kind: 'findSubscriptionLists' });
   }
-  const isMissing = (step: SetupStep): boolean =>
+  const isMissing = (step: ConfigurationStep): boolean =>
     !configuration.completedSteps.includes(SETUP_KEY_PREFIX + getStepKey(step));
   return [...steps.filter(isMissing), { kind: 'completeSetup' }];
 }

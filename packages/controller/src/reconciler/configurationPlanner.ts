@@ -11,6 +11,7 @@ import {
 import { executeKeyStep, replaceKeys } from './keySteps';
 import { executeSetupStep, readComposition } from './setupSteps';
 import type { ConfigurationChange, StepContext, StepPlanner } from './step';
+import { findSubscriptionLists } from './subscriptionLists';
 import { executeSubscriptionStep, getPartialSubscriptionChange } from './subscriptionSteps';
 
 async function executeStep(
@@ -21,10 +22,15 @@ async function executeStep(
 ): Promise<ConfigurationChange> {
   const { completedSteps, keyGeneration } = configuration;
   const featureSteps = completedSteps.filter((key) => !key.startsWith(SETUP_KEY_PREFIX));
+  const stepsWithSetupKey = [...completedSteps, SETUP_KEY_PREFIX + getStepKey(step)];
   switch (step.kind) {
     case 'readComposition':
       await host.updateDevices([await readComposition(client)]);
       return {};
+    case 'findSubscriptionLists': {
+      const listKeys = await findSubscriptionLists(client, host.getRecords());
+      return { completedSteps: [...stepsWithSetupKey, ...listKeys] };
+    }
     case 'completeSetup':
       return { isSetUp: true, completedSteps: featureSteps };
     case 'replaceKeys':
@@ -45,7 +51,7 @@ async function executeStep(
       return executeSubscriptionStep(step, client, configuration);
     default:
       await executeSetupStep(step, client, keyGeneration);
-      return { completedSteps: [...completedSteps, SETUP_KEY_PREFIX + getStepKey(step)] };
+      return { completedSteps: stepsWithSetupKey };
   }
 }
 

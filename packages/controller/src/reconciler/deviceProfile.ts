@@ -69,31 +69,38 @@ export function getDeviceProfile(composition: CompositionData): DeviceProfile {
 }
 
 /**
- * The models to bind. Lightness stays unbound on color lights, where it would wash out the color,
- * and Level is bound only on fans, so each group message reaches only the devices it suits.
+ * The SIG models that receive commands. Lightness is left out on color lights, where it would wash
+ * out the color, and Level on all but fans, so each group message reaches only the devices it suits.
  */
-export function getBoundModels(composition: CompositionData): ModelIdentifier[] {
-  const { capabilities, scheduleSupport } = getDeviceProfile(composition);
-  const sigModels = selectSigModels(composition, [
+export function getCommandModels(composition: CompositionData): ModelIdentifier[] {
+  const capabilities = getCapabilities(composition);
+  return selectSigModels(composition, [
     ModelId.genericOnOffServer,
     ModelId.lightHslServer,
     ModelId.lightCtlServer,
     ...(capabilities.includes('rgb') ? [] : [ModelId.lightLightnessServer]),
     ...(capabilities.includes('speed') ? [ModelId.genericLevelServer] : []),
+  ]);
+}
+
+export function getVendorModels(composition: CompositionData): ModelIdentifier[] {
+  return getScheduleSupport(composition) === 'rules' ? [PIXEL_SERVER_MODEL] : [];
+}
+
+export function getBoundModels(composition: CompositionData): ModelIdentifier[] {
+  const scheduleSupport = getScheduleSupport(composition);
+  const otherModels = selectSigModels(composition, [
     ModelId.healthServer,
     ModelId.genericPowerOnOffSetupServer,
     ...(scheduleSupport === 'scheduler' ? SCHEDULER_MODEL_IDS : []),
     ...(scheduleSupport === 'rules' ? TIME_MODEL_IDS : []),
   ]);
-  return scheduleSupport === 'rules' ? [...sigModels, PIXEL_SERVER_MODEL] : sigModels;
+  return [...getCommandModels(composition), ...otherModels, ...getVendorModels(composition)];
 }
 
-/** One model for each subscription list. A light's models share the list of its OnOff Server. */
-export function getSubscribedModels(composition: CompositionData): ModelIdentifier[] {
-  const { kind, scheduleSupport } = getDeviceProfile(composition);
-  const sigModels = selectSigModels(composition, [
-    ModelId.genericOnOffServer,
-    ...(kind === 'fan' ? [ModelId.genericLevelServer] : []),
-  ]);
-  return scheduleSupport === 'rules' ? [...sigModels, PIXEL_SERVER_MODEL] : sigModels;
+/** The models that store a multicast schedule table. Entries are useless without their scenes. */
+export function getTableModels(composition: CompositionData): ModelIdentifier[] {
+  return getScheduleSupport(composition) === 'scheduler'
+    ? [{ modelId: ModelId.sceneSetupServer }, { modelId: ModelId.schedulerSetupServer }]
+    : [];
 }
