@@ -8,7 +8,7 @@ const STABLE_FRAME_COUNT = 6;
 const MAX_SCROLL_PAGE_COUNT = 4;
 
 /** Resolves once no text has appeared or moved for `STABLE_FRAME_COUNT` frames in a row. */
-function waitForStableLayout(page: Page) {
+export function waitForStableLayout(page: Page) {
   return page.evaluate(async (requiredFrameCount) => {
     await document.fonts.ready;
     let previousLayout = '';

@@ -5,6 +5,7 @@ import { createNetwork, selectAllLights } from '../e2e/support/commissioningPage
 import { getTopButton } from '../e2e/support/navigation';
 import { captureScreen, captureWithText } from './captureScreen';
 import { createEmail, test as baseTest } from './fixtures';
+import { clickRow, scrollToRow } from './scrollToRow';
 
 const SETUP_CODE = '00112233445566778899aabbccddeeff';
 const LONG_NAME = 'Back patio, pergola and the steps down to the vegetable garden';
@@ -53,7 +54,7 @@ test('Add lights with a batch', async ({ phone, simulator }) => {
   await phone.getByText('6 lights found').waitFor();
   for (const checkbox of await phone.getByRole('checkbox', { name: 'Pixel Strip' }).all())
     await checkbox.click();
-  await getTopButton(phone, /^Blink White Light/).click();
+  await clickRow(getTopButton(phone, /^Blink White Light/));
   await captureScreen(phone, 'add-select');
   await phone.getByText('Needs its setup code').waitFor();
   await selectAllLights(phone, 6);
@@ -70,6 +71,7 @@ test('Add lights with a batch', async ({ phone, simulator }) => {
   await phone.getByText('Online').first().waitFor();
   await captureScreen(phone, 'add-progress');
   await phone.getByText('2 lights aren’t set up yet').waitFor();
+  await scrollToRow(getTopButton(phone, /^Retry Roofline/));
   await getTopButton(phone, /^Retry Roofline/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'add-failures');
   await getTopButton(phone, /^Enter code for/).click();

@@ -6,6 +6,7 @@ import { openDeviceList } from '../e2e/support/commissioningPage';
 import { getTopButton, openConnectedNetwork } from '../e2e/support/navigation';
 import { captureScreen } from './captureScreen';
 import { test as baseTest } from './fixtures';
+import { clickRow } from './scrollToRow';
 
 const PLAN: NetworkPlan = {
   name: 'Maple House',
@@ -52,7 +53,7 @@ test('device list', async ({ phone }) => {
 
 test('device details', async ({ phone, simulator }) => {
   await openDeviceList(phone);
-  await getTopButton(phone, /^Roofline 2/).click();
+  await clickRow(getTopButton(phone, /^Roofline 2/));
   await phone.getByRole('switch', { name: 'Roofline 2 power' }).click();
   await captureScreen(phone, 'device');
   await getTopButton(phone, /^Number of bulbs/).click();
@@ -65,7 +66,7 @@ test('device details', async ({ phone, simulator }) => {
   await captureScreen(phone, 'device-technical');
   await getTopButton(phone, 'Back').click();
 
-  await getTopButton(phone, /^Path 1/).click();
+  await clickRow(getTopButton(phone, /^Path 1/));
   await getTopButton(phone, 'Change groups').click();
   await phone.getByRole('checkbox', { name: 'Roofline' }).click();
   await captureScreen(phone, 'device-groups');
@@ -74,7 +75,7 @@ test('device details', async ({ phone, simulator }) => {
   await captureScreen(phone, 'device-too-many-groups');
   await getTopButton(phone, 'Back').click();
 
-  await getTopButton(phone, /^Ceiling fan/).click();
+  await clickRow(getTopButton(phone, /^Ceiling fan/));
   await simulator.updateCentral('Phone', { isInRange: false });
   await getTopButton(phone, 'Change groups').click();
   await phone.getByRole('checkbox', { name: 'Roofline' }).click();
@@ -85,7 +86,7 @@ test('device details', async ({ phone, simulator }) => {
 test('replacement and removal', async ({ phone, simulator }) => {
   await simulator.addDevices([{ type: 'colorWhite' }, { type: 'pixel' }]);
   await getTopButton(phone, 'Review').click();
-  await getTopButton(phone, /^Path 3/).click();
+  await clickRow(getTopButton(phone, /^Path 3/));
   await captureScreen(phone, 'device-failed');
   await getTopButton(phone, 'Remove device').click();
   await captureScreen(phone, 'device-remove');
@@ -94,7 +95,7 @@ test('replacement and removal', async ({ phone, simulator }) => {
   await captureScreen(phone, 'device-manual-reset');
   await getTopButton(phone, 'Back').click();
 
-  await getTopButton(phone, /^Path 2/).click();
+  await clickRow(getTopButton(phone, /^Path 2/));
   await captureScreen(phone, 'device-offline');
   await getTopButton(phone, /^Replace device/).click();
   await phone.getByRole('radio', { name: 'Color Light' }).click();

@@ -24,7 +24,8 @@ function scaleMountedText(fontScale: number) {
 
   function scaleText(element: HTMLElement) {
     const { allowFontScaling, maxFontSizeMultiplier, adjustsFontSizeToFit } = getTextProps(element);
-    if (allowFontScaling === false) return;
+    const inheritsSize = element.tagName === 'SPAN' && maxFontSizeMultiplier === undefined;
+    if (allowFontScaling === false || inheritsSize) return;
     const scale = Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.style.fontSize = `calc(${fontSize} * ${scale})`;

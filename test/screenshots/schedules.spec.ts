@@ -15,6 +15,7 @@ import {
 import { buildLightState, buildScheduleWrite } from '../factories';
 import { captureScreen } from './captureScreen';
 import { expect, test } from './fixtures';
+import { clickRow, scrollToRow } from './scrollToRow';
 
 const LONG_GROUP_NAME = 'Second-floor roofline, dormers and the garage gable';
 const LONG_SCHEDULE_NAME = 'Grandma and Grandpa’s fiftieth wedding anniversary garden party';
@@ -40,6 +41,7 @@ test('schedule list and calendar', async ({ openPhone, owner, simulator }) => {
   await owner.api.saveSchedules(house.id, { schedules: [nightGlow] });
   const page = await openPhone({ email: owner.user.email });
   await openConnectedNetwork(page, house.name);
+  await scrollToRow(page.getByRole('switch', { name: /Front Path/ }));
   await expect(page.getByRole('switch', { name: /Front Path/ })).toBeChecked();
   await captureScreen(page, 'schedules-home');
   await page.getByRole('switch', { name: /Front Path/ }).click();
@@ -47,13 +49,14 @@ test('schedule list and calendar', async ({ openPhone, owner, simulator }) => {
   await captureScreen(page, 'schedules-home-manual');
 
   await openSchedulesTab(page);
+  await scrollToRow(getScheduleCard(page, 'Every evening'));
   await expect(getScheduleCard(page, 'Every evening')).toContainText('On your lights');
   await captureScreen(page, 'schedules-list');
   await page.getByText('Sat 13').click();
   await expect(page.getByRole('heading', { name: 'Saturday, February 13' })).toBeVisible();
   await captureScreen(page, 'schedules-night');
   await closeSheet(page, 'Close');
-  await getScheduleCard(page, 'Every evening').click();
+  await clickRow(getScheduleCard(page, 'Every evening'));
   await captureScreen(page, 'schedules-details');
   await closeSheet(page, 'Close');
   await getTopButton(page, 'Add a schedule').click();
