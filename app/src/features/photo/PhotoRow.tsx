@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ListRow, runWithErrorToast, showToast, useAsyncAction } from '../../components';
+import {
+  confirmAction,
+  ListRow,
+  runWithErrorToast,
+  showToast,
+  useAsyncAction,
+} from '../../components';
 import { useServices } from '../../services';
 import { useApi, useNetwork, useNetworkSync } from '../../sync';
 import { useTheme } from '../../theme';
@@ -72,6 +78,12 @@ export function PhotoRow(): ReactElement {
   }
 
   async function removePhoto(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('removeTitle'),
+      message: t('removeMessage'),
+      confirmLabel: t('actions.remove'),
+    });
+    if (!isConfirmed) return;
     await api.deletePhoto(network.id);
     await networkSync.pull();
     showToast({ message: t('removed') });

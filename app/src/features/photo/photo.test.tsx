@@ -69,10 +69,12 @@ test('a denied camera permission links to the system settings', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test('the owner removes the photo', async () => {
+test('the owner removes the photo after a confirmation', async () => {
   const app = await renderWithPhoto();
 
   await selectPhotoOption('Remove photo');
+  await screen.findByText('Remove this photo?');
+  await pressButton('Remove photo');
 
   await screen.findByText('Show your property on its card');
   expect(app.getRecords().network.photoVersion).toBeNull();

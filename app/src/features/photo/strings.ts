@@ -6,6 +6,8 @@ export const photoStrings = {
   label: 'Photo of {{name}}',
   actions: { camera: 'Take a photo', library: 'Choose from your photos', remove: 'Remove photo' },
   saved: 'Photo saved.',
+  removeTitle: 'Remove this photo?',
+  removeMessage: 'It’s removed for everyone who shares these lights.',
   removed: 'Photo removed.',
   cameraDenied: 'Eavelight isn’t allowed to use the camera.',
   openSettings: 'Open settings',
