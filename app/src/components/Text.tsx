@@ -3,8 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 const VARIANTS = {
   display: { sizeClass: 'text-display', weight: 'bold', maxScale: 1.2 },
-  title: { sizeClass: 'text-title', weight: 'bold', maxScale: 1.3 },
-  heading: { sizeClass: 'text-heading', weight: 'semibold', maxScale: 1.6 },
+  title: { sizeClass: 'text-title', weight: 'bold', maxScale: 1.2 },
+  heading: { sizeClass: 'text-heading', weight: 'semibold', maxScale: 1.85 },
   subheading: { sizeClass: 'text-subheading', weight: 'semibold', maxScale: 2 },
   body: { sizeClass: 'text-body', weight: 'medium', maxScale: 2 },
   secondary: { sizeClass: 'text-secondary', weight: 'medium', maxScale: 2 },

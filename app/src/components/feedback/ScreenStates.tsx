@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { Button } from '../controls/Button';
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from '../Text';
 
 interface EmptyStateProps {
@@ -23,10 +24,12 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  // Above large text, a picture would move the buttons out of view.
+  const hasPicture = !useIsLargeText();
   return (
     <View className="grow justify-center gap-5 py-4">
-      {illustration}
-      {icon && (
+      {hasPicture && illustration}
+      {hasPicture && icon && (
         <View className="h-[72px] w-[72px] items-center justify-center self-center rounded-full border-2 border-outline bg-surface">
           <Icon name={icon} size={32} color="link" />
         </View>

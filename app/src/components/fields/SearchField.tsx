@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE, Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 
 /** A list with more items than this gets a search field. */
@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
           placeholder={label}
           placeholderTextColor={colors.muted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

@@ -40,7 +40,7 @@ function RowContent({
           <Icon name={icon} size={19} color={isDestructive ? 'danger' : 'link'} />
         </View>
       )}
-      <View className="flex-1">
+      <View className={`flex-1 ${isLargeText ? 'py-1' : 'py-0'}`}>
         <Text
           weight="semibold"
           color={isDestructive ? 'danger' : 'foreground'}

@@ -39,6 +39,7 @@ export function SectionCard({
             {detail}
           </Text>
         ) : null}
+        {trailing}
       </View>
     </>
   );
@@ -56,10 +57,7 @@ export function SectionCard({
           <Icon name={isCollapsed ? 'chevron-down' : 'chevron-up'} color="muted" />
         </Pressable>
       ) : (
-        <View className="flex-row items-center gap-2">
-          {heading}
-          {trailing}
-        </View>
+        <View className="flex-row items-center gap-2">{heading}</View>
       )}
       {isCollapsible && isCollapsed ? null : children}
     </Card>

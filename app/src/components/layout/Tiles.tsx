@@ -36,8 +36,13 @@ export function GradientSwatch({ colors, size }: GradientSwatchProps): ReactElem
 function TileLabel({ label }: { label: string }): ReactElement {
   const breakIndex = label.search(/[\s-]/);
   const canWrap = breakIndex >= 0 && breakIndex <= MAX_LABEL_WORD_LENGTH;
+  const paddingClass = useIsLargeText() && canWrap ? 'px-1' : 'px-0';
   return (
-    <Text variant="caption" numberOfLines={canWrap ? 2 : 1} className="text-center">
+    <Text
+      variant="caption"
+      numberOfLines={canWrap ? 2 : 1}
+      className={`text-center ${paddingClass}`}
+    >
       {label}
     </Text>
   );

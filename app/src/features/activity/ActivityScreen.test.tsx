@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openSettingsRow, renderApp } from '../../../../test/app';
+import { fillField, openSettingsRow, pressButton, renderApp } from '../../../../test/app';
 
 function renderWithEntries(entryCount) {
   const activity = Array.from({ length: entryCount }, (_, index) => ({

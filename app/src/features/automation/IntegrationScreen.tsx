@@ -7,7 +7,6 @@ import {
   Banner,
   BarHeader,
   Button,
-  confirmAction,
   EmptyState,
   NumberedSteps,
   QueryFallback,
@@ -15,10 +14,10 @@ import {
   SectionCard,
   StaleDataBanner,
   useAsyncAction,
+  useBackConfirmation,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useNetwork, usePermission, useSyncEngine } from '../../sync';
-import { useBackOverride } from '../devices/useBackOverride';
 import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
 import { INTEGRATION_ICONS } from './describeIntegration';
 import { IftttRequestForm } from './IftttRequestForm';
@@ -37,15 +36,11 @@ interface VisibleToken {
 
 function useUncopiedUrlGuard(isEnabled: boolean): void {
   const { t } = useTranslation('automation', { keyPrefix: 'link' });
-  useBackOverride(isEnabled, (leaveScreen) => {
-    void confirmAction({
-      title: t('leaveTitle'),
-      message: t('leaveMessage'),
-      confirmLabel: t('leave'),
-      cancelLabel: t('stay'),
-    }).then((isConfirmed) => {
-      if (isConfirmed) leaveScreen();
-    });
+  useBackConfirmation(isEnabled, {
+    title: t('leaveTitle'),
+    message: t('leaveMessage'),
+    confirmLabel: t('leave'),
+    cancelLabel: t('stay'),
   });
 }
 

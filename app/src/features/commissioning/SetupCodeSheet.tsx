@@ -2,9 +2,8 @@ import { type CommissioningRequest, parseSetupCode } from '@eavelight/controller
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components';
+import { ListRow, TextPromptSheet } from '../../components';
 import type { CommissioningActions } from '../../control';
-import { TextPromptSheet } from '../devices/TextPromptSheet';
 import { CandidateBlinkButton } from './CandidateBlinkButton';
 
 interface SetupCodeSheetProps {

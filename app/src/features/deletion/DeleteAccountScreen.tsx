@@ -13,11 +13,11 @@ import {
   SectionCard,
   showToast,
   Text,
+  TruncatedList,
   useAsyncAction,
 } from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { useSyncEngine, useSyncState } from '../../sync';
-import { TruncatedList } from '../groups/TruncatedList';
 import { describeNetwork } from '../networks/describeNetwork';
 
 interface NetworksCardProps {

@@ -8,6 +8,7 @@ import {
   BarHeader,
   Button,
   confirmAction,
+  KeepAwake,
   ProgressBar,
   runWithErrorToast,
   Screen,
@@ -18,7 +19,6 @@ import {
 import { useControlPath, useIsConnecting, useReconciler } from '../../control';
 import { getErrorMessage } from '../../i18n';
 import { useNetwork, useRecords } from '../../sync';
-import { KeepAwake } from '../commissioning/KeepAwake';
 import { DeviceProgressList } from '../networks/DeviceProgressList';
 import { useIsDeviceUnreachable } from '../networks/useIsDeviceUnreachable';
 import { useNetworkDeletion } from './useNetworkDeletion';

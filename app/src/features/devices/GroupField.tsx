@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Chip, TextField } from '../../components';
-import { ChipRow } from './ChipRow';
+import { Chip, ChipRow, TextField } from '../../components';
 import { findChosenGroup, type GroupChoice } from './groupChoice';
 
 const MAX_CHIP_COUNT = 12;

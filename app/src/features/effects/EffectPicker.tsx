@@ -11,6 +11,7 @@ import { MotionNotice } from './MotionNotice';
 import { useEffectOptions } from './useEffectOptions';
 import { useFavoriteEffectIds } from './useEffectSections';
 
+const MIN_SHORTCUT_COUNT = 8;
 const SUGGESTED_EFFECT_IDS = [
   'builtin-every-third-bulb',
   'builtin-aurora',
@@ -27,7 +28,7 @@ interface EffectPickerProps extends Omit<EffectSelectionProps, 'onShowOptions'> 
   groupId?: string;
 }
 
-/** Two rows of shortcuts, and a sheet with every effect. It can be placed in a scroll view. */
+/** Rows of shortcuts, and a sheet with every effect. It can be placed in a scroll view. */
 export function EffectPicker({
   selectedEffectId,
   onSelect,
@@ -48,7 +49,7 @@ export function EffectPicker({
     ...SUGGESTED_EFFECT_IDS,
   ])
     .flatMap((id) => findEffect(id, customEffects) ?? [])
-    .slice(0, 2 * columnCount);
+    .slice(0, columnCount * Math.ceil(MIN_SHORTCUT_COUNT / columnCount));
   const extraEffect = [selectedEffectId, pinnedEffectId]
     .map((id) => findEffect(id, customEffects))
     .find((effect) => effect && !suggestions.includes(effect));

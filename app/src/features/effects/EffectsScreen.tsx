@@ -1,14 +1,7 @@
-import type { Effect, Group } from '@eavelight/api';
-import {
-  createEffectChange,
-  findEffect,
-  getGroupCapabilities,
-  getGroupDevices,
-  getGroupTarget,
-  sortByName,
-} from '@eavelight/core';
+import type { Effect } from '@eavelight/api';
+import { createEffectChange, findEffect, getGroupTarget } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -21,6 +14,7 @@ import {
 } from '../../components';
 import { useLightCommands, useLightState } from '../../control';
 import { useRecords } from '../../sync';
+import { useLightGroups } from '../groups/useLightGroups';
 import { useMainGroupId } from '../groups/useMainGroupId';
 import { EffectList } from './EffectList';
 import { MotionNotice } from './MotionNotice';
@@ -30,18 +24,6 @@ import { useEffectOptions } from './useEffectOptions';
 
 /** Past this scroll offset the bulbs of the Randomize card are out of view. */
 const RANDOMIZE_HIDDEN_OFFSET = 120;
-
-/** The groups and zones that have lights. */
-function useLightGroups(): readonly Group[] {
-  const records = useRecords(({ devices, groups }) => ({ devices, groups }));
-  return useMemo(
-    () =>
-      sortByName(Object.values(records.groups)).filter(
-        ({ id }) => getGroupCapabilities(getGroupDevices(records, id)).dim,
-      ),
-    [records],
-  );
-}
 
 export function EffectsScreen(): ReactElement {
   const { t } = useTranslation('effects');

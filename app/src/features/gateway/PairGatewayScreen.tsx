@@ -12,6 +12,7 @@ import {
   CopyField,
   EmptyState,
   formatCode,
+  KeepAwake,
   NumberedSteps,
   Screen,
   SectionCard,
@@ -20,7 +21,6 @@ import {
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useServices } from '../../services';
 import { useApi, useNetwork, usePermission, useSyncState } from '../../sync';
-import { KeepAwake } from '../commissioning/KeepAwake';
 import { OwnerOnlyScreen } from '../settings/OwnerOnlyScreen';
 import { GatewayStatus } from './GatewayStatus';
 import { buildPairingCommand } from './pairingCommand';

@@ -10,17 +10,18 @@ import {
   CardGap,
   IconButton,
   playSelectionHaptic,
-  runWithErrorToast,
   Screen,
   Text,
+  useAsyncAction,
   useDiscardGuard,
   useSearch,
   VirtualList,
 } from '../../components';
 import { useLightCommands } from '../../control';
 import type { ScreenProps } from '../../navigation/paramLists';
-import { useNetworkSync } from '../../sync';
+import { useNetworkSync, usePermission, useRecords } from '../../sync';
 import { moveItem } from '../effects/moveItem';
+import { GroupUnavailableScreen } from './GroupUnavailableScreen';
 import { useGroupContents } from './useGroupContents';
 
 interface DeviceOrderRowProps {
@@ -72,11 +73,13 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const { groupId } = route.params;
   const { t } = useTranslation('groups', { keyPrefix: 'order' });
   const networkSync = useNetworkSync();
+  const canCommission = usePermission('commission');
+  const isDeleted = useRecords(({ groups }) => !groups[groupId]);
   const [initialDevices] = useState(useGroupContents(groupId).devices);
   const [devices, setDevices] = useState(initialDevices);
   const { matches, searchField, noMatchesMessage } = useSearch(devices, t('search'));
   const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
-  const disableGuard = useDiscardGuard(hasChanges);
+  const disableGuard = useDiscardGuard(hasChanges && canCommission && !isDeleted);
 
   function moveDevice(sourceIndex: number, targetIndex: number): void {
     playSelectionHaptic();
@@ -95,12 +98,15 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
     );
   }
 
-  async function saveOrder(): Promise<void> {
+  const submission = useAsyncAction(async () => {
     const deviceOrder = devices.map(({ id }) => id);
     await networkSync.submitEdit({ kind: 'updateGroup', groupId, changes: { deviceOrder } });
     disableGuard();
     navigation.goBack();
-  }
+  });
+
+  if (isDeleted) return <GroupUnavailableScreen reason="deleted" />;
+  if (!canCommission) return <GroupUnavailableScreen reason="notAllowed" />;
 
   return (
     <Screen
@@ -110,7 +116,8 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
         <Button
           label={t('save')}
           isDisabled={!hasChanges}
-          onPress={() => runWithErrorToast(saveOrder)}
+          isLoading={submission.isRunning}
+          onPress={submission.run}
         />
       }
     >

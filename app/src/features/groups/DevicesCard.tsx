@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionCard, StatusDot, useIsLargeText } from '../../components';
+import { ListRow, SectionCard, StatusDot, TruncatedList, useIsLargeText } from '../../components';
 import { isOnlineStatus, useGetDeviceStatus } from '../devices/deviceStatus';
 import { EditMembersButton } from './EditMembersButton';
-import { TruncatedList } from './TruncatedList';
 
 export function DevicesCard({
   group,

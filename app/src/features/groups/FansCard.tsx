@@ -2,9 +2,8 @@ import type { Device, Group } from '@eavelight/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionCard } from '../../components';
+import { ListRow, SectionCard, TruncatedList } from '../../components';
 import { TargetPowerButton, TargetSlider } from './TargetControls';
-import { TruncatedList } from './TruncatedList';
 
 export function FansCard({ group, fans }: { group: Group; fans: readonly Device[] }): ReactElement {
   const { t } = useTranslation('groups');

@@ -3,10 +3,9 @@ import { getMemberGroups } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionCard } from '../../components';
+import { ListRow, SectionCard, TruncatedList } from '../../components';
 import { useRecords } from '../../sync';
 import { EditMembersButton } from './EditMembersButton';
-import { TruncatedList } from './TruncatedList';
 import { useGroupDescription } from './useGroupDescription';
 
 function MemberGroupRow({ group, onPress }: { group: Group; onPress: () => void }): ReactElement {

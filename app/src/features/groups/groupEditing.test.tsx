@@ -177,3 +177,15 @@ test('leaving an edited form asks before discarding it', async () => {
   await pressButton('Discard changes');
   expect(await screen.findByLabelText('Open Roofline')).toBeOnTheScreen();
 });
+
+test('an installer who becomes a member can no longer reorder devices', async () => {
+  const { server, networkId, user } = await renderApp({ role: 'installer' });
+  await pressButton('Open Roofline');
+  await pressButton('More options');
+  await pressButton('Reorder devices');
+  await screen.findByText('Save order');
+
+  server.setRole(networkId, user.id, 'member');
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});

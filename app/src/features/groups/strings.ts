@@ -24,7 +24,6 @@ export const groupsStrings = {
   fans: 'Fans',
   devices: 'Devices',
   groups: 'Groups',
-  showAll: 'Show all {{count, number}}',
   addLights: 'Add new lights',
   subscriptionFull_one:
     '{{names}} is in too many groups to join this one. Remove it from another group or zone.',

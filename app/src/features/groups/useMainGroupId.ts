@@ -1,16 +1,16 @@
-import { getGroupCapabilities, getGroupDevices, sortByName } from '@eavelight/core';
+import { getGroupDevices } from '@eavelight/core';
 import { maxBy, sumBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useRecords } from '../../sync';
+import { useLightGroups } from './useLightGroups';
 
 /** The group with the most color bulbs, usually the roofline. Null if no group has a light. */
 export function useMainGroupId(): string | null {
   const records = useRecords(({ devices, groups }) => ({ devices, groups }));
+  const groupsAndZones = useLightGroups();
   return useMemo(() => {
-    const lightGroups = sortByName(Object.values(records.groups)).filter(
-      ({ id, kind }) => kind === 'group' && getGroupCapabilities(getGroupDevices(records, id)).dim,
-    );
+    const lightGroups = groupsAndZones.filter(({ kind }) => kind === 'group');
     const mainGroup = maxBy(lightGroups, ({ id }) =>
       sumBy(
         getGroupDevices(records, id),
@@ -18,5 +18,5 @@ export function useMainGroupId(): string | null {
       ),
     );
     return mainGroup?.id ?? null;
-  }, [records]);
+  }, [groupsAndZones, records]);
 }

@@ -18,6 +18,7 @@ import { useNetwork, useSyncState } from '../../sync';
 import { TargetPowerButton } from '../groups/TargetControls';
 import { describeNetwork } from '../networks/describeNetwork';
 import { PATH_APPEARANCE } from '../networks/pathAppearance';
+import { useShowNetworkList } from '../networks/useShowNetworkList';
 
 function useDisplayedPath(): keyof typeof PATH_APPEARANCE {
   const { deviceCount } = useNetwork();
@@ -31,6 +32,7 @@ function useDisplayedPath(): keyof typeof PATH_APPEARANCE {
 export function NetworkPill(): ReactElement {
   const { t } = useTranslation(['home', 'networks', 'common']);
   const navigation = useNavigation();
+  const showNetworkList = useShowNetworkList();
   const network = useNetwork();
   const networks = useSyncState((state) => state.networks);
   const path = useDisplayedPath();
@@ -82,9 +84,7 @@ export function NetworkPill(): ReactElement {
             variant="secondary"
             icon="albums-outline"
             label={t('allNetworks')}
-            onPress={() =>
-              closeSheet(() => navigation.navigate('Networks', undefined, { pop: true }))
-            }
+            onPress={() => closeSheet(showNetworkList)}
           />
         }
       />

@@ -15,12 +15,14 @@ function LiveHouse(): ReactElement {
 
 function ReportedHouse({ network }: { network: Network }): ReactElement {
   const api = useApi();
+  const hasDevices = network.deviceCount > 0;
   const { data: preview } = useQuery({
     queryKey: ['lightPreview', network.id],
     queryFn: ({ signal }) => fetchReportedPreview(api, network.id, signal),
-    enabled: useIsFocused() && network.deviceCount > 0,
+    enabled: useIsFocused() && hasDevices,
   });
-  return <House state={DEFAULT_LIGHT_STATE} {...preview} isAnimated={false} />;
+  const illustrationState = { ...DEFAULT_LIGHT_STATE, on: hasDevices };
+  return <House state={illustrationState} {...preview} isAnimated={false} />;
 }
 
 /** Only the last opened network has a controller. The others show their last reported state. */

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +11,11 @@ import {
   Screen,
 } from '../../components';
 import { useNetworkState, useSyncEngine, useSyncState } from '../../sync';
+import { useShowNetworkList } from './useShowNetworkList';
 
 function LoadStatus(): ReactElement {
   const { t } = useTranslation('networks', { keyPrefix: 'loading' });
-  const navigation = useNavigation();
+  const showNetworkList = useShowNetworkList();
   const engine = useSyncEngine();
   const status = useNetworkState((state) => state.status);
   const progress = useNetworkState((state) => state.progress);
@@ -27,10 +27,7 @@ function LoadStatus(): ReactElement {
         title={t('removedTitle')}
         message={t('removedMessage')}
       >
-        <Button
-          label={t('showNetworks')}
-          onPress={() => navigation.navigate('Networks', undefined, { pop: true })}
-        />
+        <Button label={t('showNetworks')} onPress={showNetworkList} />
       </EmptyState>
     );
   }

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatCode, ListRow, SectionCard, Text, type Tone } from '../../components';
+import { formatCode, ListRow, SectionCard, Text, type Tone, TruncatedList } from '../../components';
 import { TONES } from '../../components/feedback/tones';
 import { useSyncState } from '../../sync';
-import { TruncatedList } from '../groups/TruncatedList';
 import { describeInvite } from './describeInvite';
 import type { Invite, Member } from './useMemberships';
 import { getInitials } from '@eavelight/core/text';

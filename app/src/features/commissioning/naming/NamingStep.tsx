@@ -8,18 +8,18 @@ import {
   Button,
   Card,
   CardGap,
+  KeepAwake,
   promptForName,
   Screen,
   Text,
+  useBackOverride,
   useSearch,
   VirtualList,
 } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { useRecords } from '../../../sync';
 import { GroupField } from '../../devices/GroupField';
-import { useBackOverride } from '../../devices/useBackOverride';
 import type { GroupForm } from '../../devices/useGroupForm';
-import { KeepAwake } from '../KeepAwake';
 import type { Candidate } from '../scan/useCandidates';
 import { SetupCodeSheet } from '../SetupCodeSheet';
 import {

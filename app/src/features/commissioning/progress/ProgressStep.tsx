@@ -9,13 +9,12 @@ import {
   Banner,
   BarHeader,
   CardGap,
-  confirmAction,
+  KeepAwake,
   Screen,
+  useBackConfirmation,
   useSearch,
   VirtualList,
 } from '../../../components';
-import { useBackOverride } from '../../devices/useBackOverride';
-import { KeepAwake } from '../KeepAwake';
 import { SetupCodeSheet } from '../SetupCodeSheet';
 import type { Blocker } from '../useBlocker';
 import { BatchActions, type BatchActionsProps } from './BatchActions';
@@ -66,15 +65,11 @@ export function ProgressStep({
     );
   }, [isComplete, isRunning]);
 
-  useBackOverride(isRunning, (leaveScreen) => {
-    void confirmAction({
-      title: t('leaveTitle'),
-      message: t('leaveMessage'),
-      confirmLabel: t('leaveConfirm'),
-      cancelLabel: t('leaveCancel'),
-    }).then((isConfirmed) => {
-      if (isConfirmed) leaveScreen();
-    });
+  useBackConfirmation(isRunning, {
+    title: t('leaveTitle'),
+    message: t('leaveMessage'),
+    confirmLabel: t('leaveConfirm'),
+    cancelLabel: t('leaveCancel'),
   });
 
   return (

@@ -7,6 +7,7 @@ import {
   BarHeader,
   Button,
   CardGap,
+  KeepAwake,
   ListRow,
   playSelectionHaptic,
   Screen,
@@ -16,7 +17,6 @@ import {
 } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { SelectionBar } from '../../devices/SelectionBar';
-import { KeepAwake } from '../KeepAwake';
 import { CandidateCard } from './CandidateCard';
 import { EmptyScan } from './EmptyScan';
 import { ScanIndicator } from './ScanIndicator';

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, runWithErrorToast } from '../../../components';
+import { Banner } from '../../../components';
 import { useControlPath, useDeviceHealth } from '../../../control';
 import { useNetworkState, usePermission, useRecords } from '../../../sync';
 import { useDeviceRetry } from './useDeviceRetry';
@@ -26,7 +26,7 @@ function WaitingBanner({ device }: { device: Device }): ReactElement {
   const reason = getReason();
   const retryAction = {
     label: t('common:tryAgain'),
-    onPress: () => runWithErrorToast(retryDevice),
+    onPress: retryDevice,
   };
   return (
     <Banner

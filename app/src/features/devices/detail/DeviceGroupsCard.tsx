@@ -4,9 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, ListRow, SectionCard, Text } from '../../../components';
+import { Badge, ListRow, SectionCard, Text, TruncatedList } from '../../../components';
 import { usePermission, useRecords } from '../../../sync';
-import { TruncatedList } from '../../groups/TruncatedList';
 import { ChangeGroupsButton } from './ChangeGroupsButton';
 
 export function DeviceGroupsCard({ device }: { device: Device }): ReactElement {

@@ -4,9 +4,14 @@ import { parsePixelCount } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, runWithErrorToast, SectionCard, SwitchRow } from '../../../components';
+import {
+  ListRow,
+  runWithErrorToast,
+  SectionCard,
+  SwitchRow,
+  TextPromptSheet,
+} from '../../../components';
 import { useNetworkSync, usePermission } from '../../../sync';
-import { TextPromptSheet } from '../TextPromptSheet';
 
 export function PixelCard({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation(['devices', 'common']);

@@ -58,7 +58,7 @@ export function RemovalCard({ device, isReplaced = false }: RemovalCardProps): R
           icon="refresh"
           label={t('common:tryAgain')}
           isLoading={isRetrying}
-          onPress={() => runWithErrorToast(retryDevice)}
+          onPress={retryDevice}
         />
       )}
       {canManage && (

@@ -1,24 +1,21 @@
 import type { Device } from '@eavelight/api';
-import { useState } from 'react';
 
+import { useAsyncAction } from '../../../components';
 import { useReconciler } from '../../../control';
 
 interface DeviceRetry {
   /** Whether the reconciler's last attempt at the device's outstanding work failed. */
   hasFailed: boolean;
   isRetrying: boolean;
-  retryDevice: () => Promise<void>;
+  retryDevice: () => void;
 }
 
 export function useDeviceRetry(device: Device): DeviceRetry {
   const { failedDeviceIds, retry } = useReconciler();
-  const [isRetrying, setIsRetrying] = useState(false);
+  const { isRunning, run } = useAsyncAction(retry);
   return {
     hasFailed: failedDeviceIds.includes(device.id),
-    isRetrying,
-    retryDevice: () => {
-      setIsRetrying(true);
-      return retry().finally(() => setIsRetrying(false));
-    },
+    isRetrying: isRunning,
+    retryDevice: run,
   };
 }

@@ -11,13 +11,13 @@ import {
   Divider,
   EmptyState,
   Screen,
+  useBackOverride,
   useSheet,
   VirtualList,
 } from '../../../components';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { useGetDeviceStatus } from '../deviceStatus';
 import { SelectionBar } from '../SelectionBar';
-import { useBackOverride } from '../useBackOverride';
 import { DeviceRow } from './DeviceRow';
 import { FilterBar } from './FilterBar';
 import { MoveSheet } from './MoveSheet';

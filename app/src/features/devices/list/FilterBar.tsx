@@ -9,9 +9,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ListSheet, RadioRow, SearchField, useSheet } from '../../../components';
+import { Chip, ChipRow, ListSheet, RadioRow, SearchField, useSheet } from '../../../components';
 import { useRecords } from '../../../sync';
-import { ChipRow } from '../ChipRow';
 
 const ALL_GROUPS_ID = 'all';
 const STATUS_FILTERS: readonly StatusFilter[] = [

@@ -9,6 +9,7 @@ import {
   confirmAction,
   EmptyState,
   IconButton,
+  KeepAwake,
   Screen,
   Sheet,
   Text,
@@ -19,7 +20,6 @@ import {
 import { useControlPath, useReconciler } from '../../../control';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { useApi, useNetworkSync, usePermission } from '../../../sync';
-import { KeepAwake } from '../../commissioning/KeepAwake';
 import { DeviceProgressList } from '../../networks/DeviceProgressList';
 import { OwnerOnlyScreen } from '../../settings/OwnerOnlyScreen';
 import { KeyRefreshCard } from './KeyRefreshCard';

@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { openSettingsRow, pressButton, renderApp } from '../../../../../test/app';
+import {
+  buildRooflineLayout,
+  fillField,
+  openSettingsRow,
+  pressButton,
+  renderApp,
+} from '../../../../../test/app';
 
 function removeMember({ server, networkId }) {
   const { user } = server.seedUser();

@@ -1,7 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListSheet, SEARCH_THRESHOLD, useSheet } from '../../components';
+import { Button } from '../controls/Button';
+import { SEARCH_THRESHOLD } from '../fields/SearchField';
+import { ListSheet } from '../overlays/ListSheet';
+import { useSheet } from '../overlays/useSheet';
 
 interface TruncatedListProps<Item> {
   title: string;
@@ -17,7 +20,7 @@ export function TruncatedList<Item extends { id: string; name: string }>({
   onSelect,
   ...listProps
 }: TruncatedListProps<Item>): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation('components');
   const { sheetProps, openSheet, closeSheet } = useSheet();
   const { items } = listProps;
   return (

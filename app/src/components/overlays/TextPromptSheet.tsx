@@ -1,6 +1,8 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button, Sheet, TextField } from '../../components';
+import { Button } from '../controls/Button';
+import { TextField } from '../fields/TextField';
+import { Sheet } from './Sheet';
 
 interface TextPromptSheetProps<Value> {
   title: string;

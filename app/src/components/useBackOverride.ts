@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
+import { confirmAction, type ConfirmOptions } from './overlays/overlayStore';
+
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
@@ -15,5 +17,14 @@ export function useBackOverride(
     const leaveScreen = (): void => navigation.dispatch(action);
     if (BACK_ACTION_TYPES.includes(action.type)) onBack(leaveScreen);
     else leaveScreen();
+  });
+}
+
+/** While `isEnabled`, going back needs the user's confirmation. */
+export function useBackConfirmation(isEnabled: boolean, options: ConfirmOptions): void {
+  useBackOverride(isEnabled, (leaveScreen) => {
+    void confirmAction(options).then((isConfirmed) => {
+      if (isConfirmed) leaveScreen();
+    });
   });
 }
