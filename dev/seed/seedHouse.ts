@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   type ApiClient,
-  applyChangePage,
+  applyChangePages,
   createEmptyRecords,
   type Effect,
   type EffectWrite,
@@ -74,7 +74,7 @@ export async function seedHouse(
   }
 
   const page = await api.getChanges(house.id, {});
-  const records = applyChangePage(createEmptyRecords(page.network), page);
+  const records = applyChangePages(createEmptyRecords(page.network), [page]);
   const options = { createId: randomUUID, now: Date.now() };
   const everyEvening = buildEveryEveningSchedule(records, 'Every evening', {
     ...options,

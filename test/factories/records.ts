@@ -16,7 +16,6 @@ import {
   type SceneCreate,
   type Schedule,
   type ScheduleWrite,
-  updateTable,
 } from '@eavelight/api';
 
 import { buildNetwork, CREATED_AT, NETWORK_ID } from './accounts';
@@ -201,12 +200,12 @@ export interface RecordLists {
 export function buildRecords(lists: RecordLists = {}): NetworkRecords {
   return {
     network: lists.network ?? buildNetwork({ deviceCount: lists.devices?.length ?? 0 }),
-    devices: updateTable({}, lists.devices ?? []),
-    configurations: updateTable({}, lists.configurations ?? []),
-    groups: updateTable({}, lists.groups ?? []),
-    scenes: updateTable({}, lists.scenes ?? []),
-    effects: updateTable({}, lists.effects ?? []),
-    schedules: updateTable({}, lists.schedules ?? []),
+    devices: buildTable(lists.devices),
+    configurations: buildTable(lists.configurations),
+    groups: buildTable(lists.groups),
+    scenes: buildTable(lists.scenes),
+    effects: buildTable(lists.effects),
+    schedules: buildTable(lists.schedules),
   };
 }
 
@@ -232,4 +231,8 @@ export function buildChangePage(overrides: Partial<ChangePage> = {}): ChangePage
 export function createKeyGeneration(generation: number): KeyGeneration {
   const createKey = (): string => randomBytes(16).toString('hex');
   return { generation, netKey: createKey(), appKey: createKey() };
+}
+
+function buildTable<T extends { id: string }>(records: readonly T[] = []): Record<string, T> {
+  return Object.fromEntries(records.map((record) => [record.id, record]));
 }

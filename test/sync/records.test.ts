@@ -46,8 +46,7 @@ test('a network that is not cached fails offline and loads on reconnection', asy
 });
 
 test('a cached network is ready before its configurations are loaded', async () => {
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
   phone.closeNetwork();
   await phone.restart();
   const network = phone.engine.openNetwork(NETWORK_ID);
@@ -78,8 +77,7 @@ test('a start reads no records of a network that is not open', async () => {
 });
 
 test('a damaged chunk leaves the other records usable, and is fetched again', async () => {
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
   const chunkKey = [...phone.storage.values.keys()].find((key) =>
     key.includes('/records/devices/'),
   );
@@ -98,7 +96,7 @@ test('a damaged chunk leaves the other records usable, and is fetched again', as
   expect(phone.records).toEqual(fixture.serverRecords);
 });
 
-test("another phone's edit arrives unasked and keeps the identity of other records", async () => {
+test("another phone's edit arrives through the socket and keeps the identity of other records", async () => {
   const phone = await fixture.startSyncedPhone();
   const previousRecords = phone.records;
   const [{ id }, otherDevice] = devices;
@@ -108,6 +106,20 @@ test("another phone's edit arrives unasked and keeps the identity of other recor
   await waitUntil(() => expect(phone.records.devices[id].name).toBe('Gable'));
   expect(phone.records.devices[otherDevice.id]).toBe(previousRecords.devices[otherDevice.id]);
   expect(phone.records.configurations).toBe(previousRecords.configurations);
+});
+
+test('a pull that confirms an edit keeps the identity of the predicted table', async () => {
+  const phone = await fixture.startOfflinePhone();
+  await phone.network.submitEdit({
+    kind: 'updateDevices',
+    devices: [{ id: devices[0].id, name: 'Gable' }],
+  });
+  const predictedRecords = phone.records;
+
+  await fixture.reconnect(phone);
+
+  expect(phone.records.network.revision).toBeGreaterThan(predictedRecords.network.revision);
+  expect(phone.records.devices).toBe(predictedRecords.devices);
 });
 
 test('a server that was restored from a backup is downloaded again', async () => {
@@ -129,6 +141,21 @@ test('the gateway status reaches the open network and the list', async () => {
 
   await waitUntil(() => expect(phone.records.network.gateway).toEqual(gateway));
   expect(phone.state.networks).toMatchObject([{ gateway }]);
+});
+
+test('a page that predates a gateway event does not undo it', async () => {
+  const phone = await fixture.startOfflinePhone();
+  const gateway = buildGateway();
+  fixture.server.applyEdit(NETWORK_ID, { kind: 'updateNetwork', changes: { name: 'Cabin' } });
+  phone.storage.onWrite = (key) => {
+    if (!key.endsWith('/manifest')) return;
+    fixture.injectFault('GET', '/changes', 'dropRequest');
+    phone.network.receiveGateway({ gateway, gatewayId: gateway.id });
+  };
+
+  phone.setConnected(true);
+
+  await waitUntil(() => expect(phone.records.network).toMatchObject({ name: 'Cabin', gateway }));
 });
 
 test('status that was reported during a disconnection is delivered afterwards', async () => {

@@ -1,4 +1,4 @@
-import { applyChangePage, type ControllerEdit, createEmptyRecords } from '@eavelight/api';
+import { applyChangePages, type ControllerEdit, createEmptyRecords } from '@eavelight/api';
 
 import type { GatewayState, Pairing, StateChange } from './stateSchema';
 
@@ -24,7 +24,7 @@ function applyPages(
   if (!lastPage || !keys) return replica;
   const baseRecords =
     replica && !change.isFullLoad ? replica.records : createEmptyRecords(lastPage.network);
-  const records = change.pages.reduce(applyChangePage, baseRecords);
+  const records = applyChangePages(baseRecords, change.pages);
   return { records, keys, cursor: lastPage.cursor };
 }
 

@@ -3,14 +3,12 @@ export { type ApiClient, createApiClient } from './apiClient';
 export { ApiError, type ApiErrorCode, isApiError } from './apiError';
 export * from './controllerEdits';
 export {
-  applyChangePage,
   createEmptyRecords,
   type NetworkRecords,
   type RecordTable,
   type RecordTables,
   TABLE_NAMES,
   type TableName,
-  updateTable,
 } from './networkRecords';
 export { pullChanges } from './pullChanges';
 export * from './recordsDraft';

@@ -1,5 +1,4 @@
 import type {
-  ChangePage,
   Device,
   DeviceConfiguration,
   Effect,
@@ -7,7 +6,6 @@ import type {
   Network,
   Scene,
   Schedule,
-  Tombstone,
 } from './generated/schema';
 
 /** Records by ID. */
@@ -47,36 +45,5 @@ export function createEmptyRecords(network: Network): NetworkRecords {
     scenes: {},
     effects: {},
     schedules: {},
-  };
-}
-
-/** Upserts `records`, then removes `deletedIds`. Returns `table` itself if neither changes it. */
-export function updateTable<T extends { id: string }>(
-  table: RecordTable<T>,
-  records: readonly T[],
-  deletedIds: readonly string[] = [],
-): RecordTable<T> {
-  const isChanged =
-    records.some((record) => table[record.id] !== record) || deletedIds.some((id) => id in table);
-  if (!isChanged) return table;
-  const updatedTable = { ...table };
-  for (const record of records) updatedTable[record.id] = record;
-  for (const id of deletedIds) delete updatedTable[id];
-  return updatedTable;
-}
-
-export function applyChangePage(records: NetworkRecords, page: ChangePage): NetworkRecords {
-  const getDeletedIds = (kind: Tombstone['kind']): string[] =>
-    page.tombstones.filter((tombstone) => tombstone.kind === kind).map(({ id }) => id);
-  const deletedDeviceIds = getDeletedIds('device');
-  const isNetworkChanged = JSON.stringify(page.network) !== JSON.stringify(records.network);
-  return {
-    network: isNetworkChanged ? page.network : records.network,
-    devices: updateTable(records.devices, page.devices, deletedDeviceIds),
-    configurations: updateTable(records.configurations, page.configurations, deletedDeviceIds),
-    groups: updateTable(records.groups, page.groups, getDeletedIds('group')),
-    scenes: updateTable(records.scenes, page.scenes, getDeletedIds('scene')),
-    effects: updateTable(records.effects, page.effects, getDeletedIds('effect')),
-    schedules: updateTable(records.schedules, page.schedules, getDeletedIds('schedule')),
   };
 }

@@ -1,5 +1,5 @@
 import type { ApiClient } from './apiClient';
-import { ApiError } from './apiError';
+import { isApiError } from './apiError';
 import type { ChangePage } from './generated/schema';
 
 interface PullOptions {
@@ -23,8 +23,7 @@ export async function pullChanges(
     try {
       page = await api.getChanges(networkId, { cursor }, { signal });
     } catch (error) {
-      const isExpired = error instanceof ApiError && error.code === 'cursor_expired';
-      if (!isExpired || !onReset) throw error;
+      if (!isApiError(error, 'cursor_expired') || !onReset) throw error;
       await onReset();
       cursor = null;
       continue;

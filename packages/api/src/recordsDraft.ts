@@ -1,13 +1,38 @@
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 
-import type { Network } from './generated/schema';
-import type { NetworkRecords, TableName } from './networkRecords';
+import type { ChangePage, Network, Tombstone } from './generated/schema';
+import {
+  type NetworkRecords,
+  type RecordTable,
+  TABLE_NAMES,
+  type TableName,
+} from './networkRecords';
+
+const TOMBSTONE_KINDS: Record<TableName, Tombstone['kind']> = {
+  devices: 'device',
+  configurations: 'device',
+  groups: 'group',
+  scenes: 'scene',
+  effects: 'effect',
+  schedules: 'schedule',
+};
 
 export type TableRecord<Name extends TableName> = NetworkRecords[Name][string];
 
 /** Ignores undefined fields, as the JSON body of the upload does. */
 export function mergeChanges<T extends object>(record: T, changes: Partial<T>): T {
   return { ...record, ...omitBy(changes, isUndefined) };
+}
+
+export function getDeletedIds({ tombstones }: ChangePage, tableName: TableName): string[] {
+  return tombstones.filter(({ kind }) => kind === TOMBSTONE_KINDS[tableName]).map(({ id }) => id);
+}
+
+/** For 30,000 records, this loop takes under half the time of an object spread. */
+function copyTable(table: RecordTable<unknown>): Record<string, unknown> {
+  const copy: Record<string, unknown> = {};
+  for (const id of Object.keys(table)) copy[id] = table[id];
+  return copy;
 }
 
 /** Builds the next snapshot. A table is copied once, on its first change. */
@@ -20,12 +45,27 @@ export class RecordsDraft {
     return this.records.network.id;
   }
 
+  /** Later changes leave the result as it is, unlike `records`. */
+  takeSnapshot(): NetworkRecords {
+    this.copiedTableNames.clear();
+    return this.records;
+  }
+
+  applyPage(page: ChangePage): void {
+    this.setNetwork(page.network);
+    for (const tableName of TABLE_NAMES) {
+      for (const record of page[tableName]) this.saveRecord(tableName, record);
+      for (const id of getDeletedIds(page, tableName)) this.deleteRecord(tableName, id);
+    }
+  }
+
   setNetwork(network: Network): void {
     if (!isEqual(network, this.records.network)) this.records = { ...this.records, network };
   }
 
   saveRecord<Name extends TableName>(tableName: Name, record: TableRecord<Name>): void {
-    if (isEqual(this.records[tableName][record.id], record)) return;
+    const current = this.records[tableName][record.id];
+    if (current && isEqual(current, record)) return;
     this.getWritableTable(tableName)[record.id] = record;
   }
 
@@ -50,9 +90,18 @@ export class RecordsDraft {
 
   private getWritableTable(tableName: TableName): Record<string, unknown> {
     if (!this.copiedTableNames.has(tableName)) {
-      this.records = { ...this.records, [tableName]: { ...this.records[tableName] } };
+      this.records = { ...this.records, [tableName]: copyTable(this.records[tableName]) };
       this.copiedTableNames.add(tableName);
     }
     return this.records[tableName];
   }
+}
+
+export function applyChangePages(
+  records: NetworkRecords,
+  pages: readonly ChangePage[],
+): NetworkRecords {
+  const draft = new RecordsDraft(records);
+  for (const page of pages) draft.applyPage(page);
+  return draft.records;
 }

@@ -1,10 +1,10 @@
 /* eslint-disable @typescript-eslint/explicit-module-boundary-types -- queryOptions infers a tagged key type */
 import {
-  applyChangePage,
   createEmptyRecords,
   type Network,
   type NetworkRecords,
   pullChanges,
+  RecordsDraft,
 } from '@eavelight/api';
 import { compareNames, sortByName } from '@eavelight/core';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
@@ -36,22 +36,22 @@ export function getRecordsQuery(network: Network) {
     structuralSharing: false,
     queryFn: async ({ client, queryKey, signal }): Promise<RecordSnapshot> => {
       const cached = client.getQueryData<RecordSnapshot>(queryKey);
-      let records = cached?.records ?? createEmptyRecords(network);
+      let draft = new RecordsDraft(cached?.records ?? createEmptyRecords(network));
       let loadedDeviceCount = 0;
       const cursor = await pullChanges(api, {
         networkId: network.id,
         cursor: cached?.cursor ?? null,
         signal,
         onReset: () => {
-          records = createEmptyRecords(network);
+          draft = new RecordsDraft(createEmptyRecords(network));
         },
         onPage: (page) => {
-          records = applyChangePage(records, page);
+          draft.applyPage(page);
           loadedDeviceCount += page.devices.length;
           if (!cached) useLoadedDeviceCounts.setState({ [network.id]: loadedDeviceCount });
         },
       });
-      return { records, cursor };
+      return { records: draft.records, cursor };
     },
   });
 }

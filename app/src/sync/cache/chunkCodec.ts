@@ -1,4 +1,4 @@
-import { SCHEMAS_BY_TABLE, type TableName } from '@eavelight/api';
+import { SCHEMAS_BY_TABLE, type TableName, type TableRecord } from '@eavelight/api';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -61,7 +61,10 @@ export function encodeChunk(tableName: TableName, records: readonly StoredRecord
 }
 
 /** Returns null if `text` is missing or damaged. */
-export function decodeChunk(tableName: TableName, text: string | null): StoredRecord[] | null {
+export function decodeChunk(
+  tableName: TableName,
+  text: string | null,
+): TableRecord<TableName>[] | null {
   const chunk = parseValue(text, CHUNK_SCHEMAS[tableName]);
   if (!chunk) return null;
   const columns = Object.entries(chunk.columns);
@@ -73,5 +76,5 @@ export function decodeChunk(tableName: TableName, text: string | null): StoredRe
       record[field] = values[indexes?.[index] ?? index];
     });
   }
-  return records as StoredRecord[];
+  return records as TableRecord<TableName>[];
 }

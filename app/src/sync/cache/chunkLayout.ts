@@ -1,11 +1,10 @@
 import type { RecordTable, TableName } from '@eavelight/api';
 import { chunk as splitArray, partition } from 'es-toolkit';
 
+import { MAX_VALUE_LENGTH } from '../storage/storedValue';
 import { encodeChunk, type StoredRecord } from './chunkCodec';
 
 const MAX_CHUNK_RECORD_COUNT = 250;
-/** Android cannot read a value above 2 MB, and a character takes up to 3 bytes. */
-export const MAX_CHUNK_LENGTH = 500_000;
 
 export interface ChunkEntry {
   key: string;
@@ -21,15 +20,13 @@ interface TableChange {
   tableName: TableName;
   chunks: readonly ChunkEntry[];
   previousTable: RecordTable<StoredRecord>;
-  /** The table after the change. */
-  table: RecordTable<StoredRecord>;
-  /** The IDs of the records that were added, changed or deleted. */
-  changedIds: ReadonlySet<string>;
+  savedRecords: readonly StoredRecord[];
+  deletedIds: readonly string[];
 }
 
 function encodeRecords(tableName: TableName, records: StoredRecord[]): EncodedChunk[] {
   const text = encodeChunk(tableName, records);
-  if (text.length <= MAX_CHUNK_LENGTH || records.length === 1) {
+  if (text.length <= MAX_VALUE_LENGTH || records.length === 1) {
     return [{ text, recordIds: records.map(({ id }) => id) }];
   }
   const halves = splitArray(records, Math.ceil(records.length / 2));
@@ -41,24 +38,28 @@ export function planChunkWrites({
   tableName,
   chunks,
   previousTable,
-  table,
-  changedIds,
+  savedRecords,
+  deletedIds,
 }: TableChange): {
   keptChunks: readonly ChunkEntry[];
   newChunks: EncodedChunk[];
 } {
-  if (changedIds.size === 0) return { keptChunks: chunks, newChunks: [] };
-  const [storedIds, addedIds] = partition([...changedIds], (id) => id in previousTable);
-  const hasAddedRecords = addedIds.some((id) => id in table);
+  const changes = new Map<string, StoredRecord | null>();
+  for (const record of savedRecords) changes.set(record.id, record);
+  for (const id of deletedIds) changes.set(id, null);
+  const [storedIds, addedIds] = partition([...changes.keys()], (id) => id in previousTable);
+  const hasAddedRecords = addedIds.some((id) => changes.get(id));
   const partialChunk = chunks.find(({ recordIds }) => recordIds.length < MAX_CHUNK_RECORD_COUNT);
   const [staleChunks, keptChunks] = partition(
     chunks,
     (chunk) =>
       (chunk === partialChunk && hasAddedRecords) ||
-      (storedIds.length > 0 && chunk.recordIds.some((id) => changedIds.has(id))),
+      (storedIds.length > 0 && chunk.recordIds.some((id) => changes.has(id))),
   );
   const recordIds = [...staleChunks.flatMap((chunk) => chunk.recordIds), ...addedIds];
-  const records = recordIds.flatMap((id) => table[id] ?? []);
+  const records = recordIds.flatMap(
+    (id) => (changes.has(id) ? changes.get(id) : previousTable[id]) ?? [],
+  );
   const newChunks = splitArray(records, MAX_CHUNK_RECORD_COUNT).flatMap((chunkRecords) =>
     encodeRecords(tableName, chunkRecords),
   );

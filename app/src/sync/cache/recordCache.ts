@@ -1,21 +1,21 @@
 import {
-  applyChangePage,
   type ChangePage,
   createEmptyRecords,
+  getDeletedIds,
   type Network,
   type NetworkRecords,
   networkSchema,
+  RecordsDraft,
   TABLE_NAMES,
   type TableName,
-  updateTable,
 } from '@eavelight/api';
-import { difference } from 'es-toolkit';
+import { difference, isEqual, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '../dependencies';
 import { clearStorage } from '../storage/scopedStorage';
 import { parseValue, serializeValue } from '../storage/storedValue';
-import { decodeChunk, type StoredRecord } from './chunkCodec';
+import { decodeChunk } from './chunkCodec';
 import { type ChunkEntry, planChunkWrites } from './chunkLayout';
 
 const MANIFEST_KEY = 'manifest';
@@ -32,14 +32,21 @@ const manifestSchema = z.object({
 
 type Manifest = z.infer<typeof manifestSchema>;
 
+interface EncodedChanges {
+  chunksByTable: Map<TableName, readonly ChunkEntry[]>;
+  /** The key and text of each new chunk. */
+  entries: [string, string][];
+  nextChunkNumber: number;
+}
+
 /**
  * The server's records of one network, in chunks. A changed chunk is written under a new key, and
  * the manifest, which lists the keys and holds the cursor, commits it. So an interrupted write
  * leaves the previous records and cursor. Calls must not overlap.
  */
 export class RecordCache {
-  /** Null while nothing is cached. */
-  records: NetworkRecords | null = null;
+  /** Null while nothing is cached. The pages of one pull change it without copying its tables. */
+  private draft: RecordsDraft | null = null;
   private manifest: Manifest | null = null;
   private chunksByTable = new Map<TableName, readonly ChunkEntry[]>();
 
@@ -53,14 +60,26 @@ export class RecordCache {
     return this.manifest?.phase ?? 'downloading';
   }
 
+  get network(): Network | null {
+    return this.draft?.records.network ?? null;
+  }
+
+  takeSnapshot(): NetworkRecords | null {
+    return this.draft?.takeSnapshot() ?? null;
+  }
+
+  countRecords(tableName: TableName): number {
+    return sumBy(this.chunksByTable.get(tableName) ?? [], ({ recordIds }) => recordIds.length);
+  }
+
   hasRecord(id: string): boolean {
-    return TABLE_NAMES.some((tableName) => this.records?.[tableName][id] !== undefined);
+    return TABLE_NAMES.some((tableName) => this.draft?.records[tableName][id] !== undefined);
   }
 
   /** Loads every table except the configurations. */
   async loadScreenTables(): Promise<void> {
     this.manifest = parseValue(await this.storage.getItem(MANIFEST_KEY), manifestSchema);
-    this.records = this.manifest && createEmptyRecords(this.manifest.network);
+    this.draft = this.manifest && new RecordsDraft(createEmptyRecords(this.manifest.network));
     await Promise.all(SCREEN_TABLE_NAMES.map((tableName) => this.loadTable(tableName)));
   }
 
@@ -71,7 +90,7 @@ export class RecordCache {
   }
 
   unload(): void {
-    this.records = null;
+    this.draft = null;
     this.manifest = null;
     this.chunksByTable.clear();
   }
@@ -83,16 +102,15 @@ export class RecordCache {
 
   /** Changes the network in memory, for live fields that have no revision. */
   patchNetwork(changes: Partial<Network>): void {
-    this.records &&= { ...this.records, network: { ...this.records.network, ...changes } };
+    this.draft?.setNetwork({ ...this.draft.records.network, ...changes });
   }
 
   async savePage(page: ChangePage): Promise<void> {
-    const records = applyChangePage(this.records ?? createEmptyRecords(page.network), page);
-    const isUnchanged = records.network === this.records?.network && page.cursor === this.cursor;
+    const isUnchanged = page.cursor === this.cursor && isEqual(page.network, this.network);
     if (isUnchanged && this.phase === 'complete') return;
 
     const previousKeys = this.manifest?.chunkKeys ?? [];
-    const { chunksByTable, entries, nextChunkNumber } = this.encodeChanges(records, page);
+    const { chunksByTable, entries, nextChunkNumber } = this.encodeChanges(page);
     const manifest: Manifest = {
       network: page.network,
       cursor: page.cursor,
@@ -102,13 +120,14 @@ export class RecordCache {
     };
     await this.storage.multiSet(entries);
     await this.storage.setItem(MANIFEST_KEY, serializeValue(manifest));
-    this.records = records;
+    this.draft ??= new RecordsDraft(createEmptyRecords(page.network));
+    this.draft.applyPage(page);
     this.manifest = manifest;
     this.chunksByTable = chunksByTable;
     await this.removeUnlistedChunks(previousKeys);
   }
 
-  private encodeChanges(records: NetworkRecords, page: ChangePage) {
+  private encodeChanges(page: ChangePage): EncodedChanges {
     const chunksByTable = new Map<TableName, readonly ChunkEntry[]>();
     const entries: [string, string][] = [];
     let nextChunkNumber = this.manifest?.nextChunkNumber ?? 0;
@@ -116,9 +135,9 @@ export class RecordCache {
       const { keptChunks, newChunks } = planChunkWrites({
         tableName,
         chunks: this.chunksByTable.get(tableName) ?? [],
-        previousTable: this.records?.[tableName] ?? {},
-        table: records[tableName],
-        changedIds: new Set([...page[tableName], ...page.tombstones].map(({ id }) => id)),
+        previousTable: this.draft?.records[tableName] ?? {},
+        savedRecords: page[tableName],
+        deletedIds: getDeletedIds(page, tableName),
       });
       const chunks = [...keptChunks];
       for (const { text, recordIds } of newChunks) {
@@ -134,17 +153,15 @@ export class RecordCache {
   private async loadTable(tableName: TableName): Promise<void> {
     const keys = this.manifest?.chunkKeys.filter((key) => key.startsWith(`${tableName}/`)) ?? [];
     const chunks: ChunkEntry[] = [];
-    const tableRecords: StoredRecord[] = [];
     // One read for each chunk lets the app handle input between them.
     for (const key of keys) {
       const chunkRecords = decodeChunk(tableName, await this.storage.getItem(key));
       if (!chunkRecords) continue;
       chunks.push({ key, recordIds: chunkRecords.map(({ id }) => id) });
-      tableRecords.push(...chunkRecords);
+      for (const record of chunkRecords) this.draft?.saveRecord(tableName, record);
     }
     if (chunks.length < keys.length) this.restartChangeFeed();
     this.chunksByTable.set(tableName, chunks);
-    this.records &&= { ...this.records, [tableName]: updateTable({}, tableRecords) };
   }
 
   /** The intact records stay in use, and the feed's permanent tombstones keep them correct. */

@@ -66,7 +66,7 @@ export class NetworkReplica {
   /** The server's records with the queued edits applied, or null until the first load has ended. */
   computeRecords(): NetworkRecords | null {
     if (!this.loadedParts.has('tables')) return null;
-    const serverRecords = this.cache.phase === 'downloading' ? null : this.cache.records;
+    const serverRecords = this.cache.phase === 'downloading' ? null : this.cache.takeSnapshot();
     const entries = this.context.queue.getEntries(this.networkId);
     const inputs = [serverRecords, ...entries.map(({ edit }) => edit)];
     if (!this.view || !shallow(inputs, this.view.inputs)) {

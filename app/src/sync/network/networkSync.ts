@@ -19,6 +19,7 @@ import { type Edit, isReport, type RecordEdit } from '../edits/edit';
 import { getSubjectName } from '../edits/subjectName';
 import { CLOSED_NETWORK_STATE, type NetworkState } from '../state';
 import { NetworkReplica } from './networkReplica';
+import { reuseEqualTables } from './reuseEqualTables';
 import { ServerExchange } from './serverExchange';
 
 const MESH_KEY_LENGTH = 16;
@@ -27,8 +28,12 @@ const FIRST_SYNC_DELAY_MS = 200;
 /** Lets the controller's consecutive reports coalesce into one request. */
 const REPORT_DELAY_MS = 500;
 
-export type NewGroup = Pick<Group, 'name'> &
-  Partial<Pick<Group, 'kind' | 'deviceIds' | 'groupIds'>>;
+export interface NewGroup extends Partial<Pick<Group, 'kind' | 'deviceIds' | 'groupIds'>> {
+  name: string;
+  /** Queued after the creation, in the same change of the records. */
+  followingEdits?: readonly RecordEdit[];
+}
+
 export type NewNetwork = Pick<Network, 'name' | 'timezone'>;
 
 /** One network's records, keys and addresses, kept in sync while at least one caller has it open. */
@@ -130,12 +135,12 @@ export class NetworkSync {
 
   /** Creates a group or zone with the preloaded scenes, and resolves to its ID. */
   async createGroup(newGroup: NewGroup): Promise<string> {
-    const { name, kind = 'group', deviceIds = [], groupIds = [] } = newGroup;
+    const { name, kind = 'group', deviceIds = [], groupIds = [], followingEdits = [] } = newGroup;
     const { createId } = this.context.dependencies;
     const meshGroupAddress = await this.getReplica().addressStore.allocateAddresses('group', 1);
     const scenes = createPreloadedScenes(createId);
     const group = { id: createId(), name, kind, deviceIds, groupIds, meshGroupAddress, scenes };
-    await this.enqueueEdits([{ kind: 'createGroup', group }]);
+    await this.enqueueEdits([{ kind: 'createGroup', group }, ...followingEdits]);
     return group.id;
   }
 
@@ -170,16 +175,20 @@ export class NetworkSync {
   }
 
   receiveRevision(revision: number): void {
-    if (revision > (this.replica.cache.records?.network.revision ?? -1)) this.task.scheduleRun();
+    if (revision > (this.replica.cache.network?.revision ?? -1)) this.task.scheduleRun();
   }
 
   receiveStatus(status: NetworkStatus): void {
     this.statusEvents.emit(status);
   }
 
+  /** Waits for a running pull, whose page may predate `changes` and would undo them. */
   receiveGateway(changes: Pick<Network, 'gateway' | 'gatewayId'>): void {
-    this.replica.cache.patchNetwork(changes);
-    this.publishRecords();
+    void this.replicaAccess.run(() => {
+      this.replica.cache.patchNetwork(changes);
+      this.publishRecords();
+      return Promise.resolve();
+    });
   }
 
   /** Ends this instance for good. The last records stay readable for screens that are closing. */
@@ -234,10 +243,11 @@ export class NetworkSync {
   }
 
   private publishRecords(statusWithoutRecords = this.store.getState().status): void {
-    const records = this.replica.computeRecords();
+    const nextRecords = this.replica.computeRecords();
+    if (!nextRecords) return this.publishState({ status: statusWithoutRecords });
+    const records = reuseEqualTables(this.store.getState().records ?? nextRecords, nextRecords);
     const { isComplete } = this.replica;
-    if (records) this.publishState({ status: 'ready', progress: null, records, isComplete });
-    else this.publishState({ status: statusWithoutRecords });
+    this.publishState({ status: 'ready', progress: null, records, isComplete });
   }
 
   private publishState(changes: Partial<NetworkState> = {}): void {

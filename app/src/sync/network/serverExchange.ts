@@ -56,7 +56,7 @@ export class ServerExchange {
     });
     this.listeners.onRecords();
     if (this.staleMarkCount > 0) await this.refreshLeaseAndStatus();
-    if (cache.records?.network.permissions.includes('commission')) {
+    if (cache.network?.permissions.includes('commission')) {
       await addressStore.replenishBlocks();
     }
   }
@@ -66,7 +66,7 @@ export class ServerExchange {
     const { addressStore, cache, networkId } = this.replica;
     const handledMarkCount = this.staleMarkCount;
     await addressStore.requestLease(() => ({
-      ivIndex: addressStore.record.lease?.ivIndex ?? cache.records?.network.ivIndex ?? 0,
+      ivIndex: addressStore.record.lease?.ivIndex ?? cache.network?.ivIndex ?? 0,
       isRenewal: false,
     }));
     this.listeners.onLease();
@@ -136,9 +136,10 @@ export class ServerExchange {
       onPage: (page) => this.savePage(page),
       onReset: () => cache.clear(),
     });
-    if (!cache.records) return;
+    const records = cache.takeSnapshot();
+    if (!records) return;
 
-    const { effects, network } = cache.records;
+    const { effects, network } = records;
     await networkList.saveNetwork(network);
     await reportOverwrittenEffects(this.context, networkId, { effects, acknowledgedEntries });
     const releasedIds = acknowledgedEntries.flatMap(({ edit }) => getReleasedDeviceIds(edit));
@@ -155,8 +156,7 @@ export class ServerExchange {
     await cache.savePage(page);
     if (cache.phase === 'complete') return;
     const totalDeviceCount = page.network.deviceCount;
-    const cachedDeviceCount = Object.keys(cache.records?.devices ?? {}).length;
-    const loadedDeviceCount = Math.min(cachedDeviceCount, totalDeviceCount);
+    const loadedDeviceCount = Math.min(cache.countRecords('devices'), totalDeviceCount);
     this.listeners.onProgress({ loadedDeviceCount, totalDeviceCount });
   }
 }

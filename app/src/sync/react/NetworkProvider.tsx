@@ -1,4 +1,4 @@
-import type { Network, NetworkRecords, Permission } from '@eavelight/api';
+import { type Network, type NetworkRecords, type Permission, TABLE_NAMES } from '@eavelight/api';
 import {
   createContext,
   type ReactNode,
@@ -65,9 +65,17 @@ export function useNetworkSync(): NetworkSync {
   return network;
 }
 
-/** Renders again when the result of `selector` changes in a shallow comparison. */
+/**
+ * Renders again when the result of `selector` changes in a shallow comparison. A whole table is
+ * compared by identity, because it may have 32,000 entries.
+ */
 export function useNetworkState<Selected>(selector: (state: NetworkState) => Selected): Selected {
-  return useStore(useNetworkSync().store, useShallow(selector));
+  const reuseIfEqual = useShallow((selected: Selected) => selected);
+  return useStore(useNetworkSync().store, (state) => {
+    const selected = selector(state);
+    const isTable = TABLE_NAMES.some((tableName) => state.records?.[tableName] === selected);
+    return isTable ? selected : reuseIfEqual(selected);
+  });
 }
 
 export function useRecords<Selected>(selector: (records: NetworkRecords) => Selected): Selected {

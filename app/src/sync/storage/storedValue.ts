@@ -6,6 +6,9 @@ import { z } from 'zod';
  */
 const FORMAT_VERSION = 1;
 
+/** Android cannot read a value above 2 MB, and a character takes up to 3 bytes. */
+export const MAX_VALUE_LENGTH = 500_000;
+
 const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), value: z.unknown() });
 
 export function serializeValue(value: unknown): string {
@@ -20,4 +23,21 @@ export function parseValue<Value>(text: string | null, schema: z.ZodType<Value>)
   } catch {
     return null;
   }
+}
+
+/** Consecutive batches whose JSON fits in `MAX_VALUE_LENGTH`. A longer item is a batch of its own. */
+export function splitByStoredLength<Item>(items: readonly Item[]): [Item, ...Item[]][] {
+  const batches: [Item, ...Item[]][] = [];
+  let batchLength = Infinity;
+  for (const item of items) {
+    const itemLength = JSON.stringify(item).length;
+    batchLength += itemLength;
+    if (batchLength <= MAX_VALUE_LENGTH) {
+      batches.at(-1)?.push(item);
+    } else {
+      batches.push([item]);
+      batchLength = itemLength;
+    }
+  }
+  return batches;
 }
