@@ -25,8 +25,7 @@ test('no cached or queued key is in storage in clear', async () => {
 });
 
 test('keys are available after an offline restart', async () => {
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
 
   await phone.restart();
 
@@ -126,8 +125,7 @@ test.each(['open', 'closed'])(
 
 test("a removed installer's offline work becomes one notice", async () => {
   const installer = fixture.addMember('installer');
-  const phone = await fixture.startSyncedPhone(installer);
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone(installer);
   await phone.addDevice({ name: 'Gable' });
   await phone.addDevice();
   fixture.server.setRole(NETWORK_ID, installer.user.id, null);
@@ -143,8 +141,7 @@ test("a removed installer's offline work becomes one notice", async () => {
 
 test('a phone that was offline during a removal receives the new key generation', async () => {
   const member = fixture.addMember('member');
-  const phone = await fixture.startSyncedPhone();
-  phone.setConnected(false);
+  const phone = await fixture.startOfflinePhone();
   fixture.server.setRole(NETWORK_ID, member.user.id, null);
 
   await fixture.reconnect(phone);

@@ -194,6 +194,18 @@ test('leaving a network uploads its queued edits first', async () => {
   expect(phone.state).toMatchObject({ networks: [], notices: [] });
 });
 
+test('leaving a network fails while its queued edits cannot upload', async () => {
+  const phone = await fixture.startSyncedPhone(fixture.addMember('installer'));
+  fixture.injectFault('POST', '/devices', 'service_unavailable');
+  await phone.addDevice();
+
+  await expect(phone.engine.leaveNetwork(NETWORK_ID)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+
+  expect(phone.state).toMatchObject({ networks: [{ id: NETWORK_ID }], pendingEditCount: 1 });
+});
+
 test('a profile edit shows offline and merges with a change from another phone', async () => {
   const phone = await fixture.startPhone(fixture.owner, { isConnected: false });
   await phone.engine.updateUser({ notificationSettings: { email: false } });

@@ -138,9 +138,13 @@ export class SyncEngine {
     return network;
   }
 
+  /** Rejects unless the queued edits upload first, since they may carry the only device keys. */
   async leaveNetwork(networkId: string): Promise<void> {
     const { context, networks } = this.getAccount();
     await networks.flushNetwork(networkId);
+    if (context.queue.getPendingEntries(networkId).length > 0) {
+      throw new ApiError('unreachable', `The queued edits of network ${networkId} did not upload.`);
+    }
     await context.api.leaveNetwork(networkId);
     await networks.removeNetwork(networkId);
   }

@@ -61,6 +61,11 @@ function addGroupRoutes(table: RouteTable): void {
       hosted.applyEdit({ kind: 'updateGroup', groupId, changes });
     },
   );
+  table.addNetworkRoute('patch', '/groups', 'commission', ({ hosted, readBody }) => {
+    const { groups } = readBody('GroupMembershipUpdate');
+    for (const { id } of groups) hosted.checkKnown('groups', id);
+    hosted.applyEdit({ kind: 'updateGroups', groups });
+  });
   table.addNetworkRoute('delete', '/groups/:id', 'commission', ({ getParameter, hosted }) => {
     hosted.checkKnown('groups', getParameter('id'));
     hosted.applyEdit({ kind: 'deleteGroup', groupId: getParameter('id') });

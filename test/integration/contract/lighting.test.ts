@@ -29,6 +29,28 @@ describeContract((context) => {
     expect((await context.getRecords()).groups[groupId].deviceIds).toEqual([third, second]);
   });
 
+  test('one request changes the members of several groups, and skips a deleted one', async () => {
+    const { api, networkId } = context;
+    const deviceIds = [(await context.createDevice()).id];
+    const sourceId = await context.createGroup({ deviceIds });
+    const targetId = await context.createGroup();
+    const deletedId = await context.createGroup({ deviceIds });
+    await api.deleteGroup(networkId, deletedId);
+
+    await api.updateGroups(networkId, {
+      groups: [
+        { id: targetId, addDeviceIds: deviceIds },
+        { id: deletedId, removeDeviceIds: deviceIds },
+        { id: sourceId, removeDeviceIds: deviceIds },
+      ],
+    });
+
+    expect((await context.getRecords()).groups).toMatchObject({
+      [sourceId]: { deviceIds: [] },
+      [targetId]: { deviceIds },
+    });
+  });
+
   test('a group cannot take the address of another', async () => {
     await context.createGroup({ meshGroupAddress: 0xc001 });
 

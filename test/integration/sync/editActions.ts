@@ -92,7 +92,11 @@ async function toggleMembership(context: ActionContext) {
   const changes = isAdded ? { addDeviceIds: [deviceId] } : { removeDeviceIds: [deviceId] };
   await history.recordWrite(
     { phone, tableName: 'groups', id, field: `member:${deviceId}`, value: isAdded },
-    phone.network.submitEdit({ kind: 'updateGroup', groupId: id, changes }),
+    phone.network.submitEdit(
+      context.choice % 2 === 0
+        ? { kind: 'updateGroup', groupId: id, changes }
+        : { kind: 'updateGroups', groups: [{ id, ...changes }] },
+    ),
   );
 }
 

@@ -2,11 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, ListRow, runWithErrorToast, Sheet, showToast, Text } from '../../components';
+import {
+  Button,
+  Card,
+  FieldRow,
+  ListRow,
+  runWithErrorToast,
+  Sheet,
+  showToast,
+  Text,
+} from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { type SyncNotice, useSyncEngine, useSyncState } from '../../sync';
 
-/** A rejected move of many devices leaves one notice for each of their groups. */
+/** A user who loses a permission while offline gets one notice for each edit. */
 const MAX_VISIBLE_NOTICE_COUNT = 10;
 
 function RejectedEditCard({ notice }: { notice: SyncNotice }): ReactElement {
@@ -30,22 +39,22 @@ function RejectedEditCard({ notice }: { notice: SyncNotice }): ReactElement {
           </Text>
         )}
       </View>
-      <View className="flex-row gap-2">
+      <FieldRow>
         <Button
           isCompact
           variant="secondary"
-          className="flex-1"
           label={t('common:dismiss')}
           onPress={() => runWithErrorToast(() => engine.dismissNotice(notice.id))}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          className="flex-1"
-          label={t('common:tryAgain')}
-          onPress={() => runWithErrorToast(() => engine.retryNotice(notice.id))}
-        />
-      </View>
+        {notice.edit.kind !== 'unreadable' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common:tryAgain')}
+            onPress={() => runWithErrorToast(() => engine.retryNotice(notice.id))}
+          />
+        )}
+      </FieldRow>
     </Card>
   );
 }
@@ -105,16 +114,16 @@ export function SyncSheet({
       {isSettled && notices.length === 0 && (
         <ListRow icon="cloud-done" title={t('upToDate')} subtitle={t('upToDateDetail')} />
       )}
-      {notices.slice(0, MAX_VISIBLE_NOTICE_COUNT).map((notice) => (
-        <RejectedEditCard key={notice.id} notice={notice} />
-      ))}
-      {notices.length > MAX_VISIBLE_NOTICE_COUNT && (
+      {notices.length > 1 && (
         <Button
           variant="secondary"
           label={t('dismissAll', { count: notices.length })}
           onPress={() => runWithErrorToast(dismissNotices)}
         />
       )}
+      {notices.slice(0, MAX_VISIBLE_NOTICE_COUNT).map((notice) => (
+        <RejectedEditCard key={notice.id} notice={notice} />
+      ))}
     </Sheet>
   );
 }

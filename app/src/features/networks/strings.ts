@@ -59,6 +59,7 @@ export const networksStrings = {
       saveConfigurations: 'Device setup not saved',
       createGroup: 'Group not created',
       updateGroup: 'Group not changed',
+      updateGroups: 'Devices not moved',
       deleteGroup: 'Group not deleted',
       createScene: 'Scene not saved',
       updateScene: 'Scene not changed',
@@ -70,6 +71,7 @@ export const networksStrings = {
       updateSchedule: 'Schedule not changed',
       deleteSchedule: 'Schedule not deleted',
       reportScheduleSync: 'Schedule status not saved',
+      unreadable: 'A change was lost',
     },
   },
 } as const;

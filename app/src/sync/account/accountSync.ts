@@ -8,6 +8,7 @@ import {
   type UserUpdate,
 } from '@eavelight/api';
 import { sortByName } from '@eavelight/core';
+import { SerialQueue } from '@eavelight/mesh';
 import { isEqual } from 'es-toolkit';
 
 import type { SyncDependencies } from '../dependencies';
@@ -42,6 +43,7 @@ export class AccountSync {
   private hasSyncFailed = false;
   private socket: ApiSocket | null = null;
   private readonly abortController = new AbortController();
+  private readonly noticeRetries = new SerialQueue();
   private readonly task = new RetryingTask(() => this.attemptSync());
 
   constructor(
@@ -74,15 +76,11 @@ export class AccountSync {
   async load(): Promise<void> {
     const { dependencies, networkList, notices, queryClient, queue, signal, storage } =
       this.context;
-    const [damagedKeys] = await Promise.all([
-      queue.load(),
-      notices.load(),
+    await Promise.all([
+      notices.load().then(() => queue.load()),
       networkList.load(),
       persistQueries(queryClient, storage.cache, signal).catch(dependencies.onError),
     ]);
-    if (damagedKeys.length > 0) {
-      dependencies.onError(new Error(`Skipped the damaged edits at ${damagedKeys.join(', ')}.`));
-    }
   }
 
   connect(): void {
@@ -142,15 +140,7 @@ export class AccountSync {
   }
 
   async retryNotice(noticeId: string): Promise<void> {
-    const { notices, queue } = this.context;
-    const notice = notices.notices.find(({ id }) => id === noticeId);
-    if (!notice) return;
-    const { dependents, edit, networkId, subjectName } = notice;
-    await queue.appendEdits(networkId, [
-      { edit, subjectName },
-      ...dependents.map((dependent) => ({ edit: dependent, subjectName: null })),
-    ]);
-    await notices.removeNotice(noticeId);
+    await this.noticeRetries.run(() => this.requeueNotice(noticeId));
     await this.synchronize();
   }
 
@@ -175,6 +165,17 @@ export class AccountSync {
   async eraseData(): Promise<void> {
     await this.networks.removeAllNetworks();
     await this.context.storage.eraseAll();
+  }
+
+  private async requeueNotice(noticeId: string): Promise<void> {
+    const { notices, queue } = this.context;
+    const notice = notices.notices.find(({ id }) => id === noticeId);
+    if (!notice || notice.edit.kind === 'unreadable') return;
+    await queue.appendEdits(notice.networkId, [
+      { edit: notice.edit, subjectName: notice.subjectName },
+      ...notice.dependents.map((edit) => ({ edit, subjectName: null })),
+    ]);
+    await notices.removeNotice(noticeId);
   }
 
   private async attemptSync(): Promise<boolean> {

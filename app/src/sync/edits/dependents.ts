@@ -1,4 +1,10 @@
-import type { LightState, SceneCreate, SceneUpdate, ScheduleUpdate } from '@eavelight/api';
+import type {
+  GroupUpdate,
+  LightState,
+  SceneCreate,
+  SceneUpdate,
+  ScheduleUpdate,
+} from '@eavelight/api';
 
 import type { Edit } from './edit';
 
@@ -38,6 +44,12 @@ export function removeReferences(edit: Edit, missingIds: ReadonlySet<string>): E
   const isReferenceValid = (id: string | null | undefined): boolean => !id || !missingIds.has(id);
   const hasEffect = (state?: LightState): boolean => isReferenceValid(state?.effectId);
   const getEditIfValid = (isValid: boolean): Edit | null => (isValid ? edit : null);
+  const pruneDeviceIds = <T extends GroupUpdate>(changes: T): T => ({
+    ...changes,
+    addDeviceIds: changes.addDeviceIds?.filter(isReferenceValid),
+    removeDeviceIds: changes.removeDeviceIds?.filter(isReferenceValid),
+    deviceOrder: changes.deviceOrder?.filter(isReferenceValid),
+  });
   const pruneSchedule = <T extends ScheduleUpdate>(schedule: T): T | null => {
     const { action } = schedule;
     const hasAction =
@@ -77,14 +89,15 @@ export function removeReferences(edit: Edit, missingIds: ReadonlySet<string>): E
     case 'updateGroup': {
       if (!isReferenceValid(edit.groupId)) return null;
       const changes = {
-        name: edit.changes.name,
-        addDeviceIds: edit.changes.addDeviceIds?.filter(isReferenceValid),
-        removeDeviceIds: edit.changes.removeDeviceIds?.filter(isReferenceValid),
-        deviceOrder: edit.changes.deviceOrder?.filter(isReferenceValid),
+        ...pruneDeviceIds(edit.changes),
         addGroupIds: edit.changes.addGroupIds?.filter(isReferenceValid),
         removeGroupIds: edit.changes.removeGroupIds?.filter(isReferenceValid),
       };
       return { ...edit, changes };
+    }
+    case 'updateGroups': {
+      const groups = edit.groups.filter(({ id }) => isReferenceValid(id)).map(pruneDeviceIds);
+      return groups.length > 0 ? { ...edit, groups } : null;
     }
     case 'deleteGroup':
       return getEditIfValid(isReferenceValid(edit.groupId));

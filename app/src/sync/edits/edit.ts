@@ -4,6 +4,7 @@ import type {
   DeviceCreate,
   EffectWrite,
   GroupCreate,
+  GroupMembershipEdit,
   GroupUpdate,
   NetworkUpdate,
   SceneCreate,
@@ -19,6 +20,7 @@ export type RecordEdit =
   | { kind: 'updateNetwork'; changes: NetworkUpdate }
   | { kind: 'removeDevices'; deviceIds: string[]; isForced: boolean }
   | { kind: 'updateGroup'; groupId: string; changes: GroupUpdate }
+  | { kind: 'updateGroups'; groups: GroupMembershipEdit[] }
   | { kind: 'deleteGroup'; groupId: string }
   | { kind: 'createScene'; groupId: string; scene: SceneCreate }
   | { kind: 'updateScene'; sceneId: string; changes: SceneUpdate }
@@ -55,11 +57,15 @@ export interface QueuedEdit {
   isAcknowledged: boolean;
 }
 
-/** `key_unavailable`: the key that belongs to the edit is not in this phone's secure storage. */
-export type RejectionCode = ApiErrorCode | 'key_unavailable';
+/**
+ * `key_unavailable`: the key that belongs to the edit is not in this phone's secure storage.
+ * `storage_corrupt`: the stored edit cannot be parsed.
+ */
+export type RejectionCode = ApiErrorCode | 'key_unavailable' | 'storage_corrupt';
 
-/** An edit that the server rejected. It is kept until the user dismisses it. */
-export interface SyncNotice extends Pick<QueuedEdit, 'id' | 'networkId' | 'edit' | 'subjectName'> {
+/** An edit that was rejected or cannot be uploaded. It is kept until the user dismisses it. */
+export interface SyncNotice extends Pick<QueuedEdit, 'id' | 'networkId' | 'subjectName'> {
+  edit: Edit | { kind: 'unreadable' };
   code: RejectionCode;
   /** The server's explanation. */
   message: string;

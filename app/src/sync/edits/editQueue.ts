@@ -1,20 +1,12 @@
 import { SerialQueue } from '@eavelight/mesh';
-import { chunk, sortBy } from 'es-toolkit';
 
 import type { KeyValueStorage } from '../dependencies';
-import { readAllEntries } from '../storage/scopedStorage';
-import { parseValue, serializeValue } from '../storage/storedValue';
+import { splitByStoredLength } from '../storage/storedValue';
 import { getCreatedIds, removeReferences } from './dependents';
 import { type Edit, isReport, type QueuedEdit } from './edit';
-import { queuedEditSchema } from './editSchemas';
+import { coalesceEdits, splitEdit } from './editBatches';
+import { deleteEntries, loadEntries, saveEntries } from './entryStorage';
 import type { NoticeList, Rejection } from './noticeList';
-
-/** A configuration takes up to 10 KB, and Android cannot read a value above 2 MB. */
-const MAX_CONFIGURATIONS_PER_EDIT = 100;
-/** A schedule can name 2,000 groups, and a shortcut saves dozens of schedules. */
-const MAX_GROUP_IDS_PER_EDIT = 10_000;
-/** Keeps the removal of a whole site inside the request timeout on a busy server. */
-const MAX_REMOVALS_PER_EDIT = 2_000;
 
 type NewEdit = Pick<QueuedEdit, 'edit' | 'subjectName'>;
 
@@ -23,31 +15,6 @@ interface EditQueueOptions {
   notices: NoticeList;
   createId: () => string;
   onChange: () => void;
-}
-
-/** Merges consecutive configuration edits, keeping each device's last acknowledgment. */
-function coalesceEdits(earlier: Edit, later: Edit): Edit | null {
-  if (earlier.kind !== 'saveConfigurations' || later.kind !== 'saveConfigurations') return null;
-  const configurations = [...earlier.configurations, ...later.configurations];
-  const configurationsById = new Map(configurations.map((record) => [record.id, record]));
-  return { ...later, configurations: [...configurationsById.values()] };
-}
-
-function splitEdit(edit: Edit): Edit[] {
-  if (edit.kind === 'removeDevices') {
-    return chunk(edit.deviceIds, MAX_REMOVALS_PER_EDIT).map((deviceIds) => ({
-      ...edit,
-      deviceIds,
-    }));
-  }
-  if (edit.kind === 'saveSchedules') {
-    const groupCount = Math.max(1, ...edit.schedules.map(({ groupIds }) => groupIds.length));
-    const batchSize = Math.ceil(MAX_GROUP_IDS_PER_EDIT / groupCount);
-    return chunk(edit.schedules, batchSize).map((schedules) => ({ ...edit, schedules }));
-  }
-  if (edit.kind !== 'saveConfigurations') return [edit];
-  const batches = chunk(edit.configurations, MAX_CONFIGURATIONS_PER_EDIT);
-  return batches.map((configurations) => ({ ...edit, configurations }));
 }
 
 /** One user's edits, each under its own key. A change is in storage before it is in `entries`. */
@@ -60,18 +27,16 @@ export class EditQueue {
 
   constructor(private readonly options: EditQueueOptions) {}
 
-  /** Returns the keys of the damaged entries, which are skipped and left in storage. */
-  async load(): Promise<string[]> {
-    const entries: QueuedEdit[] = [];
-    const damagedKeys: string[] = [];
-    for (const [key, text] of await readAllEntries(this.options.storage)) {
-      const entry = parseValue(text, queuedEditSchema);
-      if (entry) entries.push(entry);
-      else damagedKeys.push(key);
-      this.nextPosition = Math.max(this.nextPosition, Number(key) + 1);
+  /** Replaces each corrupt entry with a notice, so the notices must be loaded first. */
+  async load(): Promise<void> {
+    const { createId, notices, storage } = this.options;
+    const { entries, corruptKeyLists } = await loadEntries(storage);
+    for (const keys of corruptKeyLists) {
+      await notices.addCorruptionNotice(createId());
+      await storage.multiRemove(keys);
     }
-    this.entries = sortBy(entries, ['position']);
-    return damagedKeys;
+    this.entries = entries;
+    this.nextPosition = (entries.at(-1)?.position ?? -1) + 1;
   }
 
   getEntries(networkId: string | null): QueuedEdit[] {
@@ -148,7 +113,7 @@ export class EditQueue {
           prunedEntries.push({ ...laterEntry, edit });
         }
       }
-      await this.addNotice(droppedEntries, rejection);
+      await this.addNotices(droppedEntries, rejection);
       // `entry` is removed last, so that an interrupted rejection is repeated.
       await this.commitChanges(prunedEntries, droppedEntries.reverse());
     });
@@ -157,7 +122,7 @@ export class EditQueue {
   /** Empties a network's queue, and moves its unacknowledged edits into one notice. */
   rejectNetwork(networkId: string, rejection: Rejection): Promise<void> {
     return this.operations.run(async () => {
-      await this.addNotice(this.getPendingEntries(networkId), rejection);
+      await this.addNotices(this.getPendingEntries(networkId), rejection);
       await this.commitChanges([], this.getEntries(networkId));
     });
   }
@@ -166,11 +131,13 @@ export class EditQueue {
     return this.operations.run(() => Promise.resolve());
   }
 
-  private async addNotice(entries: readonly QueuedEdit[], rejection: Rejection): Promise<void> {
-    const [first, ...dependents] = entries.filter(({ edit }) => !isReport(edit));
-    if (!first) return;
-    const dependentEdits = dependents.map(({ edit }) => edit);
-    await this.options.notices.addNotice(first, rejection, dependentEdits);
+  /** Adds one notice, unless `entries` exceed one stored value. */
+  private async addNotices(entries: readonly QueuedEdit[], rejection: Rejection): Promise<void> {
+    const userEntries = entries.filter(({ edit }) => !isReport(edit));
+    for (const [first, ...dependents] of splitByStoredLength(userEntries)) {
+      const dependentEdits = dependents.map(({ edit }) => edit);
+      await this.options.notices.addNotice(first, rejection, dependentEdits);
+    }
   }
 
   private updateEntry(entry: QueuedEdit, changes: Partial<QueuedEdit>): Promise<void> {
@@ -184,10 +151,8 @@ export class EditQueue {
     removedEntries: readonly QueuedEdit[],
   ): Promise<void> {
     const { storage, onChange } = this.options;
-    await storage.multiSet(
-      savedEntries.map((entry) => [String(entry.position), serializeValue(entry)]),
-    );
-    await storage.multiRemove(removedEntries.map((entry) => String(entry.position)));
+    await saveEntries(storage, savedEntries);
+    await deleteEntries(storage, removedEntries);
     const entriesByPosition = new Map(this.entries.map((entry) => [entry.position, entry]));
     for (const entry of savedEntries) entriesByPosition.set(entry.position, entry);
     for (const entry of removedEntries) entriesByPosition.delete(entry.position);

@@ -10,6 +10,19 @@ export type Rejection = Pick<SyncNotice, 'code' | 'message'>;
 
 type RejectedEdit = Pick<SyncNotice, 'id' | 'networkId' | 'edit' | 'subjectName'>;
 
+function createCorruptionNotice(id: string): SyncNotice {
+  return {
+    id,
+    networkId: null,
+    edit: { kind: 'unreadable' },
+    subjectName: null,
+    code: 'storage_corrupt',
+    message: 'The stored edit cannot be parsed.',
+    dependents: [],
+    rejectedAt: new Date().toISOString(),
+  };
+}
+
 /** One user's persisted notices, oldest first. */
 export class NoticeList {
   notices: readonly SyncNotice[] = [];
@@ -21,7 +34,9 @@ export class NoticeList {
 
   async load(): Promise<void> {
     const entries = await readAllEntries(this.storage);
-    const notices = entries.flatMap(([, text]) => parseValue(text, noticeSchema) ?? []);
+    const notices = entries.map(
+      ([id, text]) => parseValue(text, noticeSchema) ?? createCorruptionNotice(id),
+    );
     this.notices = sortBy(notices, ['rejectedAt']);
   }
 
@@ -34,14 +49,22 @@ export class NoticeList {
     if (this.notices.some((notice) => notice.id === id)) return;
     const rejectedAt = new Date().toISOString();
     const notice = { id, networkId, edit, subjectName, code, message, dependents, rejectedAt };
-    await this.storage.setItem(id, serializeValue(notice));
-    this.notices = [...this.notices, notice];
-    this.onChange();
+    await this.saveNotice(notice);
+  }
+
+  addCorruptionNotice(id: string): Promise<void> {
+    return this.saveNotice(createCorruptionNotice(id));
   }
 
   async removeNotice(id: string): Promise<void> {
     this.notices = this.notices.filter((notice) => notice.id !== id);
     this.onChange();
     await this.storage.removeItem(id);
+  }
+
+  private async saveNotice(notice: SyncNotice): Promise<void> {
+    await this.storage.setItem(notice.id, serializeValue(notice));
+    this.notices = [...this.notices, notice];
+    this.onChange();
   }
 }

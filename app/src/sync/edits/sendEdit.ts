@@ -50,6 +50,8 @@ export async function sendEdit(
       return api.createGroup(networkId, edit.group, options);
     case 'updateGroup':
       return api.updateGroup(networkId, edit.groupId, edit.changes, options);
+    case 'updateGroups':
+      return api.updateGroups(networkId, { groups: edit.groups }, options);
     case 'deleteGroup':
       return api.deleteGroup(networkId, edit.groupId, options);
     case 'createScene':

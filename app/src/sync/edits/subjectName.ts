@@ -20,6 +20,8 @@ export function getSubjectName(edit: Edit, records: NetworkRecords): string | un
     case 'deleteGroup':
     case 'reorderScenes':
       return records.groups[edit.groupId]?.name;
+    case 'updateGroups':
+      return edit.groups[0] && records.groups[edit.groups[0].id]?.name;
     case 'createScene':
       return edit.scene.name;
     case 'updateScene':

@@ -3,6 +3,7 @@ import type {
   EffectWrite,
   GroupCreate,
   GroupList,
+  GroupMembershipUpdate,
   GroupUpdate,
   SceneCreate,
   SceneUpdate,
@@ -20,6 +21,11 @@ export interface LightingRoutes {
     networkId: string,
     groupId: string,
     data: GroupUpdate,
+    options?: RequestOptions,
+  ): Promise<void>;
+  updateGroups(
+    networkId: string,
+    data: GroupMembershipUpdate,
     options?: RequestOptions,
   ): Promise<void>;
   deleteGroup(networkId: string, groupId: string, options?: RequestOptions): Promise<void>;
@@ -77,6 +83,8 @@ export function createLightingRoutes(send: SendRequest): LightingRoutes {
       send('POST', buildPath`/networks/${networkId}/groups`, { data, ...options }),
     updateGroup: (networkId, groupId, data, options) =>
       send('PATCH', buildPath`/networks/${networkId}/groups/${groupId}`, { data, ...options }),
+    updateGroups: (networkId, data, options) =>
+      send('PATCH', buildPath`/networks/${networkId}/groups`, { data, ...options }),
     deleteGroup: (networkId, groupId, options) =>
       send('DELETE', buildPath`/networks/${networkId}/groups/${groupId}`, options),
     createScene: (networkId, groupId, data, options) =>

@@ -6,7 +6,7 @@ import { useNetworkSync } from '../../../sync';
 import { useCreateGroup } from '../../groups/useCreateGroup';
 import { GroupField } from '../GroupField';
 import { useGroupForm } from '../useGroupForm';
-import { planAddition, planRemovals } from './planMove';
+import { planMove } from './planMove';
 
 interface MoveSheetProps extends Pick<
   ComponentProps<typeof Sheet>,
@@ -25,20 +25,18 @@ export function MoveSheet({ deviceIds, onMoved, ...sheetProps }: MoveSheetProps)
   });
   const [keepsGroups, setKeepsGroups] = useState(false);
 
-  // The addition precedes the removals, so that an interruption leaves no device without a group.
   async function moveDevices(): Promise<void> {
     const sourceGroups = keepsGroups
       ? []
       : fieldProps.groups.filter((group) => group !== existingGroup);
-    const createdId = existingGroup ? null : await createGroup({ name: groupName, deviceIds });
-    const steps = [
-      ...(existingGroup ? planAddition(existingGroup, deviceIds) : []),
-      ...planRemovals(sourceGroups, deviceIds),
-    ];
-    await networkSync.submitEdits(steps.map(({ edit }) => edit));
+    const { edits, undoEdits } = planMove(deviceIds, sourceGroups, existingGroup);
+    if (existingGroup) {
+      await networkSync.submitEdits(edits);
+    } else {
+      const groupId = await createGroup({ name: groupName, deviceIds, followingEdits: edits });
+      undoEdits.push({ kind: 'deleteGroup', groupId });
+    }
 
-    const undoEdits = steps.map(({ undoEdit }) => undoEdit).reverse();
-    if (createdId) undoEdits.push({ kind: 'deleteGroup', groupId: createdId });
     const undoAction = {
       label: t('undo'),
       onPress: () => runWithErrorToast(() => networkSync.submitEdits(undoEdits)),

@@ -1,41 +1,58 @@
-import type { Group, GroupUpdate } from '@eavelight/api';
+import type { Group, GroupMembershipEdit } from '@eavelight/api';
 import { difference } from 'es-toolkit';
 
 import type { RecordEdit } from '../../../sync';
 
-export interface ReversibleEdit {
-  edit: RecordEdit;
-  undoEdit: RecordEdit;
+interface ReversibleChange {
+  change: GroupMembershipEdit;
+  undoChange: GroupMembershipEdit;
 }
 
-function createGroupEdit(group: Group, changes: GroupUpdate): RecordEdit {
-  return { kind: 'updateGroup', groupId: group.id, changes };
+/** Both lists are empty if no group changes. */
+interface MovePlan {
+  edits: RecordEdit[];
+  undoEdits: RecordEdit[];
 }
 
-/** Empty if `group` already has every device. */
-export function planAddition(group: Group, deviceIds: readonly string[]): ReversibleEdit[] {
+function planAddition(group: Group, deviceIds: readonly string[]): ReversibleChange[] {
+  const { id } = group;
   const addedIds = difference(deviceIds, group.deviceIds);
   if (addedIds.length === 0) return [];
   return [
+    { change: { id, addDeviceIds: addedIds }, undoChange: { id, removeDeviceIds: addedIds } },
+  ];
+}
+
+function planRemoval(group: Group, deviceIds: ReadonlySet<string>): ReversibleChange[] {
+  const { id } = group;
+  const removedIds = group.deviceIds.filter((deviceId) => deviceIds.has(deviceId));
+  if (removedIds.length === 0) return [];
+  return [
     {
-      edit: createGroupEdit(group, { addDeviceIds: addedIds }),
-      undoEdit: createGroupEdit(group, { removeDeviceIds: addedIds }),
+      change: { id, removeDeviceIds: removedIds },
+      undoChange: { id, addDeviceIds: removedIds, deviceOrder: group.deviceIds },
     },
   ];
 }
 
-/** One edit for each group that has any of `deviceIds`. Undoing it restores their positions. */
-export function planRemovals(
-  groups: readonly Group[],
+function createEdits(groups: GroupMembershipEdit[]): RecordEdit[] {
+  return groups.length > 0 ? [{ kind: 'updateGroups', groups }] : [];
+}
+
+/** Adds `deviceIds` to `targetGroup` and removes them from `sourceGroups`. Undo restores their order. */
+export function planMove(
   deviceIds: readonly string[],
-): ReversibleEdit[] {
+  sourceGroups: readonly Group[],
+  targetGroup: Group | undefined,
+): MovePlan {
   const deviceIdSet = new Set(deviceIds);
-  return groups.flatMap((group) => {
-    const removedIds = group.deviceIds.filter((id) => deviceIdSet.has(id));
-    if (removedIds.length === 0) return [];
-    return {
-      edit: createGroupEdit(group, { removeDeviceIds: removedIds }),
-      undoEdit: createGroupEdit(group, { addDeviceIds: removedIds, deviceOrder: group.deviceIds }),
-    };
-  });
+  // The addition is first, so that an interrupted upload leaves no device without a group.
+  const changes = [
+    ...(targetGroup ? planAddition(targetGroup, deviceIds) : []),
+    ...sourceGroups.flatMap((group) => planRemoval(group, deviceIdSet)),
+  ];
+  return {
+    edits: createEdits(changes.map(({ change }) => change)),
+    undoEdits: createEdits(changes.map(({ undoChange }) => undoChange).reverse()),
+  };
 }

@@ -26,6 +26,8 @@ function applyEdit(draft: RecordsDraft, { edit, createdAt }: DatedEdit): void {
       return createGroup(draft, edit.group, createdAt);
     case 'updateGroup':
       return updateGroup(draft, edit.groupId, edit.changes);
+    case 'updateGroups':
+      return edit.groups.forEach((changes) => updateGroup(draft, changes.id, changes));
     case 'deleteGroup':
       return deleteGroup(draft, edit.groupId);
     case 'createScene':

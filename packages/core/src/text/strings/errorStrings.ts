@@ -32,10 +32,15 @@ export const errorStrings = {
   record_deleted: 'Someone else deleted it.',
   scene_limit: 'The group already holds 5 scenes.',
   service_unavailable: SERVER_FAILURE,
+  storage_corrupt:
+    'This phone’s copy was damaged before it could upload. Check your recent changes, and make the missing one again.',
   timeout: 'The connection is too slow. Try again.',
   unauthenticated: 'Sign in again to continue.',
   unexpected_response: SERVER_FAILURE,
   unknown: 'That didn’t work. Try again.',
   unknown_name: 'No group or scene has that name.',
   unreachable: 'Can’t reach Eavelight. Check your internet connection.',
-} as const satisfies Record<ApiErrorCode | 'key_unavailable' | 'unknown', string>;
+} as const satisfies Record<
+  ApiErrorCode | 'key_unavailable' | 'storage_corrupt' | 'unknown',
+  string
+>;
