@@ -37,6 +37,9 @@ function chooseDistinctName(hosted: HostedNetwork, groupId: string, requestedNam
 function addGroupRoutes(table: RouteTable): void {
   table.addNetworkRoute('get', '/groups', 'control', ({ hosted }) => ({
     groups: Object.values(hosted.records.groups),
+    fanIds: Object.values(hosted.records.devices)
+      .filter(({ kind }) => kind === 'fan')
+      .map(({ id }) => id),
   }));
   table.addNetworkRoute('post', '/groups', 'commission', ({ hosted, readBody, user }) => {
     const { meshGroupAddress = hosted.nextAddresses.group++, ...group } = readBody('GroupCreate');

@@ -1,9 +1,21 @@
-import { describeContract } from './describeContract';
+import { describeContract, expectSchema } from './describeContract';
 
 describeContract((context) => {
   async function getGroup(groupId: string) {
     return (await context.getRecords()).groups[groupId];
   }
+
+  test('the group list identifies the fans', async () => {
+    const { api, networkId } = context;
+    const [light, fan] = [await context.createDevice(), await context.createDevice()];
+    const groupId = await context.createGroup({ deviceIds: [light.id, fan.id] });
+    await api.updateDevices(networkId, { devices: [{ id: fan.id, kind: 'fan' }] });
+
+    const groupList = await api.listGroups(networkId);
+
+    expectSchema('GroupList', groupList);
+    expect(groupList).toEqual({ groups: [await getGroup(groupId)], fanIds: [fan.id] });
+  });
 
   test('a new group or zone gets a number if its name is in use', async () => {
     await context.createGroup({ name: 'Porch' });
