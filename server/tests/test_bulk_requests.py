@@ -1,8 +1,7 @@
 import pytest
 from sqlalchemy import event
 
-from eavelight.limits import MAX_EFFECT_COUNT, MAX_GROUP_COUNT, MAX_SCHEDULE_COUNT
-from tests.builders import (
+from builders import (
     build_configuration,
     build_device,
     build_effect,
@@ -13,6 +12,7 @@ from tests.builders import (
     build_schedule,
     create_id,
 )
+from eavelight.limits import MAX_EFFECT_COUNT, MAX_GROUP_COUNT, MAX_SCHEDULE_COUNT
 
 
 def test_bulk_edit_renames_and_regroups_into_a_new_group(network):
@@ -67,6 +67,9 @@ def send_every_bulk_request(network, size):
         "/devices", {"devices": [{"id": device_id, "kind": "fan"} for device_id in device_ids]}
     )
     network.post("/devices/bulk-edit", {"newGroups": groups, "devices": edits})
+    network.patch(
+        "/groups", {"groups": [{"id": group["id"], "addDeviceIds": device_ids} for group in groups]}
+    )
     network.put("/configurations", {"configurations": list(map(build_configuration, device_ids))})
     network.report_status(
         [build_health([device_id]) for device_id in device_ids],

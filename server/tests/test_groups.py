@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_group, create_id
+from builders import build_group, create_id
 from tests.clients import run_concurrently
 
 
@@ -99,3 +99,38 @@ def test_delete_wins_over_later_edits(network):
     network.delete(f"/groups/{group_id}")
 
     assert network.get_records("groups") == {}
+
+
+def test_membership_batch_moves_devices_with_one_activity_entry(network):
+    first_id, second_id = network.add_devices(2)
+    source_id = network.add_group(deviceIds=[first_id])
+    target_id = network.add_group(deviceIds=[second_id])
+    edits = [
+        {"id": source_id, "removeDeviceIds": [first_id]},
+        {"id": target_id, "addDeviceIds": [first_id], "deviceOrder": [first_id]},
+    ]
+
+    network.patch("/groups", {"groups": edits})
+
+    members = {group["id"]: group["deviceIds"] for group in network.get("/groups")["groups"]}
+    [entry] = network.get("/activity?limit=1")["entries"]
+    assert members == {source_id: [], target_id: [first_id, second_id]}
+    assert (entry["action"], entry["subjectCount"]) == ("groupChanged", 2)
+
+
+def test_membership_batch_skips_deleted_groups_and_devices(network):
+    device_ids = network.add_devices(2)
+    group_ids = [network.add_group(), network.add_group()]
+    network.post("/devices/remove", {"deviceIds": device_ids[:1], "isForced": True})
+    network.delete(f"/groups/{group_ids[0]}")
+    edits = [{"id": group_id, "addDeviceIds": device_ids} for group_id in group_ids]
+
+    network.patch("/groups", {"groups": edits})
+
+    assert [group["deviceIds"] for group in network.get("/groups")["groups"]] == [device_ids[1:]]
+
+
+def test_membership_batch_rejects_devices_for_a_zone(network):
+    body = {"groups": [{"id": network.add_group(kind="zone"), "addDeviceIds": [create_id()]}]}
+
+    assert network.get_invalid_fields("PATCH", "/groups", body) == ["groups.0.addDeviceIds"]

@@ -4,7 +4,7 @@ import re
 
 import pytest
 
-from tests.builders import (
+from builders import (
     build_configuration,
     build_device,
     build_health,
@@ -40,6 +40,7 @@ ALLOWED_CALLERS = {
     ("POST", "/gateway/pairing-code"): OWNERS,
     ("GET", "/groups"): MEMBERS,
     ("POST", "/groups"): COMMISSIONERS,
+    ("PATCH", "/groups"): COMMISSIONERS,
     ("PATCH", "/groups/{group_id}"): COMMISSIONERS,
     ("DELETE", "/groups/{group_id}"): COMMISSIONERS,
     ("PUT", "/groups/{group_id}/scene-order"): MEMBERS,
@@ -227,6 +228,7 @@ def test_foreign_reference_in_a_body_is_unknown(network, foreign_ids):
         ("PATCH", "/devices", {"devices": renames}),
         ("POST", "/devices/bulk-edit", {"newGroups": [], "devices": renames}),
         ("POST", "/devices/remove", {"deviceIds": device_ids, "isForced": True}),
+        ("PATCH", "/groups", {"groups": [{"id": foreign_ids["group_id"]}]}),
         ("POST", "/key-refresh/skip", {"deviceIds": device_ids}),
         ("PUT", "/schedules", {"schedules": [build_schedule(foreign_ids["group_id"])]}),
         ("PUT", "/schedules", {"schedules": [build_schedule(group_id, action=scene_action)]}),
@@ -239,6 +241,7 @@ def test_foreign_members_are_left_out_of_groups(network, foreign_ids):
 
     group_id = network.add_group(deviceIds=device_ids)
     network.patch(f"/groups/{group_id}", {"addDeviceIds": device_ids})
+    network.patch("/groups", {"groups": [{"id": group_id, "addDeviceIds": device_ids}]})
     network.add_group(kind="zone", groupIds=[foreign_ids["group_id"]])
     network.add_devices(1, groupIds=[foreign_ids["group_id"]])
 

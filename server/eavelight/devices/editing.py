@@ -7,7 +7,7 @@ from eavelight.devices.schemas import BulkDeviceEdit, DeviceEdit, DeviceUpdate
 from eavelight.errors.exceptions import InvalidFieldsError
 from eavelight.groups.membership import change_memberships
 from eavelight.groups.schemas import GroupKind
-from eavelight.groups.service import create_groups
+from eavelight.groups.service import ZONE_DEVICES_MESSAGE, create_groups
 from eavelight.networks.models import NetworkRow
 from eavelight.sync.repositories import device_repository, group_repository
 
@@ -67,6 +67,4 @@ def check_target_groups(network: NetworkRow, edits: list[DeviceEdit]) -> None:
     groups = group_repository.get_by_ids(network, group_ids)
     for index, edit in enumerate(edits):
         if any(groups[group_id].kind is GroupKind.ZONE for group_id in edit.add_group_ids):
-            raise InvalidFieldsError(
-                {f"devices.{index}.addGroupIds": "a zone cannot contain devices"}
-            )
+            raise InvalidFieldsError({f"devices.{index}.addGroupIds": ZONE_DEVICES_MESSAGE})

@@ -4,7 +4,7 @@ from eavelight.access.blueprint import NETWORK_PATH, GuardedBlueprint
 from eavelight.access.permissions import NetworkAccess
 from eavelight.access.schemas import Permission
 from eavelight.groups import service
-from eavelight.groups.schemas import GroupCreate, GroupList, GroupUpdate
+from eavelight.groups.schemas import GroupCreate, GroupList, GroupMembershipUpdate, GroupUpdate
 from eavelight.sync.repositories import group_repository
 
 blueprint = GuardedBlueprint("groups", __name__, url_prefix=NETWORK_PATH)
@@ -27,6 +27,15 @@ def list_groups(access: NetworkAccess) -> GroupList:
 def create_group(access: NetworkAccess, body: GroupCreate) -> None:
     """Create a group or zone. A name that is in use gets a number, as in "Porch 2"."""
     service.create_groups(access, [body])
+
+
+@blueprint.patch("/groups")
+@blueprint.require_permission(Permission.COMMISSION)
+@blueprint.input(GroupMembershipUpdate, arg_name="body")
+@blueprint.output({}, status_code=204)
+def update_group_memberships(access: NetworkAccess, body: GroupMembershipUpdate) -> None:
+    """Change the devices of several groups. Deleted groups and devices are skipped."""
+    service.update_group_memberships(access, body.groups)
 
 
 @blueprint.patch("/groups/<uuid:group_id>")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import MISSING, Field, ValidationInfo, field_validator
 
-from eavelight.limits import MAX_SCENES_PER_GROUP
+from eavelight.limits import MAX_GROUP_COUNT, MAX_SCENES_PER_GROUP
 from eavelight.scenes.schemas import SceneCreate
 from eavelight.schemas import DeviceIds, GroupIds, Name, Record, Schema, UniqueIds
 
@@ -55,12 +55,23 @@ class GroupCreate(Record):
         return member_ids
 
 
-class GroupUpdate(Schema):
-    """Members that `deviceOrder` omits follow those that it lists."""
-
-    name: Name | MISSING = MISSING
+class MembershipChanges(Schema):
     add_device_ids: DeviceIds = Field(default_factory=list)
     remove_device_ids: DeviceIds = Field(default_factory=list)
-    device_order: DeviceIds = Field(default_factory=list)
+    device_order: DeviceIds = Field(
+        default_factory=list, description="Omitted members follow the listed ones."
+    )
+
+
+class GroupUpdate(MembershipChanges):
+    name: Name | MISSING = MISSING
     add_group_ids: GroupIds = Field(default_factory=list)
     remove_group_ids: GroupIds = Field(default_factory=list)
+
+
+class GroupMembershipEdit(MembershipChanges, Record):
+    pass
+
+
+class GroupMembershipUpdate(Schema):
+    groups: Annotated[list[GroupMembershipEdit], Field(max_length=MAX_GROUP_COUNT), UniqueIds]

@@ -20,13 +20,22 @@ from eavelight.devices.schemas import DeviceKind
 from eavelight.errors.exceptions import InvalidFieldsError
 from eavelight.groups.models import GroupRow
 from eavelight.groups.names import choose_distinct_names
-from eavelight.groups.schemas import Group, GroupCreate, GroupKind, GroupUpdate
+from eavelight.groups.schemas import (
+    Group,
+    GroupCreate,
+    GroupKind,
+    GroupMembershipEdit,
+    GroupUpdate,
+    MembershipChanges,
+)
 from eavelight.limits import MAX_GROUP_COUNT
 from eavelight.networks.models import NetworkRow
 from eavelight.scenes.service import create_scenes, delete_scenes, load_group_scenes
 from eavelight.schedules.references import remove_group_from_schedules
 from eavelight.sync.merging import merge_members, reorder_members
 from eavelight.sync.repositories import group_repository
+
+ZONE_DEVICES_MESSAGE = "a zone cannot contain devices"
 
 
 def create_groups(access: NetworkAccess, creations: list[GroupCreate]) -> None:
@@ -93,7 +102,7 @@ def update_group(access: NetworkAccess, group_id: UUID, update: GroupUpdate) -> 
 
 def merge_zone_groups(network: NetworkRow, zone: Group, update: GroupUpdate) -> list[UUID]:
     if update.add_device_ids:
-        raise InvalidFieldsError({"addDeviceIds": "a zone cannot contain devices"})
+        raise InvalidFieldsError({"addDeviceIds": ZONE_DEVICES_MESSAGE})
     added_ids = filter_ids(update.add_group_ids, find_non_zone_ids(network))
     return merge_members(zone.group_ids, added_ids, update.remove_group_ids)
 
@@ -102,9 +111,34 @@ def merge_group_devices(network: NetworkRow, group: Group, update: GroupUpdate) 
     if update.add_group_ids:
         raise InvalidFieldsError({"addGroupIds": "only a zone can contain groups"})
     valid_ids = find_active_device_ids(network, update.add_device_ids)
-    added_ids = filter_ids(update.add_device_ids, valid_ids)
-    device_ids = merge_members(group.device_ids, added_ids, update.remove_device_ids)
-    return reorder_members(device_ids, update.device_order)
+    return merge_device_ids(group, update, valid_ids)
+
+
+def merge_device_ids(group: Group, changes: MembershipChanges, valid_ids: set[UUID]) -> list[UUID]:
+    added_ids = filter_ids(changes.add_device_ids, valid_ids)
+    device_ids = merge_members(group.device_ids, added_ids, changes.remove_device_ids)
+    return reorder_members(device_ids, changes.device_order)
+
+
+def update_group_memberships(access: NetworkAccess, edits: list[GroupMembershipEdit]) -> None:
+    """Skip deleted groups, and apply the rest of the batch."""
+    network = access.network
+    groups = group_repository.get_unless_deleted(network, [edit.id for edit in edits])
+    valid_ids = find_active_device_ids(
+        network, chain.from_iterable(edit.add_device_ids for edit in edits)
+    )
+    changed_groups = []
+    for index, edit in enumerate(edits):
+        group = groups.get(edit.id)
+        if group is None:
+            continue
+        if group.kind is GroupKind.ZONE and edit.add_device_ids:
+            raise InvalidFieldsError({f"groups.{index}.addDeviceIds": ZONE_DEVICES_MESSAGE})
+        device_ids = merge_device_ids(group, edit, valid_ids)
+        if device_ids != group.device_ids:
+            changed_groups.append(group.model_copy(update={"device_ids": device_ids}))
+    group_repository.save_all(network, changed_groups)
+    record_activity(access, ActivityAction.GROUP_CHANGED, [group.name for group in changed_groups])
 
 
 def delete_group(access: NetworkAccess, group_id: UUID) -> None:
