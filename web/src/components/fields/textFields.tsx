@@ -1,5 +1,11 @@
 import { clsx } from 'clsx';
-import { type ComponentProps, type ReactElement, type ReactNode, useId } from 'react';
+import {
+  type ComponentProps,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+  useId,
+} from 'react';
 import { IoChevronDown, IoSearch } from 'react-icons/io5';
 
 interface FieldProps {
@@ -96,10 +102,26 @@ interface SearchFieldProps {
   label: string;
   value: string;
   className?: string;
+  'data-autofocus'?: boolean;
   onChange: (value: string) => void;
+  onEnter?: () => void;
 }
 
-export function SearchField({ label, value, className, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  className,
+  onChange,
+  onEnter,
+  ...inputProps
+}: SearchFieldProps): ReactElement {
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Enter' || event.nativeEvent.isComposing) return;
+    // Enter would submit the enclosing form.
+    event.preventDefault();
+    onEnter?.();
+  }
+
   return (
     <div className={clsx('relative flex min-w-0 items-center', className)}>
       <IoSearch aria-hidden className="pointer-events-none absolute left-3 text-muted" />
@@ -109,9 +131,9 @@ export function SearchField({ label, value, className, onChange }: SearchFieldPr
         placeholder={label}
         value={value}
         onChange={(event) => onChange(event.target.value)}
-        // Enter would submit the enclosing dialog.
-        onKeyDown={(event) => event.key === 'Enter' && event.preventDefault()}
+        onKeyDown={handleKeyDown}
         className="input pl-9 text-secondary"
+        {...inputProps}
       />
     </div>
   );

@@ -12,7 +12,7 @@ import { DEVICE_COLUMNS } from './list/deviceColumns';
 import { FilterFields, StatusChips } from './list/filterControls';
 import { type BulkAction, SelectionBar } from './list/SelectionBar';
 import { NO_FILTERS, useDeviceList } from './list/useDeviceList';
-import { RegroupDialog } from './RegroupDialog';
+import { RegroupDialog } from './regroup/RegroupDialog';
 import { RemoveDialog } from './RemoveDialog';
 import { RenameDialog } from './rename/RenameDialog';
 

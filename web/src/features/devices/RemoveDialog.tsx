@@ -1,7 +1,7 @@
 import { getNameListValues } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Dialog, SegmentedControl } from '../../components';
+import { Banner, Dialog, SegmentedControl } from '../../components';
 import { api, useNetworkMutation, useRecords } from '../../data';
 import { describeDelivery, formatActionLabel } from './bulkEditText';
 import { BULK_REQUEST_OPTIONS, type BulkDialogProps, useLastChanges } from './useDeviceEdits';
@@ -32,8 +32,8 @@ export function RemoveDialog({ devices, onClose }: BulkDialogProps): ReactElemen
       onClose={onClose}
     >
       <p className="break-words">
-        {getNameListValues(devices).names} will leave {network.name}, with all groups and schedules.
-        Adding a device again takes a visit with the app.
+        {getNameListValues(devices).names} will leave {network.name} and stop following its groups
+        and schedules. Adding a device again takes a visit with the app.
       </p>
       <SegmentedControl
         label="How to remove"

@@ -14,13 +14,13 @@ export interface DeviceChange {
   removedGroups: GroupReference[];
 }
 
-/** The server's form of a name, so that a preview shows what will be stored. */
+/** Removes the invisible characters of pasted text, and returns the form that the server stores. */
 export function normalizeName(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
-export function getNameKey(name: string): string {
-  return normalizeName(name).toLowerCase();
+  return name
+    .replace(/[\u200b\u2060\ufeff]/g, '')
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 export function joinNames(items: readonly { name: string }[]): string {

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { type ChangeEvent, type ReactElement, useMemo } from 'react';
 import { IoDocumentText, IoDownloadOutline } from 'react-icons/io5';
 
-import { Banner, Button, Dialog, formatCount, IconAvatar, LoadingState } from '../../../components';
+import { Banner, Button, Dialog, IconAvatar, LoadingState } from '../../../components';
 import { createId, useRecords } from '../../../data';
 import { formatActionLabel } from '../bulkEditText';
 import { useSaveDeviceChanges } from '../useDeviceEdits';

@@ -83,7 +83,7 @@ export function ImportPreview({
   const counts = {
     Renamed: changes.filter(isRenamed).length,
     Regrouped: changes.filter(isRegrouped).length,
-    'New groups': newGroups.length,
+    [newGroups.length === 1 ? 'New group' : 'New groups']: newGroups.length,
     Unchanged: unchangedCount,
   };
   return (

@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 
 import { buildDevice, buildGroup, buildRecords } from '../../../../../test/factories';
 import { normalizeName } from '../deviceChanges';
+import { getNameKey } from '../groupNames';
 import { buildDeviceRow } from '../list/deviceRows';
 import { formatDevicesCsv } from './formatDevicesCsv';
 import { parseDevicesCsv } from './parseDevicesCsv';
@@ -14,7 +15,7 @@ const nameArbitrary = fc
   .string({ unit: fc.constantFrom(...`=+-@＝'",;|/. 01aAé🎄`), maxLength: 6 })
   .map(normalizeName)
   .filter(Boolean);
-const groupNamesArbitrary = fc.array(nameArbitrary, { maxLength: 3 });
+const groupNamesArbitrary = fc.uniqueArray(nameArbitrary, { maxLength: 3, selector: getNameKey });
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 2_000 };
 
 function exportDevice(name: string, groupNames: string[] = []) {

@@ -14,8 +14,8 @@ const RECORDS = buildRecords({
   groups: [
     buildGroup({ id: 'elm', name: 'Elm', deviceIds: ['a'] }),
     buildGroup({ id: 'oak', name: 'Oak Lane' }),
-    buildGroup({ id: 'pier1', name: 'Pier', deviceIds: ['b'] }),
-    buildGroup({ id: 'pier2', name: 'Pier' }),
+    buildGroup({ id: 'pier', name: 'Pier', deviceIds: ['b'] }),
+    buildGroup({ id: 'dock', name: 'Pat’s Dock' }),
     buildGroup({ id: 'town', name: 'Town', kind: 'zone', groupIds: ['elm'] }),
   ],
 });
@@ -36,10 +36,21 @@ test('case in IDs and group names, spacing and decomposed accents are no change'
   });
 });
 
+test('invisible characters in pasted cells are no change', () => {
+  expect(planLines('a\u200b,Ga\u200bte\u0007,\u2060Elm').unchangedCount).toBe(1);
+});
+
 test('the Groups cell replaces the device’s groups', () => {
   expect(buildEdit('a,Gate,oak\u00a0 lane').devices).toEqual([
     { id: 'a', addGroupIds: ['oak'], removeGroupIds: ['elm'] },
   ]);
+});
+
+test('a straight apostrophe matches the typographic one in a group’s name', () => {
+  expect(buildEdit("a,Gate,Pat's Dock")).toMatchObject({
+    newGroups: [],
+    devices: [{ addGroupIds: ['dock'] }],
+  });
 });
 
 test('an empty Groups cell leaves every group', () => {
@@ -67,7 +78,6 @@ test.each([
   [`a,${'x'.repeat(81)},Elm`, '80 characters or fewer'],
   [`a,Gate,${'x'.repeat(81)}`, 'A group name isn’t valid'],
   ['a,Gate,Town', 'is a zone'],
-  ['a,Gate,Pier', 'More than one group is named “Pier”'],
   ['a,Gate,"Elm, Oak Lane"', 'Separate them with semicolons'],
   ['c,Old,Elm', 'is being removed'],
 ])('the row %j is an error: %s', (line, expectedText) => {

@@ -1,5 +1,4 @@
 import type { Device, NetworkRecords } from '@eavelight/api';
-import { getDirectGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 
 import { type DeviceChange, isRegrouped, normalizeName, planDeviceChange } from '../deviceChanges';
@@ -33,7 +32,7 @@ export function planImport(
     if (row.layoutError) return row.layoutError;
     if (row.deviceId === '')
       return 'The device ID is missing. New devices are added on site with the app.';
-    const deviceId = row.deviceId.toLowerCase();
+    const deviceId = normalizeName(row.deviceId).toLowerCase();
     const device = Object.hasOwn(records.devices, deviceId) ? records.devices[deviceId] : undefined;
     if (!device)
       return `No device in this network has the ID “${row.deviceId.slice(0, MAX_QUOTED_ID_LENGTH)}”.`;
@@ -41,13 +40,11 @@ export function planImport(
       return `“${device.name}” is already in row ${rowNumbersByDevice.get(device)}. List each device once.`;
     rowNumbersByDevice.set(device, row.rowNumber);
 
-    const name = normalizeName(row.name ?? device.name);
+    const rowName = normalizeName(row.name ?? device.name);
+    const name = rowName === normalizeName(device.name) ? device.name : rowName;
     const nameError = getNameError(name);
     if (nameError) return `The new name of “${device.name}” isn’t valid. ${nameError}`;
-    const groups =
-      row.groups === undefined
-        ? undefined
-        : resolveGroups(row.groups, getDirectGroups(records, device.id));
+    const groups = row.groups === undefined ? undefined : resolveGroups(row.groups);
     if (typeof groups === 'string') return groups;
     const change = planDeviceChange(records, device, { name, groups });
     if (change && device.isRemovalPending && isRegrouped(change))

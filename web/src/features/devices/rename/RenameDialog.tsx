@@ -3,7 +3,6 @@ import { getNameError } from '@eavelight/core/text';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 
 import {
-  Button,
   defineColumn,
   Dialog,
   formatCount,
@@ -49,10 +48,12 @@ const COLUMNS = [
   }),
 ];
 
-function summarizeNames(rows: readonly DeviceChange[]): string {
+function summarizeNames(rows: readonly DeviceChange[], { mode }: RenameRule): string {
   const repeatCount = rows.length - new Set(rows.map(({ name }) => name)).size;
+  const repeatText = `${formatCount(repeatCount, 'name repeats', 'names repeat')}.`;
+  if (mode === 'replace') return repeatCount > 0 ? repeatText : '';
   return repeatCount > 0
-    ? `${formatCount(repeatCount, 'name repeats', 'names repeat')}. Add {n} to tell them apart.`
+    ? `${repeatText} Add {n} to tell them apart.`
     : 'Numbers follow the order of the table.';
 }
 
@@ -101,7 +102,7 @@ export function RenameDialog({ devices, onClose }: BulkDialogProps): ReactElemen
             “{invalidRow.previousName}”: {getNameError(invalidRow.name)}
           </span>
         ) : (
-          summarizeNames(rows)
+          summarizeNames(rows, rule)
         )
       }
       submitLabel={formatActionLabel('Rename', canSave ? changes.length : 0)}

@@ -31,6 +31,7 @@ test('a placeholder inside a name stays text', () => {
 test.each([
   ['lamp', 'Post', 'Post (old) 7'],
   ['(old)', '', 'Lamp 7'],
+  ['lamp\u00a0 (old)', 'Post', 'Post 7'],
   ['.', 'x', 'Lamp (old) 7'],
   ['7', '$&$1', 'Lamp (old) $&$1'],
   ['', 'x', 'Lamp (old) 7'],
@@ -38,6 +39,12 @@ test.each([
   expect(applyRenameRule({ ...RULE, mode: 'replace', searchText, replacement }, VALUES)).toBe(
     expectedName,
   );
+});
+
+test('a straight apostrophe finds a typographic one', () => {
+  const rule: RenameRule = { ...RULE, mode: 'replace', searchText: "Pat's", replacement: 'Old' };
+
+  expect(applyRenameRule(rule, { ...VALUES, name: 'Pat’s Dock' })).toBe('Old Dock');
 });
 
 test.each(['{number}', '{n'])('the unknown placeholder %s is named', (placeholder) => {

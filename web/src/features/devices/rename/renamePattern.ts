@@ -21,6 +21,14 @@ interface PlaceholderValues {
   index: number;
 }
 
+/** Ignores letter case, and the kind of apostrophe and of space. */
+function createSearchPattern(searchText: string): RegExp {
+  const source = escapeRegExp(searchText.normalize('NFC'))
+    .replace(/\s+/g, ' ')
+    .replace(/['‘’]/g, "['‘’]");
+  return new RegExp(source, 'gi');
+}
+
 /** The message for each invalid field of the rule's mode. */
 export function validateRenameRule(rule: RenameRule): Partial<Record<keyof RenameRule, string>> {
   if (rule.mode === 'replace') return {};
@@ -40,8 +48,9 @@ export function applyRenameRule(
 ): string {
   if (rule.mode === 'replace') {
     if (rule.searchText === '') return name;
-    const searchPattern = new RegExp(escapeRegExp(rule.searchText.normalize('NFC')), 'gi');
-    return normalizeName(name.replace(searchPattern, () => rule.replacement));
+    return normalizeName(
+      name.replace(createSearchPattern(rule.searchText), () => rule.replacement),
+    );
   }
   const number = (parseWholeNumber(rule.firstNumber) ?? 1) + index;
   const values: Partial<Record<string, string>> = { name, group: groupName };
