@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.builders import create_id
+from builders import create_id
 from tests.clients import read_events
 
 LEASE_REQUEST = {"ivIndex": 0, "isRenewal": False}
@@ -75,17 +75,27 @@ def test_removal_closes_sockets_and_ends_events(network, join_network):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_former_owners_open_codes_end(network, join_network, sign_in, method):
+def test_codes_that_a_former_owner_could_read_are_revoked(network, join_network, sign_in, method):
     other = join_network("owner")
-    kept_code, ended_code = network.create_invite_code(), other.create_invite_code()
+    invite_codes = [network.create_invite_code(), other.create_invite_code()]
     pairing_code = other.post("/gateway/pairing-code")["code"]
 
     network.request(method, network.get_membership_path(other), {"role": "member"})
 
     guest = sign_in("guest@example.com")
-    guest.post("/invites/accept", {"code": ended_code}, error="invite_unknown")
+    for code in invite_codes:
+        guest.post("/invites/accept", {"code": code}, error="invite_unknown")
     guest.post("/gateways/pair", {"code": pairing_code, "name": "Van"}, error="invalid_code")
-    guest.accept_invite(kept_code)
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+def test_invites_stay_open_when_an_installer_loses_the_role(network, join_network, sign_in, method):
+    path = network.get_membership_path(join_network("installer"))
+    code = network.create_invite_code()
+
+    network.request(method, path, {"role": "member"})
+
+    assert sign_in("guest@example.com").accept_invite(code).id == network.id
 
 
 def test_removal_disables_the_hook_tokens_that_the_person_saw(network, join_network, relay):

@@ -71,9 +71,9 @@ def change_role(access: NetworkAccess, membership_id: UUID, role: Role) -> None:
 
 
 def set_role(network: NetworkRow, member: MembershipRow, role: Role) -> None:
-    member.role = role
-    if role is not Role.OWNER:
+    if member.role is Role.OWNER and role is not Role.OWNER:
         revoke_open_codes(network, member.get_user().id)
+    member.role = role
     apply_access_change(network, member.get_user().id)
 
 
@@ -96,7 +96,8 @@ def remove_member(access: NetworkAccess, member: MembershipRow) -> None:
     network, user = access.network, member.get_user()
     member.status = MembershipStatus.REMOVED
     apply_access_change(network, user.id)
-    revoke_open_codes(network, user.id)
+    if member.role is Role.OWNER:
+        revoke_open_codes(network, user.id)
     revoke_indirect_access(network, user.id)
     start_key_refresh(network)
     is_leaving = user.id == access.caller.id
@@ -117,10 +118,10 @@ def apply_access_change(network: NetworkRow, user_id: UUID) -> None:
 
 
 def revoke_open_codes(network: NetworkRow, user_id: UUID) -> None:
-    """Revoke the invites and the pairing code with which a former owner could regain access."""
+    """Revoke the codes that a former owner could read: all invites, and their pairing code."""
     db.session.execute(
         update(MembershipRow)
-        .filter_by(network_id=network.id, issuer_id=user_id, status=MembershipStatus.INVITED)
+        .filter_by(network_id=network.id, status=MembershipStatus.INVITED)
         .values(status=MembershipStatus.REMOVED)
     )
     db.session.execute(delete(PairingCodeRow).filter_by(network_id=network.id, issuer_id=user_id))

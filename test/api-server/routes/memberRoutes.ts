@@ -33,10 +33,14 @@ function announceAccessChange(state: ServerState, hosted: HostedNetwork, userId:
   state.sockets.to(userId).emit('networks', {});
 }
 
-function revokeOpenCodes(state: ServerState, hosted: HostedNetwork, userId: string | null): void {
-  for (const { inviterId, membership: invite } of state.invitesByCode.values()) {
-    const isOpenInvite = invite.networkId === hosted.id && invite.status === 'invited';
-    if (isOpenInvite && inviterId === userId) invite.status = 'removed';
+function revokeOpenCodes(
+  state: ServerState,
+  hosted: HostedNetwork,
+  { role, userId }: Membership,
+): void {
+  if (role !== 'owner') return;
+  for (const invite of hosted.memberships) {
+    if (invite.status === 'invited') invite.status = 'removed';
   }
   const pairing = state.pairingsByNetworkId.get(hosted.id);
   if (pairing?.issuerId === userId) state.pairingsByNetworkId.delete(hosted.id);
@@ -50,7 +54,7 @@ export function changeRole(
 ): void {
   if (role !== 'owner') {
     checkNotLastOwner(hosted, membership);
-    revokeOpenCodes(state, hosted, membership.userId);
+    revokeOpenCodes(state, hosted, membership);
   }
   membership.role = role;
   if (membership.userId) announceAccessChange(state, hosted, membership.userId);
@@ -64,7 +68,7 @@ export function removeMembership(
   checkNotLastOwner(hosted, membership);
   membership.status = 'removed';
   if (!membership.userId) return;
-  revokeOpenCodes(state, hosted, membership.userId);
+  revokeOpenCodes(state, hosted, membership);
   for (const { integration, token } of hosted.integrations) {
     if (state.issuerIdsByHookToken.get(token) === membership.userId) integration.enabled = false;
   }

@@ -107,6 +107,15 @@ describeContract((context) => {
     await expectError(api.pairGateway({ code, name: 'Van' }), 400, 'invalid_code');
   });
 
+  test('an owner who leaves cannot return with an invite of another owner', async () => {
+    const coOwner = await addMember('owner');
+    const { code } = await createInvite('member');
+
+    await coOwner.api.leaveNetwork(context.networkId);
+
+    await expectError(coOwner.api.acceptInvite({ code }), 404, 'invite_unknown');
+  });
+
   test('an invite can be repeated, but its code and role are fixed', async () => {
     const { api, networkId } = context;
     const invite = await createInvite('member');
