@@ -20,6 +20,7 @@ import { dismissToast } from './toasts';
 
 const SIZE_CLASSES = {
   small: 'w-[32rem]',
+  short: 'h-[28rem] w-[42rem]',
   medium: 'h-[44rem] w-[50rem]',
   large: 'h-[54rem] w-[70rem]',
 };
@@ -100,7 +101,7 @@ export function Dialog({
         )}
       >
         <Form className="flex min-w-0 flex-1 flex-col" onSubmit={onSubmit}>
-          <div className="flex items-center gap-3 pb-2 pl-5 pr-3 pt-4">
+          <div className="flex items-center gap-3 border-b border-divider py-3 pl-5 pr-3">
             <div className="min-w-0 flex-1">
               <h2 id={titleId} className="break-words text-heading font-semibold">
                 {title}
@@ -109,7 +110,7 @@ export function Dialog({
             </div>
             <IconButton icon={IoClose} label={i18n.t('close')} onClick={requestClose} />
           </div>
-          <div className="relative flex min-h-0 flex-1 flex-col gap-3 overflow-y-auto px-5 pb-5 pt-1">
+          <div className="relative flex min-h-0 flex-1 flex-col gap-3 overflow-y-auto px-5 py-4">
             {children}
           </div>
           <div className="flex flex-col gap-3 border-t border-divider bg-surface px-5 py-3">

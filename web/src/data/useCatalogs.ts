@@ -5,11 +5,13 @@ import { useMemo } from 'react';
 import { getCatalogQuery, overviewQuery } from './queries';
 
 const NO_NETWORKS: Network[] = [];
+const EMPTY_CATALOG = { groups: [], effects: [], fanIds: new Set<string>() };
 
 export interface Catalog {
   network: Network;
   groups: readonly Group[];
   effects: readonly Effect[];
+  fanIds: ReadonlySet<string>;
 }
 
 interface CombinedResult<Data> {
@@ -42,8 +44,7 @@ export function useCatalogs(): { catalogs: Catalog[]; isPending: boolean; error:
     combine: combineResults,
   });
   const catalogs = useMemo(
-    () =>
-      networks.map((network, index) => ({ network, groups: [], effects: [], ...results[index] })),
+    () => networks.map((network, index) => ({ network, ...EMPTY_CATALOG, ...results[index] })),
     [networks, results],
   );
   return { catalogs, isPending, error };

@@ -8,7 +8,7 @@ import { api, createId, useCatalogs } from '../../data';
 import { BatchDialog } from '../targets/BatchDialog';
 import type { Task } from '../targets/runBatch';
 import { getGroupRows, type TargetRow } from '../targets/targetRows';
-import { TARGET_COLUMN, TargetTable } from '../targets/TargetTable';
+import { TargetTable } from '../targets/TargetTable';
 import { defineResultColumn } from '../targets/TaskResultLabel';
 import { createBatchStore } from '../targets/useBatch';
 import { createEffectResolver } from './copyEffects';
@@ -49,7 +49,7 @@ export function CopyToGroupsDialog({
   const [selectedIds, setSelectedIds] = useState(NO_IDS);
   const [store] = useState(createBatchStore);
   const [createSceneTask] = useState(() => createSceneTaskFactory(effect));
-  const columns = useMemo(() => [TARGET_COLUMN, defineResultColumn<TargetRow>(store)], [store]);
+  const columns = useMemo(() => [defineResultColumn<TargetRow>(store)], [store]);
   return (
     <BatchDialog
       title={`Copy “${effect.name}” to groups`}
@@ -63,7 +63,7 @@ export function CopyToGroupsDialog({
       <ErrorBanner error={error} />
       <TargetTable
         rows={rows}
-        columns={columns}
+        extraColumns={columns}
         isLoading={isPending}
         selectedIds={selectedIds}
         onSelectionChange={setSelectedIds}

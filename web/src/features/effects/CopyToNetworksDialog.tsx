@@ -42,6 +42,7 @@ export function CopyToNetworksDialog({
 
   return (
     <BatchDialog
+      size="short"
       title="Copy to other networks"
       subtitle={getNameListValues(effects).names}
       store={store}

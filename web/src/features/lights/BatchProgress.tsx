@@ -1,3 +1,4 @@
+import { i18n } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 
 import { Banner, ProgressBar } from '../../components';
@@ -24,11 +25,7 @@ export function BatchProgress({
         trailing={
           <>
             <div className="w-28">
-              <ProgressBar
-                label="Groups sent"
-                value={doneCount + unfinishedCount}
-                maximum={taskCount}
-              />
+              <ProgressBar label="Groups sent" value={batch.settledCount} maximum={taskCount} />
             </div>
             <button type="button" className="chip text-foreground" onClick={batch.stop}>
               Stop
@@ -40,6 +37,12 @@ export function BatchProgress({
       </Banner>
     );
   }
+  if (unfinishedCount === 0 && doneCount === 0)
+    return (
+      <Banner tone="neutral">
+        <b>Nothing was sent.</b> A color, a white or an effect needs a group with lights.
+      </Banner>
+    );
   if (unfinishedCount === 0)
     return (
       <Banner tone="success">
@@ -57,10 +60,10 @@ export function BatchProgress({
             aria-pressed={isFiltered}
             onClick={() => onFilterChange(!isFiltered)}
           >
-            Show only those
+            Show unfinished
           </button>
           <button type="button" className="chip" onClick={batch.retry}>
-            Try those again
+            {i18n.t('tryAgain')}
           </button>
         </div>
       }

@@ -15,6 +15,7 @@ import {
   Button,
   defineColumn,
   ErrorBanner,
+  Form,
   formatCount,
   NO_IDS,
   PageHeader,
@@ -24,13 +25,13 @@ import { subscribeToSessionChange, useCatalogs } from '../../data';
 import { ActionFields, type ActionValues } from '../actions/ActionFields';
 import { RequireNetworks } from '../overview/RequireNetworks';
 import { describeGateway } from '../overview/networkText';
-import { getNetworkRows, type TargetRow } from '../targets/targetRows';
-import { TARGET_COLUMN, TargetTable } from '../targets/TargetTable';
+import { TargetTable } from '../targets/TargetTable';
 import { TaskResultLabel } from '../targets/TaskResultLabel';
 import { createBatchStore, useBatch } from '../targets/useBatch';
 import { BatchProgress } from './BatchProgress';
 import { createCommandTasks, getStateChange } from './commandTasks';
 import { CurrentStateCell } from './CurrentStateCell';
+import { getLightRows, type LightRow } from './lightRows';
 
 /** Outlives the page, so that a long batch continues while the user looks at another one. */
 const batchStore = createBatchStore();
@@ -41,9 +42,8 @@ subscribeToSessionChange(() => {
 });
 
 const COLUMNS = [
-  TARGET_COLUMN,
-  defineColumn<TargetRow>('Showing', 'w-44', (row) => <CurrentStateCell row={row} />),
-  defineColumn<TargetRow>('Result', 'w-44', ({ id, network }) => (
+  defineColumn<LightRow>('Showing', 'w-44', (row) => <CurrentStateCell row={row} />),
+  defineColumn<LightRow>('Result', 'w-44', ({ id, network }) => (
     <TaskResultLabel
       store={batchStore}
       taskId={id}
@@ -71,7 +71,7 @@ function LightControls(): ReactElement {
   const [showsUnfinishedOnly, setShowsUnfinishedOnly] = useState(false);
   const batch = useBatch(batchStore);
   const isFiltered = showsUnfinishedOnly && !batch.isRunning && batch.unfinishedCount > 0;
-  const rows = useMemo(() => catalogs.flatMap(getNetworkRows), [catalogs]);
+  const rows = useMemo(() => catalogs.flatMap(getLightRows), [catalogs]);
   const customEffects = useMemo(
     () =>
       keyBy(
@@ -95,7 +95,7 @@ function LightControls(): ReactElement {
         <TargetTable
           key={String(isFiltered)}
           rows={isFiltered ? rows.filter(({ id }) => batch.isUnfinished(id)) : rows}
-          columns={COLUMNS}
+          extraColumns={COLUMNS}
           isLoading={isPending}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
@@ -106,45 +106,52 @@ function LightControls(): ReactElement {
           onFilterChange={setShowsUnfinishedOnly}
         />
       </div>
-      <SectionCard icon={IoColorPalette} title="What to show">
-        <BulbRow
-          isAnimated
-          appearance={{ state: applyLightStateChange(DEFAULT_LIGHT_STATE, change ?? {}), effect }}
-        />
-        <ActionFields
-          kinds={['color', 'white', 'effect', 'off']}
-          values={values}
-          customSections={catalogs.map(({ network, effects }) => ({
-            title: network.name,
-            effects,
-          }))}
-          onChange={(changes) => setValues({ ...values, ...changes })}
-        />
-        {values.actionKind === 'off' && (
-          <p className="hint">The lights stay off until a schedule or a person turns them on.</p>
-        )}
-        <div className="mt-auto flex flex-col gap-3">
-          {effect?.networkId &&
-            selectedRows.some(({ network }) => network.id !== effect.networkId) && (
-              <p className="hint">“{effect.name}” is copied to the networks that don’t have it.</p>
-            )}
-          {unreachableCount > 0 && (
-            <Banner tone="warning">
-              {formatCount(unreachableCount, 'selected group has', 'selected groups have')} no
-              gateway online. Use the app on site for {unreachableCount === 1 ? 'it' : 'those'}.
-            </Banner>
+      <Form
+        className="contents"
+        onSubmit={() => change && batch.start(createCommandTasks(selectedRows, change, effect))}
+      >
+        <SectionCard icon={IoColorPalette} title="What to show">
+          <BulbRow
+            isAnimated
+            appearance={{ state: applyLightStateChange(DEFAULT_LIGHT_STATE, change ?? {}), effect }}
+          />
+          <ActionFields
+            kinds={['color', 'white', 'effect', 'off']}
+            values={values}
+            customSections={catalogs.map(({ network, effects }) => ({
+              title: network.name,
+              effects,
+            }))}
+            onChange={(changes) => setValues({ ...values, ...changes })}
+          />
+          {values.actionKind === 'off' && (
+            <p className="hint">The lights stay off until a schedule or a person turns them on.</p>
           )}
-          <Button
-            variant="primary"
-            icon={IoFlash}
-            disabled={selectedRows.length === 0 || !change}
-            isLoading={batch.isRunning}
-            onClick={() => change && batch.start(createCommandTasks(selectedRows, change, effect))}
-          >
-            {selectedRows.length === 0 ? 'Select groups to apply' : applyLabel}
-          </Button>
-        </div>
-      </SectionCard>
+          <div className="mt-auto flex flex-col gap-3">
+            {effect?.networkId &&
+              selectedRows.some(({ network }) => network.id !== effect.networkId) && (
+                <p className="hint">
+                  “{effect.name}” is copied to the networks that don’t have it.
+                </p>
+              )}
+            {unreachableCount > 0 && (
+              <Banner tone="warning">
+                {formatCount(unreachableCount, 'selected group has', 'selected groups have')} no
+                gateway online. Use the app on site for {unreachableCount === 1 ? 'it' : 'those'}.
+              </Banner>
+            )}
+            <Button
+              type="submit"
+              variant="primary"
+              icon={IoFlash}
+              disabled={selectedRows.length === 0 || !change}
+              isLoading={batch.isRunning}
+            >
+              {selectedRows.length === 0 ? 'Select groups to apply' : applyLabel}
+            </Button>
+          </div>
+        </SectionCard>
+      </Form>
     </div>
   );
 }

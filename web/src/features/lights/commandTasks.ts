@@ -5,7 +5,7 @@ import { api, createId } from '../../data';
 import type { ActionValues } from '../actions/ActionFields';
 import { createEffectResolver } from '../effects/copyEffects';
 import type { Task } from '../targets/runBatch';
-import type { TargetRow } from '../targets/targetRows';
+import type { LightRow } from './lightRows';
 
 const senderId = createId();
 let sequence = 0;
@@ -26,14 +26,14 @@ export function getStateChange(
  * of their own, which saves minutes of radio time on a large site.
  */
 export function createCommandTasks(
-  rows: readonly TargetRow[],
+  rows: readonly LightRow[],
   change: LightStateChange,
   effect: Effect | null,
 ): Task[] {
   const resolveEffectId = effect && createEffectResolver(effect);
   const completedNetworkIds = new Set<string>();
 
-  async function sendChange({ network, group }: TargetRow): Promise<string> {
+  async function sendChange({ network, group }: LightRow): Promise<string> {
     if (completedNetworkIds.has(network.id)) return 'Sent with all lights';
     const target = getGroupTarget(group?.id ?? null);
     const networkChange = resolveEffectId
@@ -48,5 +48,11 @@ export function createCommandTasks(
     return 'Sent';
   }
 
-  return rows.map((row) => ({ id: row.id, networkId: row.network.id, run: () => sendChange(row) }));
+  return rows.map((row) => ({
+    id: row.id,
+    networkId: row.network.id,
+    // Fans follow only `{ on: false }`.
+    skipReason: change.on && !row.hasLights ? 'Skipped: no lights' : undefined,
+    run: () => sendChange(row),
+  }));
 }

@@ -19,15 +19,17 @@ import {
 } from '../../components';
 import { filterTargetRows, type TargetRow } from './targetRows';
 
-export const TARGET_COLUMN = defineColumn<TargetRow>('Group', 'flex-1', ({ title, subtitle }) => (
-  <TitleCell title={title} subtitle={subtitle} />
-));
+function defineTargetColumn<Row extends TargetRow>(): ColumnDef<Row> {
+  return defineColumn<Row>('Group', 'flex-1', ({ title, subtitle }) => (
+    <TitleCell title={title} subtitle={subtitle} />
+  ));
+}
 
-const DEFAULT_COLUMNS = [TARGET_COLUMN];
-
-interface TargetTableProps {
-  rows: readonly TargetRow[];
-  columns?: ColumnDef<TargetRow>[];
+interface TargetTableProps<Row> {
+  rows: readonly Row[];
+  /** The columns after the group's name. */
+  extraColumns?: ColumnDef<Row>[];
+  /** Hides `rows`, so that late ones neither shift the others nor miss a "select all". */
   isLoading?: boolean;
   tableClassName?: string;
   selectedIds: ReadonlySet<string>;
@@ -35,17 +37,21 @@ interface TargetTableProps {
 }
 
 /** A searchable checklist of groups. The selection is kept from one search to the next. */
-export function TargetTable({
+export function TargetTable<Row extends TargetRow>({
   rows,
-  columns = DEFAULT_COLUMNS,
+  extraColumns,
   isLoading,
   tableClassName,
   selectedIds,
   onSelectionChange,
-}: TargetTableProps): ReactElement {
+}: TargetTableProps<Row>): ReactElement {
   const [query, setQuery] = useState('');
   const [networkId, setNetworkId] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const columns = useMemo(
+    () => [defineTargetColumn<Row>(), ...(extraColumns ?? [])],
+    [extraColumns],
+  );
   const networks = useMemo(() => uniq(rows.map(({ network }) => network)), [rows]);
   const matches = useMemo(
     () => filterTargetRows(rows, networkId, deferredQuery),
@@ -96,7 +102,7 @@ export function TargetTable({
         key={`${networkId} ${deferredQuery}`}
         label="Groups"
         className={tableClassName}
-        rows={matches}
+        rows={isLoading ? [] : matches}
         columns={columns}
         rowHeight={52}
         selection={{ ids: selectedIds, onChange: onSelectionChange, getLabel: ({ name }) => name }}

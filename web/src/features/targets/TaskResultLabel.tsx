@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   IoAlertCircle,
   IoCheckmarkCircle,
+  IoRemoveCircleOutline,
   IoStopCircleOutline,
   IoTimeOutline,
 } from 'react-icons/io5';
@@ -16,6 +17,7 @@ const APPEARANCES = {
   queued: { className: 'text-muted', icon: <IoTimeOutline aria-hidden size={16} /> },
   running: { className: 'text-link', icon: <Spinner /> },
   done: { className: 'text-success', icon: <IoCheckmarkCircle aria-hidden size={16} /> },
+  skipped: { className: 'text-muted', icon: <IoRemoveCircleOutline aria-hidden size={16} /> },
   failed: { className: 'text-danger', icon: <IoAlertCircle aria-hidden size={16} /> },
   stopped: { className: 'text-muted', icon: <IoStopCircleOutline aria-hidden size={16} /> },
 };

@@ -1,6 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@eavelight/api';
 import { getErrorMessage } from '@eavelight/core/text';
-import { groupBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 
 /** After one of these, the network's remaining tasks would fail in the same way. */
 const NETWORK_WIDE_ERROR_CODES: ApiErrorCode[] = [
@@ -13,13 +13,15 @@ const NETWORK_WIDE_ERROR_CODES: ApiErrorCode[] = [
 ];
 
 export interface TaskResult {
-  status: 'queued' | 'running' | 'done' | 'failed' | 'stopped';
+  status: 'queued' | 'running' | 'done' | 'skipped' | 'failed' | 'stopped';
   message: string;
 }
 
 export interface Task {
   id: string;
   networkId: string;
+  /** If set, it is the task's result and `run` is not called. */
+  skipReason?: string;
   /** Resolves to the text of a success. */
   run: () => Promise<string>;
 }
@@ -55,8 +57,14 @@ export async function runBatch(
     }
   }
 
-  for (const { id } of tasks) onResult(id, { status: 'queued', message: 'Waiting' });
+  const [skippedTasks, queuedTasks] = partition(
+    tasks,
+    ({ skipReason }) => skipReason !== undefined,
+  );
+  for (const task of skippedTasks)
+    onResult(task.id, { status: 'skipped', message: task.skipReason! });
+  for (const task of queuedTasks) onResult(task.id, { status: 'queued', message: 'Waiting' });
   await Promise.all(
-    Object.values(groupBy(tasks, ({ networkId }) => networkId)).map(runNetworkTasks),
+    Object.values(groupBy(queuedTasks, ({ networkId }) => networkId)).map(runNetworkTasks),
   );
 }

@@ -43,32 +43,12 @@ export function getGroupRows({
   });
 }
 
-/** The row for all of the network's lights, then its groups. Empty if it has no devices. */
-export function getNetworkRows(catalog: Catalog): TargetRow[] {
-  const { network, groups } = catalog;
-  if (network.deviceCount === 0) return [];
-  const title = `All lights in ${network.name}`;
-  const deviceIds = groups.flatMap((group) => group.deviceIds);
-  return [
-    {
-      id: network.id,
-      name: title,
-      title,
-      subtitle: formatCount(network.deviceCount, 'device'),
-      network,
-      group: null,
-      deviceIds,
-    },
-    ...getGroupRows(catalog),
-  ];
-}
-
 /** An empty `networkId` matches every network. */
-export function filterTargetRows(
-  rows: readonly TargetRow[],
+export function filterTargetRows<Row extends TargetRow>(
+  rows: readonly Row[],
   networkId: string,
   query: string,
-): readonly TargetRow[] {
+): readonly Row[] {
   return filterByName(
     networkId === '' ? rows : rows.filter(({ network }) => network.id === networkId),
     query,

@@ -19,6 +19,8 @@ export interface Batch {
   isRunning: boolean;
   taskCount: number;
   doneCount: number;
+  /** Neither queued nor running. */
+  settledCount: number;
   /** Failed or stopped. */
   unfinishedCount: number;
   /** Such as "3 of 5 done · 2 failed". Empty before the first run. */
@@ -46,11 +48,12 @@ export function useBatch(store: BatchStore): Batch {
   const { tasks, results, abortController } = useStore(store);
   const {
     done = 0,
+    skipped = 0,
     failed = 0,
     stopped = 0,
   } = countBy([...results.values()], ({ status }) => status);
   const isUnfinished = (taskId: string): boolean =>
-    results.has(taskId) && results.get(taskId)?.status !== 'done';
+    ['failed', 'stopped'].includes(results.get(taskId)?.status ?? '');
   useBeforeUnload((event) => {
     if (abortController) event.preventDefault();
   });
@@ -58,9 +61,11 @@ export function useBatch(store: BatchStore): Batch {
     isRunning: abortController !== null,
     taskCount: tasks.length,
     doneCount: done,
+    settledCount: done + skipped + failed + stopped,
     unfinishedCount: failed + stopped,
     summary: compact([
       tasks.length > 0 && `${formatNumber(done)} of ${formatNumber(tasks.length)} done`,
+      skipped > 0 && `${formatNumber(skipped)} skipped`,
       failed > 0 && `${formatNumber(failed)} failed`,
       stopped > 0 && `${formatNumber(stopped)} stopped`,
     ]).join(' · '),
