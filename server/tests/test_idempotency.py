@@ -1,4 +1,6 @@
-from tests.builders import build_group, create_id
+from datetime import timedelta
+
+from builders import build_group, create_id
 from tests.clients import run_concurrently
 
 HEADERS = {"Idempotency-Key": "edit-1"}
@@ -47,3 +49,11 @@ def test_key_cannot_be_reused_for_another_route(network):
     assert network.get_invalid_fields("POST", "/groups", build_group(), headers=HEADERS) == [
         "Idempotency-Key"
     ]
+
+
+def test_session_extension_does_not_commit_part_of_a_write(owner, execute_sql, monkeypatch):
+    monkeypatch.setattr("eavelight.accounts.sessions.SESSION_EXTENSION_INTERVAL", timedelta(0))
+
+    owner.post("/invites/accept", {"code": "ABCD2345"}, headers=HEADERS, error="invite_unknown")
+
+    assert execute_sql("SELECT key FROM idempotency_keys") == []

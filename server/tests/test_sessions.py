@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from eavelight.maintenance.tasks import purge_expired_rows
@@ -67,3 +69,29 @@ def test_user_update_changes_only_the_sent_fields(owner):
     user = owner.get("/me")
     assert (user["displayName"], user["favoriteEffectIds"]) == ("Pat Lee", ["builtin-aurora"])
     assert [name for name, is_on in user["notificationSettings"].items() if not is_on] == ["email"]
+
+
+def test_concurrent_setting_changes_both_apply(owner, run_race):
+    names = {"email", "gatewayOffline"}
+    requests = [
+        partial(owner.send, "PATCH", "/me", {"notificationSettings": {name: False}})
+        for name in names
+    ]
+
+    run_race(*requests, locking_sql="SELECT FROM users FOR UPDATE")
+
+    settings = owner.get("/me")["notificationSettings"]
+    assert {name for name, is_on in settings.items() if not is_on} == names
+
+
+def test_write_during_account_deletion_is_unauthenticated(owner, run_race):
+    request = partial(owner.send, "PATCH", "/me", {"displayName": "Pat"})
+
+    assert run_race(request, locking_sql="DELETE FROM users") == ["unauthenticated"]
+
+
+def test_session_revoked_during_its_extension_is_unauthenticated(owner, execute_sql, run_race):
+    execute_sql(AGE_SESSIONS)
+    request = partial(owner.send, "GET", "/me")
+
+    assert run_race(request, locking_sql="DELETE FROM sessions") == ["unauthenticated"]

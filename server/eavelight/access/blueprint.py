@@ -10,7 +10,7 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response, make_response, request
 
-from eavelight.access.callers import Caller, UserCaller, authenticate_request
+from eavelight.access.callers import Caller, UserCaller, authenticate_request, lock_user
 from eavelight.access.idempotency import run_idempotently
 from eavelight.access.permissions import get_access
 from eavelight.access.schemas import Permission
@@ -28,18 +28,20 @@ GuardedView = Callable[..., Response]
 
 class GuardedBlueprint(APIBlueprint):
     def require_user(self, view: View) -> GuardedView:
-        """Pass the signed-in user to `view` as `caller`."""
+        """Pass the signed-in user to `view` as `caller`. A write holds the user's row lock."""
 
         @wraps(view)
         def guarded_view(**arguments: object) -> Response:
             caller = authenticate_request()
             if not isinstance(caller, UserCaller):
                 raise ApiError(ErrorCode.NOT_ALLOWED, "A gateway cannot use this route.")
+            is_read = request.method in READ_METHODS
 
             def handle_request() -> Response:
+                if not is_read:
+                    lock_user(caller)
                 return make_response(view(caller=caller, **arguments))
 
-            is_read = request.method in READ_METHODS
             return handle_request() if is_read else run_write(caller, handle_request)
 
         return self.doc(security="BearerAuth")(guarded_view)

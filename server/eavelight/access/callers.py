@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from flask import request
+from flask import g, request
 from sqlalchemy import select
 
 from eavelight.accounts.models import UserRow
@@ -53,9 +53,19 @@ def authenticate_request() -> Caller:
     caller = find_caller(token) if token else None
     if caller is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is missing, expired or revoked.")
+    g.caller_id = caller.id
     return caller
 
 
+def lock_user(caller: UserCaller) -> None:
+    """Wait for other writes to the account, and reload `caller.user`."""
+    user = db.session.get(
+        UserRow, caller.id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    if user is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "The account was deleted.")
+
+
 def get_caller_key() -> str:
-    """Return the key of a rate limit that applies to each caller."""
-    return str(authenticate_request().id)
+    """Return the key of a rate limit that applies to each caller, after authentication."""
+    return str(g.caller_id)

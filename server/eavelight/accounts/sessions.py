@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import InvalidTokenError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, update
 
 from eavelight.accounts.models import SessionRow, UserRow
 from eavelight.database.base import get_current_time
@@ -39,7 +39,10 @@ def resume_session(token: str) -> SessionRow | None:
     if session is None or session.expires_at <= now:
         return None
     if session.expires_at < now + SESSION_IDLE_TIMEOUT - SESSION_EXTENSION_INTERVAL:
-        session.expires_at = now + SESSION_IDLE_TIMEOUT
+        # An ORM flush would raise StaleDataError if the session was revoked since it was read.
+        extension = update(SessionRow).values(expires_at=now + SESSION_IDLE_TIMEOUT)
+        if not db.session.scalar(extension.filter_by(id=session_id).returning(SessionRow.id)):
+            return None
         commit()
     return session
 
