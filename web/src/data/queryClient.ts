@@ -2,6 +2,11 @@ import { ApiError } from '@eavelight/api';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 2;
+const FAILED_REFRESH_INTERVAL_MS = 5_000;
+
+function isTransientError(error: Error | null): boolean {
+  return error instanceof ApiError && error.isTransient;
+}
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -9,8 +14,10 @@ export const queryClient = new QueryClient({
       // Socket events mark data as stale.
       staleTime: Infinity,
       networkMode: 'always',
-      retry: (retryCount, error) =>
-        retryCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+      retry: (retryCount, error) => retryCount < MAX_RETRY_COUNT && isTransientError(error),
+      // A failed refresh leaves stale data in view, and its socket event is not repeated.
+      refetchInterval: ({ state }) =>
+        state.data !== undefined && isTransientError(state.error) && FAILED_REFRESH_INTERVAL_MS,
     },
     // An offline save fails visibly instead of running later.
     mutations: { networkMode: 'always' },
