@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.builders import build_command_request
+from builders import build_command_request
 from tests.clients import read_events
 
 
@@ -69,3 +69,22 @@ def test_unexpected_acknowledgment_is_a_service_error(network, relay, acknowledg
     relay.acknowledgment = acknowledgment
 
     network.post("/commands", build_command_request(), error="service_unavailable")
+
+
+def test_gateway_in_the_same_process_needs_no_redis(network, relay, start_redis_outage):
+    start_redis_outage()
+
+    network.post("/commands", build_command_request())
+
+    assert len(relay.commands) == 1
+
+
+def test_gateway_in_another_process_is_not_called_without_redis(
+    network, relay, execute_sql, start_redis_outage
+):
+    execute_sql("UPDATE gateways SET socket_id = 'in-another-process'")
+    start_redis_outage()
+
+    network.post("/commands", build_command_request(), error="service_unavailable")
+
+    assert relay.commands == []

@@ -1,7 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 
+from builders import LATE_TIME, build_group, build_health, create_id
+from eavelight.rate_limits import limiter
 from eavelight.realtime.sockets import socketio
-from tests.builders import LATE_TIME, build_group, build_health, create_id
 from tests.clients import read_events
 
 
@@ -70,3 +73,15 @@ def test_network_deletion_notifies_members_and_disconnects_the_gateway(
 
     assert read_events(member_socket, "networks") == [{}]
     assert not gateway_socket.is_connected()
+
+
+def test_write_with_several_events_waits_for_redis_once(network, join_network, monkeypatch):
+    member = join_network("member")
+    socket, path = member.connect_socket(), network.get_membership_path(member)
+    ping_redis = Mock(return_value=False)
+    monkeypatch.setattr(limiter.storage, "check", ping_redis)
+
+    network.delete(path)
+
+    assert not socket.is_connected()
+    assert ping_redis.call_count == 1

@@ -7,6 +7,7 @@ higher `sequence` of the same sender has superseded.
 from datetime import timedelta
 
 from flask import current_app
+from flask_socketio import rooms
 from pydantic import ValidationError
 from socketio.exceptions import TimeoutError as AcknowledgmentTimeoutError
 
@@ -61,18 +62,20 @@ def relay_command(gateway: GatewayRow | None, request: CommandRequest) -> Comman
 
 
 def call_gateway(gateway: GatewayRow, command: RelayedCommand) -> CommandAcknowledgment:
+    is_in_this_process = bool(rooms(gateway.socket_id, namespace="/"))
+    if not is_in_this_process and not is_redis_available():
+        raise build_relay_error(ErrorCode.SERVICE_UNAVAILABLE)
     try:
         response = socketio.call(
             "command",
             command.model_dump(mode="json"),
             to=str(gateway.id),
             timeout=ACKNOWLEDGMENT_TIMEOUT_SECONDS,
+            ignore_queue=is_in_this_process,
         )
         return CommandAcknowledgment.model_validate(response)
     except AcknowledgmentTimeoutError as error:
-        # Socket.IO only logs a failure to publish, so a Redis outage also ends in a timeout.
-        code = ErrorCode.COMMAND_EXPIRED if is_redis_available() else ErrorCode.SERVICE_UNAVAILABLE
-        raise build_relay_error(code) from error
+        raise build_relay_error(ErrorCode.COMMAND_EXPIRED) from error
     except ValidationError as error:
         current_app.logger.warning("Gateway %s sent a malformed acknowledgment", gateway.id)
         raise build_relay_error(ErrorCode.SERVICE_UNAVAILABLE) from error

@@ -4,7 +4,7 @@ A socket's room is named by the ID of its session or gateway. Each event looks u
 so a membership change or a revocation applies at once in every process.
 """
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from functools import partial
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from sqlalchemy import ColumnElement, select
 from eavelight.accounts.models import SessionRow
 from eavelight.database.session import db, run_after_commit
 from eavelight.gateways.models import GatewayRow
+from eavelight.health.service import is_redis_available
 from eavelight.members.models import IS_ACTIVE_MEMBERSHIP, MembershipRow
 from eavelight.realtime.models import SocketRow
 from eavelight.schemas import Schema
@@ -42,14 +43,19 @@ def emit_to_rooms(room_ids: Iterable[UUID], event: str, payload: Schema) -> None
     if not rooms:
         return  # Socket.IO would broadcast an event that has no room.
     content = payload.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(event, content, to=rooms))  # type: ignore[arg-type]
+    publish_after_commit(partial(socketio.emit, event, content, to=rooms))  # type: ignore[arg-type]
 
 
 def disconnect_sockets(condition: ColumnElement[bool]) -> None:
     """Close the matching sockets. Call this before deleting their session or gateway."""
     disconnect = socketio.server.disconnect  # type: ignore[attr-defined]
     for socket_id in db.session.scalars(select(SocketRow.id).where(condition)):
-        run_after_commit(partial(disconnect, socket_id))
+        publish_after_commit(partial(disconnect, socket_id))
+
+
+def publish_after_commit(operation: Callable[..., object]) -> None:
+    """While Redis is unavailable, apply `operation` only to the sockets of this process."""
+    run_after_commit(lambda: operation(ignore_queue=not is_redis_available()))
 
 
 def start_message_queue_listener() -> None:
