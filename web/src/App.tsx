@@ -16,8 +16,6 @@ import { SchedulesPage } from './features/schedules/SchedulesPage';
 import { ConsoleLayout } from './layout/ConsoleLayout';
 import { NetworkLayout } from './layout/NetworkLayout';
 
-const ICON_URL = new URL('../../app/assets/icon.svg', import.meta.url).href;
-
 function ConsoleRoutes(): ReactElement {
   const session = useSession((state) => state.session);
   if (!session) return <SignInPage />;
@@ -43,9 +41,9 @@ function ConsoleRoutes(): ReactElement {
 export function App(): ReactElement {
   return (
     <ErrorBoundary FallbackComponent={CrashState}>
-      <link rel="icon" href={ICON_URL} />
       <QueryClientProvider client={queryClient}>
-        <BrowserRouter basename="/console/">
+        {/* Filters are stored in the URL, and a transition would let one overwrite the previous. */}
+        <BrowserRouter basename="/console/" useTransitions={false}>
           <ConsoleRoutes />
         </BrowserRouter>
       </QueryClientProvider>

@@ -34,7 +34,23 @@
     @apply outline outline-2 outline-offset-2 outline-accent;
   }
   input[type='checkbox'] {
-    @apply cursor-pointer;
+    @apply cursor-pointer appearance-none rounded border-2 border-neutral-solid bg-surface bg-origin-border forced-colors:appearance-auto;
+  }
+  input[type='checkbox']:is(:checked, :indeterminate) {
+    @apply border-transparent bg-primary;
+    background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m4 8 3 3 5-6' fill='none' stroke='white' stroke-width='2'/%3E%3C/svg%3E");
+  }
+  input[type='checkbox']:indeterminate {
+    background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='M4 8h8' stroke='white' stroke-width='2'/%3E%3C/svg%3E");
+  }
+  input[type='color'] {
+    @apply cursor-pointer p-0;
+  }
+  input::-webkit-color-swatch-wrapper {
+    @apply p-0;
+  }
+  input::-webkit-color-swatch {
+    @apply rounded-tile border-0;
   }
   input::placeholder {
     @apply text-muted;

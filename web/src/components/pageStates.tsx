@@ -104,6 +104,7 @@ export function CrashState(): ReactElement {
         <Button variant="primary" icon={IoRefresh} onClick={() => window.location.reload()}>
           Reload
         </Button>
+        <Button onClick={() => window.location.assign('/console/')}>Go to the overview</Button>
       </EmptyState>
     </main>
   );

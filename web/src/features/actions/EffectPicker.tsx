@@ -1,7 +1,7 @@
 import type { Effect } from '@eavelight/api';
 import { BUILT_IN_EFFECT_SECTIONS, filterByName } from '@eavelight/core';
 import { i18n } from '@eavelight/core/text';
-import { type ReactElement, useId, useState } from 'react';
+import { type ReactElement, useEffect, useId, useRef, useState } from 'react';
 
 import { Button, formatNumber, NoMatches, SearchField } from '../../components';
 import { EffectTile } from './EffectTile';
@@ -25,12 +25,21 @@ interface EffectPickerProps {
   onChange: (effectId: string) => void;
 }
 
+/** Unlike `scrollIntoView`, this does not scroll the enclosing dialog. */
+function scrollToSelectedTile(list: HTMLElement | null): void {
+  const tile = list?.querySelector<HTMLElement>('label:has(:checked)');
+  if (list && tile) list.scrollTop = tile.offsetTop - (list.clientHeight - tile.offsetHeight) / 2;
+}
+
 export function EffectPicker({
   customSections,
   effectId,
   onChange,
 }: EffectPickerProps): ReactElement {
   const name = useId();
+  const listRef = useRef<HTMLDivElement>(null);
+  // A layout effect would run before the enclosing dialog is open.
+  useEffect(() => scrollToSelectedTile(listRef.current), []);
   const [query, setQuery] = useState('');
   const [expandedTitle, setExpandedTitle] = useState<string>();
   const sections = [...customSections, ...BUILT_IN_SECTIONS]
@@ -40,6 +49,7 @@ export function EffectPicker({
     <>
       <SearchField label={i18n.t('effects:search')} value={query} onChange={setQuery} />
       <div
+        ref={listRef}
         role="radiogroup"
         aria-label="Effects"
         className="relative -mx-2 flex min-h-56 flex-1 flex-col gap-3 overflow-y-auto px-2 pb-2 [contain:size]"

@@ -2,7 +2,7 @@ import type { Schedule } from '@eavelight/api';
 import { i18n } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 
-import { Button, Dialog } from '../../components';
+import { Dialog } from '../../components';
 import { api, useNetworkMutation } from '../../data';
 
 const t = i18n.getFixedT(null, 'schedules', 'remove');

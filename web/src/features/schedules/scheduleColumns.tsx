@@ -34,7 +34,9 @@ function NameCell({ schedule }: CellProps): ReactElement {
   const action = resolveAction(records, schedule.action);
   return (
     <div className="flex items-center gap-3">
-      <Swatch appearance={action} />
+      <div className="max-lg:hidden">
+        <Swatch appearance={action} />
+      </div>
       <TitleCell
         title={schedule.name}
         subtitle={`${describeAction(action)} · ${describeGroups(records.groups, schedule.groupIds)}`}
@@ -92,7 +94,9 @@ export function defineScheduleColumns(
   onDelete: (schedule: Schedule) => void,
 ): ColumnDef<Schedule>[] {
   return [
-    defineColumn('Schedule', 'flex-[4]', (schedule) => <NameCell schedule={schedule} />),
+    defineColumn('Schedule', 'flex-[2] lg:flex-[4]', (schedule) => (
+      <NameCell schedule={schedule} />
+    )),
     defineColumn('When', 'flex-[3]', (schedule) => <TimingCell schedule={schedule} />),
     defineColumn('Priority', 'w-20 max-xl:hidden', ({ priority }) => priority),
     defineColumn('Status', 'w-36 xl:w-52', (schedule) => <StatusCell schedule={schedule} />),
