@@ -2,13 +2,22 @@
 
 import smtplib
 import ssl
+import textwrap
+from contextlib import closing, suppress
 
 from celery import shared_task
+from email_validator import validate_email
 from flask import current_app
 from flask_mail import Connection, Message
 
 from eavelight.database.session import run_after_commit
+from eavelight.errors.exceptions import ApiError
+from eavelight.errors.schemas import ErrorCode
+from eavelight.health.service import is_redis_available
 from eavelight.settings import get_settings
+
+# SMTP allows 998 bytes in a line, and a character takes up to 4.
+MAX_LINE_LENGTH = 998 // 4
 
 
 class VerifiedConnection(Connection):
@@ -29,10 +38,28 @@ class VerifiedConnection(Connection):
             host.login(settings.smtp_username, settings.smtp_password.get_secret_value())
         return host
 
+    def __exit__(self, *_exception_details: object) -> None:
+        """Ignore a failed QUIT, which would cause an accepted message to be sent again."""
+        assert self.host
+        with closing(self.host), suppress(OSError):
+            self.host.quit()
+
+
+def build_message(recipient: str, subject: str, body: str) -> Message:
+    # Flask-Mail applies IDNA 2003, which turns a domain such as faß.de into another, fass.de.
+    ascii_recipient = validate_email(recipient, test_environment=True).ascii_email
+    assert ascii_recipient, "recipient must have an ASCII local part"
+    return Message(
+        recipients=[ascii_recipient],
+        # "=?" starts an RFC 2047 encoded word, which can decode to line breaks and new headers.
+        subject=subject.replace("=?", "=\N{WORD JOINER}?"),
+        body="\n".join(textwrap.fill(line, MAX_LINE_LENGTH) for line in body.split("\n")),
+    )
+
 
 def deliver_mail(recipient: str, subject: str, body: str) -> None:
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(subject=subject, recipients=[recipient], body=body))
+        connection.send(build_message(recipient, subject, body))
 
 
 # SMTP, TLS and socket errors all derive from OSError. Retries span a sign-in code's lifetime.
@@ -43,6 +70,8 @@ def send_mail(recipient: str, subject: str, body: str) -> None:
 
 def enqueue_mail(recipient: str, subject: str, body: str) -> None:
     """Send a message once the current transaction has committed."""
+    if not is_redis_available():  # Celery's connection retries outlast the client's timeout.
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "Mail is unavailable. Try again shortly.")
     # argsrepr keeps sign-in codes out of the worker's log and its monitoring events.
     signature = send_mail.signature((recipient, subject, body), options={"argsrepr": "(redacted)"})
     run_after_commit(signature.delay)

@@ -4,8 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partialmethod
 from typing import NamedTuple
 
-from eavelight.realtime.sockets import socketio
-from tests.builders import (
+from builders import (
     build_device,
     build_effect,
     build_group,
@@ -15,6 +14,7 @@ from tests.builders import (
     build_schedule,
     create_id,
 )
+from eavelight.realtime.sockets import socketio
 
 
 class Client:

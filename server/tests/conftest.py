@@ -4,6 +4,7 @@ from types import SimpleNamespace
 import pytest
 from sqlalchemy import text
 
+from builders import create_id
 from databases import create_temporary_database
 from dev_app import create_dev_app
 from eavelight.accounts.sessions import create_session
@@ -14,7 +15,6 @@ from eavelight.rate_limits import limiter
 from eavelight.realtime.sockets import socketio
 from mail_sink import run_mail_sink
 from polling import wait_until
-from tests.builders import create_id
 from tests.clients import Client
 
 
@@ -75,6 +75,11 @@ def change_settings(app, monkeypatch):
         )
 
     return override_settings
+
+
+@pytest.fixture
+def start_redis_outage(monkeypatch):
+    return lambda: monkeypatch.setattr(limiter.storage, "check", lambda: False)
 
 
 @pytest.fixture
@@ -141,15 +146,15 @@ def relay(gateway_socket, monkeypatch):
 
 @pytest.fixture
 def run_race(engine, execute_sql):
-    """Return a function that releases its requests only when all wait for the network's lock."""
+    """Return a function that releases its requests only when all wait for a row lock."""
 
-    def run_requests(*requests):
+    def run_requests(*requests, locking_sql="SELECT FROM networks FOR UPDATE"):
         waiter_count_query = (
             "SELECT count(*) FROM pg_stat_activity "
             "WHERE datname = current_database() AND wait_event_type = 'Lock'"
         )
         with ThreadPoolExecutor(len(requests)) as executor, engine.begin() as connection:
-            connection.execute(text("SELECT FROM networks FOR UPDATE"))
+            connection.execute(text(locking_sql))
             futures = [executor.submit(request) for request in requests]
             wait_until(lambda: execute_sql(waiter_count_query) == [(len(requests),)])
         responses = [future.result() for future in futures]

@@ -1,6 +1,6 @@
 from functools import partial
 
-from tests.builders import create_id
+from builders import create_id
 
 
 def test_deletes_the_account_and_its_unshared_networks(owner, network, gateway, dump_database):

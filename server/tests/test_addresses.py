@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import create_id
+from builders import create_id
 from tests.clients import run_concurrently
 
 LEASE_SIZE = 2**18

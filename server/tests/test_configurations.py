@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import EARLY_TIME, LATE_TIME, build_configuration, create_id
+from builders import EARLY_TIME, LATE_TIME, build_configuration, create_id
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_device, create_id
+from builders import build_device, create_id
 
 
 def remove_devices(network, device_ids, is_forced=False):

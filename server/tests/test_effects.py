@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import EARLY_TIME, LATE_TIME, build_effect, build_light_update, build_state
+from builders import EARLY_TIME, LATE_TIME, build_effect, build_light_update, build_state
 
 MIDDLE_TIME = "2026-03-01T18:30:00Z"
 FIRST_COLOR_STATE = build_state(mode="color", r=0xFF, g=0x44, b=0x00)

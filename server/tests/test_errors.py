@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import make_url
 
+from builders import build_device, build_effect
 from databases import connect_to_server
 from eavelight.limits import MAX_JSON_BODY_BYTES
-from tests.builders import build_device, build_effect
 
 
 @pytest.mark.parametrize(

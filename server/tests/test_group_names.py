@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.builders import build_group, build_scene
+from builders import build_group, build_scene
 
 
 def get_names(network):

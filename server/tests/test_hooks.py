@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_state, create_id
+from builders import build_state, create_id
 
 FORM_TYPE = "application/x-www-form-urlencoded"
 SCENE_BODY = {"group": "Roofline", "scene": "Evening"}

@@ -3,8 +3,8 @@ from functools import partial
 
 import pytest
 
+from builders import build_invite
 from eavelight.maintenance.tasks import purge_expired_rows
-from tests.builders import build_invite
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_configuration
+from builders import build_configuration
 
 
 @pytest.fixture

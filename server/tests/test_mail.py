@@ -6,7 +6,7 @@ import pytest
 import trustme
 
 from eavelight.mail import send_mail
-from mail_sink import LOOPBACK_ADDRESS, run_mail_sink
+from mail_sink import LOOPBACK_ADDRESS, MailSink, run_mail_sink
 
 
 @pytest.fixture
@@ -61,3 +61,46 @@ def test_silent_server_times_out(change_settings):
 
         with pytest.raises(OSError, match="timed out"):
             send_greeting()
+
+
+@pytest.mark.parametrize(
+    "subject",
+    [
+        "=?utf-8?q?Porch?=: Gateway offline",
+        "=?utf-8?q?Porch=0D=0AReply-To:_sam@example.com=0D=0A=0D=0AHello?=: 12 devices offline",
+        "Café =?utf-8?q?=0D=0AReply-To:_sam@example.com?=: Schedules need a refresh",
+    ],
+)
+def test_encoded_word_in_a_subject_stays_text(mail_sink, subject):
+    send_mail("pat@example.com", subject, "Check the power.\n")
+
+    [message] = mail_sink.messages
+    assert message["subject"].replace("\N{WORD JOINER}", "") == subject
+    assert message["body"] == "Check the power.\n"
+
+
+def test_internationalized_domain_is_not_replaced_by_another(mail_sink):
+    send_mail("pat@faß.example.com", "Café lights", "Hello")
+
+    assert mail_sink.messages[0]["to"] == "pat@xn--fa-hia.example.com"
+
+
+def test_line_above_the_smtp_limit_is_wrapped(mail_sink):
+    names = ["\N{CHRISTMAS TREE}" * 80] * 4
+
+    send_mail("pat@example.com", "4 devices offline", " ".join(names))
+
+    assert mail_sink.messages[0]["body"].split() == names
+
+
+def test_accepted_message_is_not_retried_when_quit_fails(change_settings, monkeypatch):
+    async def close_connection(_sink, server, _session, _envelope):
+        server.transport.abort()
+        return "221 Bye"
+
+    monkeypatch.setattr(MailSink, "handle_QUIT", close_connection, raising=False)
+    with run_mail_sink() as sink:
+        change_settings(smtp_port=sink.port)
+        send_mail.delay("pat@example.com", "Café lights", "Hello")
+
+    assert len(sink.messages) == 1

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import (
+from builders import (
     EARLY_TIME,
     LATE_TIME,
     build_configuration,

@@ -3,9 +3,9 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from builders import build_configuration, build_health
 from eavelight.mail import deliver_mail
 from eavelight.notifications.tasks import detect_incidents, send_notification_mail
-from tests.builders import build_configuration, build_health
 from tests.clients import read_events, run_concurrently
 
 

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy.exc import IntegrityError
 
-from tests.builders import build_effect, build_scene, build_state
+from builders import build_effect, build_scene, build_state
 from tests.clients import run_concurrently
 
 

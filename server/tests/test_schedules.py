@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import build_configuration, build_schedule, build_state, create_id
+from builders import build_configuration, build_schedule, build_state, create_id
 
 
 @pytest.fixture

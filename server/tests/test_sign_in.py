@@ -107,3 +107,20 @@ def test_rate_limit_follows_the_ip_across_addresses(anonymous, mail_sink):
 @pytest.mark.parametrize("email", ["pat", "pat@example.com\nBcc: sam@example.com", "a\0@b.com", 7])
 def test_invalid_address_names_the_field(anonymous, email):
     assert anonymous.get_invalid_fields("POST", "/auth/code", {"email": email}) == ["email"]
+
+
+def test_address_with_an_encoded_word_is_rejected(anonymous):
+    body = {"email": "=?utf-8?q?sam=40example.org=3e?=@example.com"}
+
+    assert anonymous.get_invalid_fields("POST", "/auth/code", body) == ["email"]
+
+
+def test_request_during_a_redis_outage_keeps_the_previous_code(
+    anonymous, request_code, start_redis_outage
+):
+    code = request_code()
+    start_redis_outage()
+
+    anonymous.post("/auth/code", {"email": EMAIL}, error="service_unavailable")
+
+    assert verify_code(anonymous, code)["user"]["email"] == EMAIL

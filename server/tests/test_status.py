@@ -1,4 +1,4 @@
-from tests.builders import EARLY_TIME, LATE_TIME, build_health, build_light_update, build_state
+from builders import EARLY_TIME, LATE_TIME, build_health, build_light_update, build_state
 
 
 def test_latest_light_state_wins_for_each_device(network):

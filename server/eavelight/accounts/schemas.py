@@ -15,6 +15,8 @@ MAX_FAVORITE_COUNT = 2_000
 
 
 def normalize_email(email: str) -> str:
+    if "=?" in email:  # Mail software decodes an RFC 2047 encoded word into another address.
+        raise ValueError('email must not contain "=?"')
     # test_environment admits the reserved .test domain and skips the DNS lookup.
     return validate_email(email, test_environment=True, allow_smtputf8=False).normalized.lower()
 

@@ -7,11 +7,11 @@ import pytest
 from celery import Celery
 from sqlalchemy import make_url
 
+from builders import create_id
 from cluster import run_cluster
 from databases import create_temporary_database
 from mail_sign_in import request_sign_in_code, verify_mailed_code
 from mail_sink import LOOPBACK_ADDRESS, run_mail_sink
-from tests.builders import create_id
 from tests.clients import Client
 from tests.deployment.live_clients import LiveServer, LiveSocket
 from tests.deployment.tcp_proxy import run_tcp_proxy

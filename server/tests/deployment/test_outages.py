@@ -1,7 +1,7 @@
+from builders import build_command_request, build_group, create_id
 from eavelight.notifications.tasks import detect_incidents, send_notification_mail
 from mail_sign_in import request_sign_in_code, verify_mailed_code
 from polling import wait_until
-from tests.builders import build_command_request, build_group, create_id
 
 
 def test_postgresql_outage_is_503_and_a_retry_applies_once(database_proxy, network, gateway_socket):

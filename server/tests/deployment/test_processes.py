@@ -1,9 +1,9 @@
 import psycopg
 
+from builders import build_command_request
 from eavelight.notifications.tasks import detect_incidents
 from mail_sign_in import request_sign_in_code, verify_mailed_code
 from polling import wait_until
-from tests.builders import build_command_request
 from tests.clients import Client, run_concurrently
 
 
