@@ -1,4 +1,4 @@
-import { defineConsoleTours } from '../e2e/support/consoleTours';
+import { defineConsoleStateTests } from '../e2e/support/consoleStates';
 import { captureScreen } from './captureScreen';
 
 const VIEWPORTS = [
@@ -6,4 +6,4 @@ const VIEWPORTS = [
   { width: 1440, height: 900 },
 ];
 
-defineConsoleTours((page, name) => captureScreen(page, `console-${name}`, VIEWPORTS));
+defineConsoleStateTests((page, name) => captureScreen(page, `console-${name}`, VIEWPORTS));

@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { defineConsoleTours } from '../support/consoleTours';
+import { defineConsoleStateTests } from '../support/consoleStates';
 
-defineConsoleTours(async (page, name) => {
+defineConsoleStateTests(async (page, name) => {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -1,5 +1,4 @@
 import { planDevices } from '../../../dev/seed/networkPlans';
-import { seedNetwork } from '../../../dev/seed/seedNetwork';
 import { downloadRecords } from '../../support/downloadRecords';
 import {
   clickButton,
@@ -18,16 +17,17 @@ test('200 devices regrouped from a CSV file obey their new group @acceptance-csv
   page,
   owner,
   simulator,
+  createNetwork,
   openConsole,
   openPhone,
 }) => {
   test.setTimeout(RECONCILIATION_TIMEOUT_MS + 240_000);
-  const network = await seedNetwork(owner.api, simulator, {
+  const network = await createNetwork({
     name: 'Harbor',
     groups: { Quay: [...planDevices('Lantern', 200, 'dim'), ...planDevices('Beacon', 5, 'dim')] },
   });
   const { deviceUuids } = network.getGroup('Quay');
-  const getLitUuids = async () => {
+  const getPoweredOnUuids = async () => {
     const outputs = await Promise.all(deviceUuids.map((uuid) => simulator.getOutput(uuid)));
     return deviceUuids.filter((_uuid, index) => outputs[index].isOn);
   };
@@ -46,11 +46,11 @@ test('200 devices regrouped from a CSV file obey their new group @acceptance-csv
   });
 
   await phone.getByRole('switch', { name: 'Promenade power' }).click();
-  await expect.poll(getLitUuids).toEqual(deviceUuids.slice(0, 200));
+  await expect.poll(getPoweredOnUuids).toEqual(deviceUuids.slice(0, 200));
   await phone.getByRole('switch', { name: 'Promenade power' }).click();
-  await expect.poll(getLitUuids).toEqual([]);
+  await expect.poll(getPoweredOnUuids).toEqual([]);
   await phone.getByRole('switch', { name: 'Quay power' }).click();
-  await expect.poll(getLitUuids).toEqual(deviceUuids.slice(200));
+  await expect.poll(getPoweredOnUuids).toEqual(deviceUuids.slice(200));
 });
 
 test('names that look like formulas are exported as text and import back unchanged', async ({
@@ -77,7 +77,7 @@ test('names that look like formulas are exported as text and import back unchang
   await expect(page.getByText('The 16 rows in this file already match the network.')).toBeVisible();
 });
 
-test('one wrong row blocks the whole file', async ({ page, plaza, openConsole }) => {
+test('one invalid row blocks the whole file', async ({ page, plaza, openConsole }) => {
   await openConsole(`networks/${plaza.id}`);
   await clickButton(page, 'Import CSV');
 
@@ -90,30 +90,33 @@ test('one wrong row blocks the whole file', async ({ page, plaza, openConsole })
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
 });
 
-test('nothing is imported if a device is deleted as the request leaves', async ({
+test('nothing is imported if a device is deleted before the request arrives', async ({
   page,
   owner,
   plaza,
   openConsole,
 }) => {
-  const [keptId, deletedId] = plaza.getGroup('Arches').deviceIds;
+  const [remainingId, deletedId] = plaza.getGroup('Arches').deviceIds;
   await openConsole(`networks/${plaza.id}`);
   await page.route('**/bulk-edit', async (route) => {
     await owner.api.removeDevices(plaza.id, { deviceIds: [deletedId], isForced: true });
     await route.continue();
   });
   await clickButton(page, 'Import CSV');
-  await uploadCsv(page, `Device ID,Name,Groups\n${keptId},Apex,Market\n${deletedId},Alcove,Market`);
+  await uploadCsv(
+    page,
+    `Device ID,Name,Groups\n${remainingId},Apex,Market\n${deletedId},Alcove,Market`,
+  );
 
   await clickButton(page, 'Change 2 devices');
 
   await expect(page.getByText('Someone else deleted it.')).toBeVisible();
   await expect(getRows(page, 'Errors')).toHaveText([/^3No device/]);
   const { devices, groups } = await downloadRecords(owner.api, plaza.id);
-  expect([devices[keptId].name, Object.keys(groups).length]).toEqual(['Arch 1', 2]);
+  expect([devices[remainingId].name, Object.keys(groups).length]).toEqual(['Arch 1', 2]);
 });
 
-test('a file that is too large or not UTF-8 is refused with the reason', async ({
+test('a file that is too large or not UTF-8 is rejected with the reason', async ({
   page,
   plaza,
   openConsole,

@@ -1,14 +1,13 @@
-import { planDistrict } from '../../../dev/seed/networkPlans';
-import { seedNetwork } from '../../../dev/seed/seedNetwork';
 import { downloadRecords } from '../../support/downloadRecords';
 import {
-  chooseNewGroup,
-  chooseOption,
+  addNewGroup,
+  checkRadio,
   clickButton,
   expect,
   getCheckbox,
   getRow,
   getRows,
+  selectRows,
   test,
 } from '../support/consoleFixtures';
 
@@ -30,11 +29,9 @@ test('the table searches, filters and sorts', async ({ page, plaza, openConsole 
 
 test('the keyboard reaches rows far out of view and renames a range', async ({
   page,
-  owner,
-  simulator,
+  district,
   openConsole,
 }) => {
-  const district = await seedNetwork(owner.api, simulator, planDistrict(100));
   await openConsole(`networks/${district.id}`);
   const pressKeys = async (...keys: string[]) => {
     for (const key of keys) await page.keyboard.press(key);
@@ -72,22 +69,21 @@ test('the keyboard reaches rows far out of view and renames a range', async ({
 test('a bulk action covers every match and no device that a filter hides', async ({
   page,
   owner,
-  simulator,
+  district,
   openConsole,
 }) => {
-  const district = await seedNetwork(owner.api, simulator, planDistrict(100));
   await openConsole(`networks/${district.id}`);
   await getCheckbox(page, 'Select all matches').check();
   await clickButton(page, 'Online 99');
   await expect(page.getByText('99 selected')).toBeVisible();
 
   await clickButton(page, 'Rename');
-  await chooseOption(page, 'Find and replace');
+  await checkRadio(page, 'Find and replace');
   await page.getByLabel('Find', { exact: true }).fill('lamp');
   await page.getByLabel('Replace with').fill('Post');
   await clickButton(page, 'Rename 99 devices');
 
-  await expect(page.getByText('Renamed 99 devices')).toBeVisible();
+  await expect(getRow(page, 'Alder 1 Post 1')).toBeVisible();
   const { devices } = await downloadRecords(owner.api, district.id);
   expect(Object.values(devices).filter(({ name }) => !name.includes('Post'))).toMatchObject([
     { state: 'offline' },
@@ -103,8 +99,8 @@ test('a regroup waits, then shows the result per device once a gateway applies i
   await openConsole(`networks/${plaza.id}/devices?group=${plaza.getGroup('Paths').id}`);
   await clickButton(page, 'Select all 4');
   await clickButton(page, 'Regroup');
-  await chooseOption(page, 'Add to');
-  await chooseNewGroup(page, 'Market');
+  await checkRadio(page, 'Add to');
+  await addNewGroup(page, 'Market');
   await clickButton(page, 'Add 4 devices');
 
   await expect(page.getByText(/Applied on 0 of 4.*a phone on site will apply/)).toBeVisible();
@@ -121,6 +117,37 @@ test('a regroup waits, then shows the result per device once a gateway applies i
   ]);
 });
 
+test('a new group cannot take the name of a zone', async ({ page, terrace, openConsole }) => {
+  await openConsole(`networks/${terrace.id}`);
+  await selectRows(page, 'Fan 1');
+  await clickButton(page, 'Regroup');
+
+  await page.getByLabel('Search groups').fill('roof');
+
+  await expect(page.getByRole('alert')).toContainText('“roof” is a zone.');
+  await expect(page.getByRole('button', { name: 'Create group' })).toBeDisabled();
+});
+
+test('a regroup into a new group uses the one that someone else names first', async ({
+  page,
+  owner,
+  plaza,
+  openConsole,
+}) => {
+  await openConsole(`networks/${plaza.id}`);
+  await selectRows(page, 'Arch 1');
+  await clickButton(page, 'Regroup');
+  await page.keyboard.type('market\n');
+  await expect(getRow(page, 'market')).toContainText('New group');
+
+  await owner.api.updateGroup(plaza.id, plaza.getGroup('Paths').id, { name: 'Market' });
+  await expect(getCheckbox(page, 'Market')).toBeChecked();
+  await clickButton(page, 'Move 1 device');
+
+  await expect(getRow(page, 'Arch 1')).toContainText('Market');
+  expect((await owner.api.listGroups(plaza.id)).groups).toHaveLength(2);
+});
+
 test('a removed device is listed until it has been reset', async ({
   page,
   plaza,
@@ -128,7 +155,7 @@ test('a removed device is listed until it has been reset', async ({
   openConsole,
 }) => {
   await openConsole(`networks/${plaza.id}`);
-  await getCheckbox(page, 'Arch 2').check();
+  await selectRows(page, 'Arch 2');
   await clickButton(page, 'Remove');
   await clickButton(page, 'Remove 1 device');
   await expect(getRow(page, 'Arch 2')).toContainText('Being removed');
@@ -148,7 +175,7 @@ test('a broken device is removed at once without a reset', async ({
   await openConsole(`networks/${plaza.id}/devices?status=offline`);
   await clickButton(page, 'Select all 1');
   await clickButton(page, 'Remove');
-  await chooseOption(page, 'Remove without a reset');
+  await checkRadio(page, 'Remove without a reset');
   await clickButton(page, 'Remove 1 device');
 
   await expect(page.getByText('No devices match')).toBeVisible();

@@ -1,33 +1,29 @@
 import { CABIN_PLAN } from '../../../dev/seed/networkPlans';
-import { seedHouse } from '../../../dev/seed/seedHouse';
-import { seedNetwork } from '../../../dev/seed/seedNetwork';
 import { buildScheduleWrite } from '../../factories';
 import {
-  chooseOption,
+  checkRadio,
   clickButton,
   expect,
-  getCheckbox,
   getRow,
+  selectRows,
   test,
 } from '../support/consoleFixtures';
 
 test('a new seasonal schedule reaches the lights, and deleting it clears them', async ({
   page,
-  owner,
-  simulator,
+  cabin,
   startGateway,
   openConsole,
 }) => {
-  const cabin = await seedNetwork(owner.api, simulator, CABIN_PLAN);
   await openConsole(`networks/${cabin.id}/schedules`);
   await clickButton(page, 'New schedule');
   await clickButton(page, 'Save schedule');
   await expect(page.getByRole('alert')).toHaveText('Choose at least one group.');
 
-  await getCheckbox(page, 'Eaves, Lake Cabin').check();
-  await chooseOption(page, 'Effect');
-  await chooseOption(page, 'Candy Cane');
-  await chooseOption(page, 'Seasonal');
+  await selectRows(page, 'Eaves, Lake Cabin');
+  await checkRadio(page, 'Effect');
+  await checkRadio(page, 'Candy Cane');
+  await checkRadio(page, 'Seasonal');
   await page.getByLabel('To: day').selectOption({ label: '31' });
   await page.getByLabel('To: month').selectOption('February');
   await clickButton(page, 'Save schedule');
@@ -69,6 +65,25 @@ test('the editor warns about an overlap, and merges with an edit made elsewhere'
   ).toBeVisible();
 });
 
+test('a schedule that is deleted while it is being edited is saved as a new one', async ({
+  page,
+  owner,
+  plaza,
+  openConsole,
+}) => {
+  const market = buildScheduleWrite({ name: 'Market', groupIds: [plaza.getGroup('Paths').id] });
+  await owner.api.saveSchedules(plaza.id, { schedules: [market] });
+  await openConsole(`networks/${plaza.id}/schedules`);
+  await clickButton(page, 'Edit Market');
+  await page.getByLabel('Name', { exact: true }).fill('Night market');
+
+  await owner.api.deleteSchedule(plaza.id, market.id);
+  await expect(page.getByLabel('Edit Market')).toBeHidden();
+  await clickButton(page, 'Save schedule');
+
+  await expect(page.getByRole('switch', { name: 'Run Night market' })).toBeChecked();
+});
+
 test('the switch turns a schedule off', async ({ page, owner, plaza, openConsole }) => {
   await owner.api.saveSchedules(plaza.id, {
     schedules: [buildScheduleWrite({ name: 'Market', groupIds: [plaza.getGroup('Paths').id] })],
@@ -84,19 +99,18 @@ test('schedules are copied to other networks, with a result for each', async ({
   page,
   owner,
   plaza,
-  simulator,
+  house,
+  createNetwork,
   openConsole,
 }) => {
-  const house = await seedHouse(owner.api, simulator);
-  const cabin = await seedNetwork(owner.api, simulator, { ...CABIN_PLAN, hasCoordinates: false });
+  const cabin = await createNetwork({ ...CABIN_PLAN, hasCoordinates: false });
   const groupIds = [plaza.getGroup('Paths').id];
   await owner.api.saveSchedules(plaza.id, {
     schedules: [buildScheduleWrite({ name: 'Market', groupIds })],
   });
   await openConsole(`networks/${house.id}/schedules`);
   await clickButton(page, 'Copy all to…');
-  await getCheckbox(page, 'Paths, Plaza').check();
-  await getCheckbox(page, 'Eaves, Lake Cabin').check();
+  await selectRows(page, 'Paths, Plaza', 'Eaves, Lake Cabin');
   const plazaCard = page.getByRole('region', { name: 'Plaza' });
   await expect(plazaCard).toContainText('Overlaps “Market” on Paths');
 
@@ -114,12 +128,10 @@ test('schedules are copied to other networks, with a result for each', async ({
 
 test('the calendar explains a night and moves with the arrow keys', async ({
   page,
-  owner,
-  simulator,
+  house,
   openConsole,
 }) => {
   await page.clock.setFixedTime('2027-01-15T19:00:00Z');
-  const house = await seedHouse(owner.api, simulator);
   await openConsole(`networks/${house.id}/calendar`);
   await page.getByLabel('Group').selectOption('Roofline');
 

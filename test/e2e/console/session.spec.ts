@@ -1,12 +1,5 @@
 import { addMember } from '../../../dev/seed/accounts';
-import {
-  chooseOption,
-  clickButton,
-  expect,
-  getRow,
-  getRows,
-  test,
-} from '../support/consoleFixtures';
+import { checkRadio, clickButton, expect, getRow, getRows, test } from '../support/consoleFixtures';
 
 test('a session survives a reload and ends at sign-out', async ({ page, plaza, openConsole }) => {
   await openConsole(`networks/${plaza.id}/activity`);
@@ -37,7 +30,7 @@ test('the theme setting overrides the system and is remembered', async ({ page, 
   await openConsole();
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(249, 250, 251)');
 
-  await chooseOption(page, 'Dark theme');
+  await checkRadio(page, 'Dark theme');
   await page.reload();
 
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(17, 24, 39)');
@@ -74,7 +67,7 @@ test('actions follow the role, and a removed member loses the network', async ({
   await addMember(owner, plaza.id, installer, 'installer');
   const { members } = await owner.api.listMembers(plaza.id);
   const membershipId = members.find(({ role }) => role === 'installer')!.id;
-  await openConsole(`networks/${plaza.id}`, installer);
+  await openConsole(`networks/${plaza.id}`, { account: installer });
   const actions = page.getByRole('button', { name: /^(Import CSV|Rename|Regroup|Remove)$/ });
   await expect(actions).toHaveText(['Import CSV', 'Rename', 'Regroup']);
 
@@ -87,10 +80,9 @@ test('actions follow the role, and a removed member loses the network', async ({
   await expect(page.getByText('Plaza')).toBeHidden();
 });
 
-test('a save without a connection keeps its input, and missed changes arrive afterwards', async ({
+test('a save without a connection keeps its input', async ({
   page,
   context,
-  owner,
   plaza,
   openConsole,
 }) => {
@@ -102,12 +94,30 @@ test('a save without a connection keeps its input, and missed changes arrive aft
   await context.setOffline(true);
   await clickButton(page, 'Rename 1 device');
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Can’t reach Eavelight');
-  await owner.api.updateDevices(plaza.id, {
-    devices: [{ id: plaza.getGroup('Arches').deviceIds[1], name: 'Alcove' }],
-  });
   await context.setOffline(false);
-  await expect(getRow(page, 'Alcove')).toBeVisible();
   await clickButton(page, 'Rename 1 device');
 
   await expect(getRow(page, 'Apex')).toBeVisible();
+});
+
+test('a change made while the console is disconnected arrives after it reconnects', async ({
+  page,
+  owner,
+  plaza,
+  createInternetLink,
+  openConsole,
+}) => {
+  const internet = await createInternetLink();
+  await openConsole(`networks/${plaza.id}`, { serverUrl: internet.url });
+  await expect(getRow(page, 'Arch 1')).toBeVisible();
+  internet.setOnline(false);
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+
+  await owner.api.updateDevices(plaza.id, {
+    devices: [{ id: plaza.getGroup('Arches').deviceIds[0], name: 'Alcove' }],
+  });
+  internet.setOnline(true);
+
+  await expect(getRow(page, 'Alcove')).toBeVisible();
+  await expect(page.getByText('Reconnecting…')).toBeHidden();
 });

@@ -3,15 +3,41 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { type Account, receiveSignInCode } from '../../../dev/seed/accounts';
-import { planDevices } from '../../../dev/seed/networkPlans';
-import { type SeededNetwork, seedNetwork } from '../../../dev/seed/seedNetwork';
+import { CABIN_PLAN, planDevices, planDistrict } from '../../../dev/seed/networkPlans';
+import { seedHouse } from '../../../dev/seed/seedHouse';
+import { type NetworkPlan, type SeededNetwork, seedNetwork } from '../../../dev/seed/seedNetwork';
 import { test as baseTest } from './gatewayFixture';
 
+const PLAZA_PLAN: NetworkPlan = {
+  name: 'Plaza',
+  groups: {
+    Arches: planDevices('Arch', 12, 'colorWhite'),
+    Paths: [...planDevices('Path', 3, 'pixel'), { name: 'Gate', type: 'white', state: 'offline' }],
+  },
+};
+
+const TERRACE_PLAN: NetworkPlan = {
+  name: 'Terrace',
+  groups: { Fans: planDevices('Fan', 2, 'fan'), Lanterns: planDevices('Lantern', 2, 'pixel') },
+  zones: { Roof: ['Fans', 'Lanterns'] },
+  initialStates: { Fans: { fanSpeed: 40 } },
+};
+
 interface ConsoleFixtures {
-  /** "Plaza", with Arch 1 to 12 in "Arches", and Path 1 to 3 and an offline Gate in "Paths". */
+  /** Seeds a network of `owner`. */
+  createNetwork: (plan: NetworkPlan) => Promise<SeededNetwork>;
   plaza: SeededNetwork;
+  terrace: SeededNetwork;
+  cabin: SeededNetwork;
+  /** 100 lamps in 5 groups. One is offline. */
+  district: SeededNetwork;
+  /** Has custom effects, scenes and schedules. */
+  house: SeededNetwork;
   /** Signs in on `page` at `path`, by default as the owner. */
-  openConsole: (path?: string, account?: Account) => Promise<void>;
+  openConsole: (
+    path?: string,
+    options?: { account?: Account; serverUrl?: string },
+  ) => Promise<void>;
 }
 
 export const test = baseTest.extend<ConsoleFixtures>({
@@ -25,22 +51,16 @@ export const test = baseTest.extend<ConsoleFixtures>({
     await provide(page);
     expect(errors).toEqual([]);
   },
-  plaza: async ({ owner, simulator }, provide) =>
-    provide(
-      await seedNetwork(owner.api, simulator, {
-        name: 'Plaza',
-        groups: {
-          Arches: planDevices('Arch', 12, 'colorWhite'),
-          Paths: [
-            ...planDevices('Path', 3, 'pixel'),
-            { name: 'Gate', type: 'white', state: 'offline' },
-          ],
-        },
-      }),
-    ),
+  createNetwork: ({ owner, simulator }, provide) =>
+    provide((plan) => seedNetwork(owner.api, simulator, plan)),
+  plaza: async ({ createNetwork }, provide) => provide(await createNetwork(PLAZA_PLAN)),
+  terrace: async ({ createNetwork }, provide) => provide(await createNetwork(TERRACE_PLAN)),
+  cabin: async ({ createNetwork }, provide) => provide(await createNetwork(CABIN_PLAN)),
+  district: async ({ createNetwork }, provide) => provide(await createNetwork(planDistrict(100))),
+  house: async ({ owner, simulator }, provide) => provide(await seedHouse(owner.api, simulator)),
   openConsole: ({ page, apiUrl, owner }, provide) =>
-    provide(async (path = '', { user } = owner) => {
-      await page.goto(`${apiUrl}/console/${path}`);
+    provide(async (path = '', { account: { user } = owner, serverUrl = apiUrl } = {}) => {
+      await page.goto(`${serverUrl}/console/${path}`);
       await page.getByLabel('E-mail').fill(user.email);
       const code = await receiveSignInCode(apiUrl, user.email, () => page.keyboard.press('Enter'));
       await page.getByLabel('Code').fill(code);
@@ -56,12 +76,16 @@ export function openPage(page: Page, name: string) {
   return page.getByRole('navigation').getByRole('link', { name }).click();
 }
 
-export function chooseOption(page: Page, name: string) {
+export function checkRadio(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).check();
 }
 
 export function getCheckbox(scope: Page | Locator, name: string) {
   return scope.getByRole('checkbox', { name, exact: true });
+}
+
+export async function selectRows(page: Page, ...checkboxNames: string[]) {
+  for (const name of checkboxNames) await getCheckbox(page, name).check();
 }
 
 export function getRow(page: Page, checkboxName: string) {
@@ -87,7 +111,7 @@ export function uploadCsv(page: Page, content: string | Buffer) {
     .setInputFiles({ name: 'devices.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-export async function chooseNewGroup(page: Page, name: string) {
+export async function addNewGroup(page: Page, name: string) {
   await page.getByLabel('Search groups, or type a new name').fill(name);
   await clickButton(page, 'Create group');
 }

@@ -1,23 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import { addMember } from '../../../dev/seed/accounts';
-import { CABIN_PLAN, planDistrict } from '../../../dev/seed/networkPlans';
-import { seedHouse } from '../../../dev/seed/seedHouse';
-import { seedNetwork } from '../../../dev/seed/seedNetwork';
+import { planDistrict } from '../../../dev/seed/networkPlans';
 import {
-  chooseNewGroup,
-  chooseOption,
+  addNewGroup,
+  checkRadio,
   clickButton,
   expect,
   exportCsv,
   getCheckbox,
   openPage,
+  selectRows,
   test as baseTest,
   uploadCsv,
 } from './consoleFixtures';
 
 /** Declares tests that reach every page, dialog and state of the console and `inspect` each. */
-export function defineConsoleTours(inspect: (page: Page, name: string) => Promise<void>) {
+export function defineConsoleStateTests(inspect: (page: Page, name: string) => Promise<void>) {
   const test = baseTest.extend<{
     inspectWhenVisible: (name: string, text: string | RegExp) => Promise<void>;
   }>({
@@ -32,7 +31,7 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     page,
     apiUrl,
     owner,
-    simulator,
+    createNetwork,
     openConsole,
     inspectWhenVisible,
   }) => {
@@ -44,7 +43,7 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     await inspectWhenVisible('wrong-code', 'That code is wrong');
     await openConsole();
     await inspectWhenVisible('no-networks', 'No networks yet');
-    await seedNetwork(owner.api, simulator, { name: 'New Site', groups: {} });
+    await createNetwork({ name: 'New Site', groups: {} });
     await openPage(page, 'New Site');
     await inspectWhenVisible('no-devices', 'No devices yet');
     await page.goto(`${apiUrl}/console/networks/unknown`);
@@ -58,35 +57,42 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
 
   test('overview and lights', async ({
     page,
-    owner,
-    simulator,
     plaza,
+    cabin,
+    house,
+    createNetwork,
     startGateway,
     openConsole,
     inspectWhenVisible,
   }) => {
-    const house = await seedHouse(owner.api, simulator);
-    await seedNetwork(owner.api, simulator, {
+    await createNetwork({
       ...planDistrict(280),
       name: 'Riverside District and the Old Harbor Promenade',
     });
-    await startGateway((await seedNetwork(owner.api, simulator, CABIN_PLAN)).id);
+    await startGateway(cabin.id);
     await (await startGateway(plaza.id)).stop();
     await openConsole();
     await inspectWhenVisible('overview', 'Gateway offline');
     await openPage(page, 'Lights');
     await inspectWhenVisible('lights', 'All lights in Plaza');
-    for (const name of ['Dock, Lake Cabin', 'Eaves, Lake Cabin', `Patio, ${house.name}`])
-      await getCheckbox(page, name).check();
-    await chooseOption(page, 'Effect');
-    await chooseOption(page, 'Aurora');
+    await selectRows(page, 'Dock, Lake Cabin', 'Eaves, Lake Cabin', `Patio, ${house.name}`);
+    await checkRadio(page, 'Effect');
+    await checkRadio(page, 'Aurora');
     await clickButton(page, 'Apply to 3 groups');
-    await inspectWhenVisible('lights-results', 'Try those again');
+    await inspectWhenVisible('lights-results', 'Try again');
   });
 
-  test('devices', async ({ page, owner, simulator, openConsole, inspectWhenVisible }) => {
-    const district = await seedNetwork(owner.api, simulator, planDistrict(280));
-    await openConsole(`networks/${district.id}`);
+  test('fans', async ({ page, terrace, startGateway, openConsole, inspectWhenVisible }) => {
+    await startGateway(terrace.id);
+    await openConsole('lights');
+    await selectRows(page, 'Fans, Terrace');
+    await clickButton(page, 'Apply to 1 group');
+    await inspectWhenVisible('lights-fans', 'Nothing was sent.');
+  });
+
+  test('devices', async ({ page, createNetwork, openConsole, inspectWhenVisible }) => {
+    const { id } = await createNetwork(planDistrict(280));
+    await openConsole(`networks/${id}`);
     await inspectWhenVisible('devices', 'Select all 280');
     await page.getByLabel('Search by name').fill('elm');
     await clickButton(page, 'Select all 20');
@@ -100,7 +106,7 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     await inspectWhenVisible('remove', 'Remove 20 devices?');
     await clickButton(page, 'Cancel');
     await clickButton(page, 'Regroup');
-    await chooseNewGroup(page, 'Parade Route');
+    await addNewGroup(page, 'Parade Route');
     await inspectWhenVisible('regroup', 'New group');
     await clickButton(page, 'Move 20 devices');
     await inspectWhenVisible('devices-waiting', 'Applied on 0 of 20');
@@ -127,43 +133,39 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     await expect(page.getByLabel('E-mail')).toBeVisible();
     const member = await createAccount('Sam Rivera');
     await addMember(owner, plaza.id, member, 'member');
-    await openConsole(`networks/${plaza.id}`, member);
+    await openConsole(`networks/${plaza.id}`, { account: member });
     await inspectWhenVisible('devices-member', 'Only owners and installers');
   });
 
-  test('schedules', async ({ page, owner, simulator, plaza, openConsole, inspectWhenVisible }) => {
-    await seedHouse(owner.api, simulator);
+  test('schedules', async ({ page, plaza, house, openConsole, inspectWhenVisible }) => {
     await openConsole(`networks/${plaza.id}/schedules`);
     await inspectWhenVisible('no-schedules', 'Set the year once');
-    await openPage(page, 'Maple House');
-    await expect(page.getByRole('heading', { name: 'Maple House' })).toBeVisible();
+    await openPage(page, house.name);
+    await expect(page.getByRole('heading', { name: house.name })).toBeVisible();
     await openPage(page, 'Schedules');
     await inspectWhenVisible('schedules', 'Every evening');
     await clickButton(page, 'Edit Holiday season');
     await inspectWhenVisible('schedule-editor', /^Overlaps/);
-    await chooseOption(page, 'White');
+    await checkRadio(page, 'White');
     await page.getByLabel('Days of the week').scrollIntoViewIfNeeded();
     await inspectWhenVisible('schedule-editor-times', 'White temperature');
     await clickButton(page, 'Save schedule');
     await clickButton(page, 'Delete Halloween');
     await inspectWhenVisible('schedule-delete', 'Your lights will stop');
     await clickButton(page, 'Cancel');
-    await getCheckbox(page, 'Halloween').check();
+    await selectRows(page, 'Halloween');
     await clickButton(page, 'Copy 1 to…');
-    await getCheckbox(page, 'Front Path, Maple House').check();
-    await getCheckbox(page, 'Paths, Plaza').check();
+    await selectRows(page, 'Front Path, Maple House', 'Paths, Plaza');
     await inspectWhenVisible('schedule-copy', /^Overlaps/);
   });
 
   test('calendar, effects and activity', async ({
     page,
-    owner,
-    simulator,
     plaza,
+    house,
     openConsole,
     inspectWhenVisible,
   }) => {
-    const house = await seedHouse(owner.api, simulator);
     await openConsole(`networks/${house.id}/calendar`);
     await inspectWhenVisible('calendar', 'Your year');
     await openPage(page, 'Effects');
@@ -174,7 +176,7 @@ export function defineConsoleTours(inspect: (page: Page, name: string) => Promis
     await inspectWhenVisible('effects-copy', 'Copied 2 effects');
     await clickButton(page, 'Done');
     await clickButton(page, 'Copy to groups: Game Day');
-    await getCheckbox(page, 'Paths, Plaza').check();
+    await selectRows(page, 'Paths, Plaza');
     await clickButton(page, 'Copy to 1 group');
     await inspectWhenVisible('effects-scenes', 'Saved as a scene');
     await clickButton(page, 'Done');
