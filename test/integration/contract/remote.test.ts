@@ -131,11 +131,16 @@ describeContract((context) => {
     );
   });
 
-  test('a webhook reports an ambiguous group', async () => {
+  test('a webhook reports an ambiguous scene', async () => {
     const { token } = await createIntegration('ifttt');
-    await context.createGroup({ name: 'ROOFLINE' });
+    const scenes = ['Party', 'PARTY'].map((name) => buildSceneCreate({ name }));
+    await context.createGroup({ name: 'Pool', scenes });
 
-    await expectError(context.api.callIftttHook(token, hookRequest), 422, 'ambiguous_name');
+    await expectError(
+      context.api.callIftttHook(token, { group: 'Pool', scene: 'party' }),
+      422,
+      'ambiguous_name',
+    );
   });
 
   test('a webhook needs a scene or an action', async () => {
