@@ -1,66 +1,129 @@
-/** The words of each grammatical category. A word belongs to one category. */
+/** The words of each grammatical category, other than verbs. A word belongs to one category. */
 const WORDS_BY_CATEGORY = {
-  on: 'on activate enable illuminate',
-  off: 'off deactivate disable extinguish kill shutoff shutdown turnoff',
-  increase:
-    'up increase raise rise higher boost amplify intensify enhance stronger heighten improve elevate maximize maximise',
-  decrease:
-    'down decrease lower reduce lessen less drop attenuate diminish soften softer weaker lesser fade minimize minimise',
-  brighten: 'brighten brighter brightener bright lighten lighter',
-  dim: 'dim dimmer dimmed dimming darken darker dark darkness dull duller',
-  more: 'more add extra',
-  light:
-    'light lights lighting lightings lamp lamps bulb bulbs led leds brightness illumination luminosity color colors colour colours hue',
+  on: 'on',
+  off: 'off',
+  /** Means "off" unless the phrase has another action, as in "dim the lights out on the patio". */
+  out: 'out',
+  increase: 'up higher stronger',
+  decrease: 'down less softer weaker lesser gentler',
+  brighten: 'brighter brightener bright brightly lighter',
+  dim: 'dimmer dimly darker dark darkness dull duller',
+  /** Only idioms produce these three. Each applies unless the phrase has another action. */
+  tooDark: '<too-dark>',
+  tooBright: '<too-bright>',
+  impliedOn: '<implied-on>',
+  more: 'more extra additional',
+  light: `light lights lite lites lighting lightings lightbulb lightbulbs lamp lamps bulb bulbs led leds
+    brightness illumination luminosity luminance color colors colour colours hue`,
   fan: 'fan fans',
-  random: 'random randomize randomise randomly surprise shuffle different',
-  scene: 'scene recall preset',
-  effect: 'effect play pattern animation',
-  verb: `turn switch put power set make change shift flip bring get give go run start show use apply adjust keep crank bump tone take move have let lets want wanna need like prefer wish
-    setting spread become look try hit flick click press push pull send provide`,
+  random: 'random randomly different',
+  scene: 'scene preset',
+  effect: 'effect pattern animation',
   determiner: 'the my our your this that these those a an some',
-  preposition: 'in at of to for by with into from near around',
+  preposition: 'in at of to for by with into from near around throughout across',
   conjunction: 'and also plus',
-  /** Starts a reason, in which unknown words are not names. */
-  clause: 'because since so as im its',
-  /** Negations, exceptions and times, which an immediate command would contradict. */
-  unsupported:
-    'dont not never stop except but unless if when until till after before tomorrow pm oclock noon midnight morning second seconds minute minutes hour hours schedule timer minus',
-  filler: `please pls plz kindly thanks thank hey hi hello ok okay yes eavelight alexa siri google olly computer
-    assistant system app robot bot pda cortana buddy dude
-    can could would will may should must shall you i id we me us it them they is are be do ask mind help able possible
-    now just again immediately quickly currently completely totally fully only then there here
-    little bit tad slightly slight somewhat notch touch lot much few even very really way about
-    all every each both any whole entire everything everywhere house home property apartment outside outdoor outdoors exterior
-    level levels settings mode intensity strength output amount speed shade glow something group zone current
-    ahead appreciate sure well too rather quite kind sort great good nice dear
-    asap automatically instantly gently slowly gradually further anymore step than percent`,
+  subordinator: 'because cause cuz since so as',
+  /** Includes contractions with a copula. */
+  subject: 'i id im ive we its they theyre thats theres he she everyone everybody',
+  copula: 'is are am was were feel feels feeling getting looks seems',
+  /** Negations, exceptions, questions and times, which an immediate command would contradict. */
+  unsupported: `dont not never cant cannot wont didnt doesnt isnt arent shouldnt wouldnt couldnt stop cancel refuse
+    except but unless without besides minus if whether did what whats when whenever why how which who where
+    until till after before while once during later soon remind schedule timer daily nightly weekly shortly eventually
+    tomorrow tonight pm oclock noon midnight morning evening dusk dawn sunset sunrise weekend weekends weekdays
+    monday tuesday wednesday thursday friday saturday sunday second seconds minute minutes hour hours`,
+  /** Nouns and adjectives that describe the target or its brightness, and select no part of it. */
+  attribute: `all every each both any single whole entire everything everywhere house home property apartment
+    outside outdoor outdoors exterior smart philips electric overall general ambient current total complete damn
+    level levels setting settings mode position intensity intense strength output amount speed glow glare percent`,
+  /** Nouns and verbs that often accompany a command. They are names only in a target's position. */
+  context: `sleep sleeps sleeping nap rest relax read reading watch watching cook cooking eat work working see save
+    time today night bedtime dinner movie film eyes head headache hurt hurts energy electricity money
+    baby kids children guests neighbors mood ambiance atmosphere shade option`,
+  filler: `please pls plz kindly thanks thank hey hi hello yo oh um uh ok okay alright yes yeah sorry
+    eavelight alexa siri google olly ollie jarvis echo cortana computer assistant system app robot bot pda buddy dude dear
+    can could would will may might should must shall you u ya me us it them their do ask mind help able possible
+    now just again already quick quickly asap pronto real really maybe perhaps possibly properly clearly simply better only then there here instead
+    little bit tad slightly slight somewhat notch touch lot much few even very way about too rather quite pretty kind kinda sort
+    fully gently slowly further anymore than something things ahead sure still great good nice`,
 } as const;
 
-export type WordCategory = keyof typeof WORDS_BY_CATEGORY;
+/** Base forms. A `verb` introduces a request and has no meaning of its own. */
+const VERBS_BY_CATEGORY = {
+  verb: `turn switch put power set make change shift flip bring get give go come run start show use apply adjust
+    modify alter keep crank bump tone take move have let lets want wanna need require like love prefer wish appreciate
+    be spread become look try hit flick click press push pull send provide shine leave said`,
+  on: 'activate enable illuminate turnon',
+  off: 'deactivate disable extinguish kill douse shutoff shutdown turnoff switchoff blackout',
+  out: 'shut cut',
+  increase:
+    'increase raise rise boost amplify intensify enhance heighten improve elevate maximize maximise',
+  decrease: 'decrease lower reduce lessen drop attenuate diminish soften fade minimize minimise',
+  brighten: 'brighten lighten undim',
+  dim: 'dim darken',
+  more: 'add',
+  random: 'randomize randomise surprise shuffle',
+  scene: 'recall',
+  effect: 'play',
+} as const;
 
-const WORD_CATEGORIES = new Map(
-  Object.entries(WORDS_BY_CATEGORY).flatMap(([category, words]) =>
-    words.split(/\s+/).map((word) => [word, category as WordCategory] as const),
+/** A misspelling of one of these is not a plausible name, unlike "tower" for "lower". */
+const CORRECTED_WORDS = `light lights lighting brightness brighten brighter increase decrease reduce
+  dim dimmer turn switch change please the off`;
+
+export type WordCategory = keyof typeof WORDS_BY_CATEGORY | keyof typeof VERBS_BY_CATEGORY;
+
+function listEntries(wordsByCategory: Record<string, string>): [string, WordCategory][] {
+  return Object.entries(wordsByCategory).flatMap(([category, words]) =>
+    words.split(/\s+/).map((word): [string, WordCategory] => [word, category as WordCategory]),
+  );
+}
+
+/** Includes forms that are not words, such as "turnned". */
+function listInflections(verb: string): string[] {
+  // The forms of "be" would include "bed".
+  if (verb.length < 3) return [];
+  const stems = [verb.replace(/e$/, ''), verb + verb.slice(-1)];
+  return [`${verb}s`, ...stems.flatMap((stem) => [`${stem}ed`, `${stem}ing`])];
+}
+
+/** Doubles, transposes or omits one letter of `word`, other than the first. */
+function listMisspellings(word: string): string[] {
+  return Array.from(word.slice(1)).flatMap((letter, index) => {
+    const [prefix, suffix] = [word.slice(0, index + 1), word.slice(index + 2)];
+    return [
+      prefix + letter + letter + suffix,
+      prefix + suffix.slice(0, 1) + letter + suffix.slice(1),
+      ...(word.length > 3 ? [prefix + suffix] : []),
+    ];
+  });
+}
+
+const VERB_CATEGORIES = new Map(listEntries(VERBS_BY_CATEGORY));
+
+const WORD_CATEGORIES = new Map([
+  ...[...VERB_CATEGORIES].flatMap(([verb, category]) =>
+    [verb, ...listInflections(verb)].map((form) => [form, category] as const),
+  ),
+  ...listEntries(WORDS_BY_CATEGORY),
+]);
+
+const CORRECTIONS = new Map(
+  CORRECTED_WORDS.split(/\s+/).flatMap((word) =>
+    listMisspellings(word).map((misspelling) => [misspelling, word] as const),
   ),
 );
 
-const INFLECTED_CATEGORIES: readonly WordCategory[] = [
-  'verb',
-  'on',
-  'off',
-  'increase',
-  'decrease',
-  'brighten',
-  'dim',
-];
+export function correctSpelling(word: string): string {
+  return WORD_CATEGORIES.has(word) ? word : (CORRECTIONS.get(word) ?? word);
+}
 
-/** Also recognizes the regular forms of a verb, such as "turns", "powered" and "raising". */
 export function findWordCategory(word: string): WordCategory | undefined {
-  const stem = /^(.{4,}?)(?:s|ed|ing)$/.exec(word)?.[1];
-  const stemCategory = stem && (WORD_CATEGORIES.get(stem) ?? WORD_CATEGORIES.get(`${stem}e`));
-  return (
-    WORD_CATEGORIES.get(word) ?? INFLECTED_CATEGORIES.find((category) => category === stemCategory)
-  );
+  return WORD_CATEGORIES.get(word);
+}
+
+export function isBaseVerb(word: string): boolean {
+  return VERB_CATEGORIES.has(word);
 }
 
 /** Percentages of brightness or fan speed. */
@@ -69,71 +132,6 @@ export const LEVEL_WORDS = new Map(
     100: 'maximum max full highest brightest high fast fastest',
     50: 'half halfway medium',
     25: 'low slow quarter',
-    5: 'minimum min lowest dimmest slowest',
+    5: 'minimum min lowest dimmest darkest slowest',
   }).flatMap(([level, words]) => words.split(' ').map((word) => [word, Number(level)] as const)),
 );
-
-const DEGREE = '(?: (?:a|bit|little|very|really|so|too|way|quite|getting))*';
-
-/** Expressions whose meaning differs from that of their words, in order of application. */
-const IDIOMS: readonly (readonly [RegExp, string])[] = [
-  [/^(?:it is|its)(?: getting)? dark(?: (?:in|out))?(?: here| outside)?$/, 'lights on'],
-  [new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} bright\\b`, 'g'), 'dimmer'],
-  [
-    new RegExp(`\\b(?:too|less|not so|not as|is|its|are)${DEGREE} (?:dark|dim)\\b`, 'g'),
-    'brighter',
-  ],
-  [
-    /\bnot (?:bright enough|enough light)\b|\b(?:cant|cannot|can not|hard to) see(?: anything)?\b/g,
-    'brighter',
-  ],
-  [/\btoo (?:much|high|strong|intense|harsh)\b/g, 'decrease'],
-  [/\btoo (?:little|low|weak)\b/g, 'increase'],
-  [/\b(?:all the way up|up all the way|as bright as possible)\b/g, 'increase maximum'],
-  [/\b(?:all the way down|down all the way)\b/g, 'decrease minimum'],
-  [/\b(?:up|down|out|over) here\b|\bthis (?:room|place)\b/g, 'here'],
-  [/\b(?:shut|power)\b(.*) down\b/g, 'off$1'],
-  [
-    /\b(?:shut|close|cut|stop|no more|no)\b(?= (?:(?:all|the|my) )*light)(?!.* down\b)|\b(?:shut|cut|out)\b(?!.* down\b)/g,
-    'off',
-  ],
-  [/\blight up(?= (?:the|my|our)\b)|\bopen(?= (?:the )?light)/g, 'turn on lights'],
-  [/\bright (?:now|away)\b/g, 'now'],
-  [/\bper cent\b|\bpercentage\b/g, 'percent'],
-  [/\bhalf way\b/g, 'half'],
-  [/(\d) (?:k|kelvin) white\b/g, '$1 kelvin'],
-  [/\bi am\b/g, 'im'],
-  [/\bit is\b/g, 'its'],
-];
-
-const QUESTION_PATTERN =
-  /^(?:(?:hey|ok|okay|please) )?(?:is|are|was|were|did|does|do(?! you mind)|will(?! you)|should|whats?|hows?|why|which|who|where)\b/;
-
-export function isQuestion(words: readonly string[]): boolean {
-  return QUESTION_PATTERN.test(words.join(' '));
-}
-
-export function rewriteIdioms(words: readonly string[]): string[] {
-  return IDIOMS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    words.join(' '),
-  )
-    .split(' ')
-    .filter((word) => word !== '');
-}
-
-/** "Back" is an adverb in "turn the patio back on", and part of a name in "turn the back on". */
-export function removeAdverbBack(words: readonly string[]): string[] {
-  return words.filter((word, index) => {
-    if (word !== 'back' || index === 0 || !/^(?:on|off|up|down|to)$/.test(words[index + 1] ?? ''))
-      return true;
-    const previousCategory = findWordCategory(words[index - 1] ?? '');
-    // An object follows in "turn back on the lights".
-    if (previousCategory === 'verb') return index + 2 === words.length;
-    return (
-      previousCategory === 'determiner' ||
-      previousCategory === 'conjunction' ||
-      previousCategory === 'preposition'
-    );
-  });
-}

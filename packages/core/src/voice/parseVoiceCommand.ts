@@ -1,8 +1,10 @@
-import { isQuestion, removeAdverbBack } from './lexicon';
+import { hasSeveralCommands, selectRequestTokens, selectTargetGroups } from './clauses';
+import { isQuestion, removeAdverbBack } from './idioms';
 import { isKnownWord } from './matchNames';
-import { getSpokenBrightness, hasConflict, hasWordOfCategory, parseAction } from './parseAction';
+import { getSpokenBrightness, hasConflict, parseAction } from './parseAction';
 import { splitWords } from './splitWords';
-import { filterTokens, hasToken, isTokenType, type Token, tokenizeWords } from './tokenize';
+import { filterTokens, hasToken, isTokenType, type Token } from './token';
+import { tokenizeWords } from './tokenize';
 import {
   createVoiceFailure,
   type VoiceCommand,
@@ -12,28 +14,8 @@ import {
 
 const MAX_VOICE_PHRASE_LENGTH = 300;
 
-/**
- * Whether the unknown word at `index` could name a target. It cannot only when the phrase is about
- * lights, has named its target or begun a reason, and has the word outside a noun's position.
- */
-function isPossibleName(tokens: readonly Token[], index: number): boolean {
-  const precedingTokens = tokens.slice(0, index);
-  const isInReason = hasToken(precedingTokens, 'clause') && hasToken(precedingTokens, 'light');
-  if (!hasWordOfCategory(tokens, 'light') || !(isInReason || hasToken(tokens, 'group')))
-    return true;
-  const previous = tokens[index - 1];
-  const isInfinitive = isInReason && previous?.words[0] === 'to';
-  return (
-    (!isInfinitive &&
-      isTokenType(previous, 'determiner', 'preposition', 'conjunction', 'group', 'light', 'on')) ||
-    isTokenType(tokens[index + 1], 'light', 'group', 'conjunction')
-  );
-}
-
 function findUnknownName(tokens: readonly Token[]): string | null {
-  const startIndex = tokens.findIndex(
-    (token, index) => token.type === 'unknown' && isPossibleName(tokens, index),
-  );
+  const startIndex = tokens.findIndex(({ type }) => type === 'unknown');
   if (startIndex === -1) return null;
   const endIndex = tokens.findIndex(
     (token, index) => index > startIndex && !isTokenType(token, 'unknown', 'group'),
@@ -44,25 +26,6 @@ function findUnknownName(tokens: readonly Token[]): string | null {
     endIndex === -1 ? undefined : endIndex,
   );
   return nameTokens.flatMap(({ words }) => words).join(' ');
-}
-
-/** An action between two names, as in "porch on and dim the garage", makes two commands. */
-function hasSeveralCommands(tokens: readonly Token[]): boolean {
-  const types = tokens.map(({ type }) => type);
-  const between = tokens.slice(types.indexOf('group'), types.lastIndexOf('group'));
-  return hasToken(
-    between,
-    'verb',
-    'off',
-    'brighten',
-    'dim',
-    'increase',
-    'decrease',
-    'color',
-    'white',
-    'preset',
-    'level',
-  );
 }
 
 function interpretPreset(
@@ -105,18 +68,22 @@ function interpretPreset(
   };
 }
 
-function interpretTokens(tokens: readonly Token[], names: VoiceNames): VoiceInterpretation {
+function interpretTokens(phraseTokens: readonly Token[], names: VoiceNames): VoiceInterpretation {
+  const tokens = selectRequestTokens(phraseTokens);
   if (hasToken(tokens, 'unsupported') || hasConflict(tokens) || hasSeveralCommands(tokens))
     return createVoiceFailure();
   const action = parseAction(tokens);
   const [preset] = filterTokens(tokens, 'preset');
   const unknownName = findUnknownName(tokens);
+  if (unknownName === '1' && action && hasToken(tokens, 'light')) {
+    return createVoiceFailure('ambiguous_name', 'one light');
+  }
   if (unknownName !== null) {
     const isCommand = action !== null || hasToken(tokens, 'preset', 'scene', 'effect');
     return isCommand ? createVoiceFailure('unknown_name', unknownName) : createVoiceFailure();
   }
 
-  const groupTokens = filterTokens(tokens, 'group');
+  const groupTokens = selectTargetGroups(tokens);
   const ambiguousGroup = groupTokens.find(({ records }) => records.length > 1);
   if (ambiguousGroup) return createVoiceFailure('ambiguous_name', ambiguousGroup.words.join(' '));
   const groupIds = [...new Set(groupTokens.flatMap(({ records }) => records.map(({ id }) => id)))];
@@ -135,19 +102,19 @@ export function interpretVoicePhrase(phrase: string, names: VoiceNames): VoiceIn
   const words = removeAdverbBack(splitWords(phrase));
   if (isQuestion(words)) return createVoiceFailure();
   const tokens = tokenizeWords(words, names);
-
-  // A scene or effect named like a command, such as "Warm White", needs "scene" or "play".
+  const interpretation = interpretTokens(tokens, names);
   const presets = filterTokens(tokens, 'preset');
-  if (
-    presets.length > 0 &&
-    !hasToken(tokens, 'scene', 'effect') &&
-    presets.every((preset) => preset.words.every(isKnownWord))
-  ) {
-    const groupNames = { groups: names.groups, scenes: [], effects: [] };
-    const interpretation = interpretTokens(tokenizeWords(words, groupNames), groupNames);
-    if (interpretation.isUnderstood) return interpretation;
-  }
-  return interpretTokens(tokens, names);
+  if (presets.length === 0 || hasToken(tokens, 'scene', 'effect')) return interpretation;
+
+  // Without "scene" or "play", the words of a scene or effect can have their ordinary meaning: in
+  // "warm white", which is a command, and in "good night, lights off", which has another.
+  const hasOrdinaryMeaning =
+    presets.every((preset) => preset.words.every(isKnownWord)) ||
+    (!interpretation.isUnderstood && interpretation.name === null);
+  if (!hasOrdinaryMeaning) return interpretation;
+  const groupNames = { groups: names.groups, scenes: [], effects: [] };
+  const ordinaryInterpretation = interpretTokens(tokenizeWords(words, groupNames), groupNames);
+  return ordinaryInterpretation.isUnderstood ? ordinaryInterpretation : interpretation;
 }
 
 /** Returns null unless `phrase` is one immediate lighting command whose names are all known. */

@@ -24,7 +24,7 @@ function planPhrase(phrase, state = {}) {
 const getChanges = (plan) => plan.commands.map(({ change }) => change);
 
 it('addresses the network when no group is named', () => {
-  expect(planPhrase('lights off')).toEqual({
+  expect(planPhrase('everything off')).toEqual({
     isUnderstood: true,
     summary: 'Turn off all lights',
     commands: [
@@ -48,12 +48,56 @@ it.each([
   ['dim the porch', 60, 35],
   ['dim the porch', 10, 1],
   ['brighten the porch', 90, 100],
+  ['porch on low', 90, 25],
+  ['porch on low', 10, 10],
 ])('applies %j to brightness %i', (phrase, brightness, expected) => {
   expect(getChanges(planPhrase(phrase, { brightness }))).toEqual([{ brightness: expected }]);
 });
 
 it('does not turn lights on to dim them', () => {
   expect(planPhrase('dim the porch', { on: false }).commands).toEqual([]);
+});
+
+it('turns lights on at a spoken limit', () => {
+  expect(getChanges(planPhrase('porch on low', { on: false }))).toEqual([{ brightness: 25 }]);
+});
+
+it('dims each group from its own brightness', () => {
+  const dimLight = buildDevice();
+  const path = buildGroup({ name: 'Path', deviceIds: [dimLight.id] });
+  const plan = planVoicePhrase('dim the lights', {
+    records: buildRecords({ devices: [light, dimLight], groups: [porch, path] }),
+    getState: ({ id }) => buildLightState({ on: true, brightness: id === dimLight.id ? 30 : 100 }),
+  });
+  expect(plan.commands).toMatchObject([
+    { target: { id: porch.id }, change: { brightness: 75 } },
+    { target: { id: path.id }, change: { brightness: 5 } },
+  ]);
+});
+
+it('leaves fans out of a power command for lights', () => {
+  expect(planPhrase('lights on').commands).toMatchObject([{ target: { id: porch.id } }]);
+});
+
+it('refuses a color for a group without lights', () => {
+  const gazebo = buildGroup({ name: 'Gazebo', deviceIds: [fan.id] });
+  const plan = planVoicePhrase('gazebo red', {
+    records: buildRecords({ devices: [fan], groups: [gazebo] }),
+    getState: () => buildLightState(),
+  });
+  expect(plan).toMatchObject({ errorCode: 'unknown_name', name: 'lights' });
+});
+
+it('shortens a summary of many groups', () => {
+  const groups = ['A', 'B', 'C', 'D', 'E'].map((name) =>
+    buildGroup({ name, deviceIds: [light.id] }),
+  );
+  const scenes = groups.map(({ id }) => buildScene({ name: 'Dinner', groupId: id }));
+  const plan = planVoicePhrase('dinner', {
+    records: buildRecords({ devices: [light], groups, scenes }),
+    getState: () => buildLightState(),
+  });
+  expect(plan.summary).toBe('Show Dinner on A, B, C and 2 more');
 });
 
 it('sends a fan command to only the fan of a mixed group', () => {

@@ -14,14 +14,23 @@ import {
   PREVIEW_EFFECT_ID,
   type RandomSource,
 } from '../effects';
-import { getTargetDevices } from '../records';
+import { memoizeByIdentity } from '../records';
 import { interpretVoicePhrase } from './parseVoiceCommand';
 import {
+  getTargetLights,
+  selectFanTargets,
+  selectLightTargets,
+  splitByBrightness,
+} from './selectTargets';
+import {
   createVoiceFailure,
+  type NamedRecord,
   type VoiceCommand,
   type VoiceFailure,
   type VoiceNames,
 } from './voiceCommand';
+
+const MAX_SUMMARY_NAME_COUNT = 4;
 
 type VoiceRecords = Pick<NetworkRecords, 'devices' | 'groups' | 'scenes' | 'effects'>;
 
@@ -43,12 +52,17 @@ export interface VoicePlan {
 /** Lets "play Halloween" select that holiday's effect. */
 const HOLIDAY_ALIASES = Object.entries(EFFECT_IDS_BY_HOLIDAY).map(([name, id]) => ({ id, name }));
 
+// The parser caches its name index by the identity of each list.
+const listGroups = memoizeByIdentity((groups: VoiceRecords['groups']) => Object.values(groups));
+const listScenes = memoizeByIdentity((scenes: VoiceRecords['scenes']) => Object.values(scenes));
+const listEffects = memoizeByIdentity((effects: VoiceRecords['effects']): NamedRecord[] => [
+  ...Object.values(effects),
+  ...BUILT_IN_EFFECTS,
+  ...HOLIDAY_ALIASES,
+]);
+
 function getVoiceNames({ groups, scenes, effects }: VoiceRecords): VoiceNames {
-  return {
-    groups: Object.values(groups),
-    scenes: Object.values(scenes),
-    effects: [...Object.values(effects), ...BUILT_IN_EFFECTS, ...HOLIDAY_ALIASES],
-  };
+  return { groups: listGroups(groups), scenes: listScenes(scenes), effects: listEffects(effects) };
 }
 
 function describeTargets(targets: readonly CommandTarget[], records: VoiceRecords): string {
@@ -56,16 +70,18 @@ function describeTargets(targets: readonly CommandTarget[], records: VoiceRecord
     if (target.kind === 'network') return 'all lights';
     return (target.kind === 'group' ? records.groups : records.devices)[target.id]?.name;
   });
+  if (names.length > MAX_SUMMARY_NAME_COUNT) {
+    const omittedNames = names.splice(MAX_SUMMARY_NAME_COUNT - 1);
+    names.push(`${omittedNames.length} more`);
+  }
   const lastName = names.pop() ?? '';
   return names.length > 0 ? `${names.join(', ')} and ${lastName}` : lastName;
 }
 
-/** A command about fans leaves the lights of a mixed group unchanged. */
-function selectFanTargets(target: CommandTarget, records: VoiceRecords): CommandTarget[] {
-  const devices = getTargetDevices(records, target);
-  const fans = devices.filter(({ kind }) => kind === 'fan');
-  const isFanGroup = target.kind === 'group' && fans.length > 0 && fans.length === devices.length;
-  return isFanGroup ? [target] : fans.map(({ id }) => ({ kind: 'device', id }));
+/** Returns undefined for a command that applies to lights and fans. */
+function getDeviceKind(command: VoiceCommand): 'light' | 'fan' | undefined {
+  if (command.kind === 'turnOn' || command.kind === 'turnOff') return command.deviceKind;
+  return command.kind === 'setFanSpeed' ? 'fan' : 'light';
 }
 
 function getTargets(
@@ -74,8 +90,19 @@ function getTargets(
 ): CommandTarget[] {
   const targets: CommandTarget[] = command.groupIds.map((id) => ({ kind: 'group', id }));
   if (targets.length === 0) targets.push(defaultTarget ?? { kind: 'network' });
-  const isFanOnly = command.kind === 'setFanSpeed' || 'isFanOnly' in command;
-  return isFanOnly ? targets.flatMap((target) => selectFanTargets(target, records)) : targets;
+  return getDeviceKind(command) === 'fan'
+    ? targets.flatMap((target) => selectFanTargets(target, records))
+    : targets;
+}
+
+/** Returns null for lights that stay off. A `limit` turns them on, as in "low lighting". */
+function getSteppedBrightness(
+  { kind, amount, limit }: Extract<VoiceCommand, { amount: number }>,
+  { on, brightness }: LightState,
+): number | null {
+  if (kind === 'increaseBrightness') return Math.min(limit ?? 100, brightness + amount);
+  if (!on) return limit ?? null;
+  return Math.min(brightness, Math.max(limit ?? 1, brightness - amount));
 }
 
 /** Converts `command` into the commands that carry it out. It sends nothing. */
@@ -83,94 +110,102 @@ function planVoiceCommand(command: VoiceCommand, context: VoiceContext): VoicePl
   const { records, getState, getRandom } = context;
   const targets = getTargets(command, context);
   if (targets.length === 0) return createVoiceFailure('unknown_name', 'fan');
+  if (
+    getDeviceKind(command) === 'light' &&
+    !targets.some((target) => getTargetLights(target, records).length > 0)
+  ) {
+    return createVoiceFailure('unknown_name', 'lights');
+  }
   const subject = describeTargets(targets, records);
   const brightness = 'brightness' in command ? { brightness: command.brightness } : {};
   const suffix = 'brightness' in command ? ` at ${command.brightness}%` : '';
 
-  /** `getChange` returns null for a target that stays unchanged. */
+  function createCommand(target: CommandTarget, change: LightStateChange): SetStateCommand {
+    return { kind: 'setState', target, change: { ...change, ...brightness }, isFinal: true };
+  }
+
   function createPlan(
     summary: string,
-    getChange: (target: CommandTarget, index: number) => LightStateChange | null,
-    options: Pick<SetStateCommand, 'previewEffect'> = {},
+    change: LightStateChange,
+    changedTargets = targets,
   ): VoicePlan {
-    const commands = targets.flatMap((target, index): SetStateCommand[] => {
-      const change = getChange(target, index);
-      return change
-        ? [
-            {
-              kind: 'setState',
-              target,
-              change: { ...change, ...brightness },
-              isFinal: true,
-              ...options,
-            },
-          ]
-        : [];
-    });
+    const commands = changedTargets.map((target) => createCommand(target, change));
     return { isUnderstood: true, commands, summary };
   }
 
   switch (command.kind) {
     case 'turnOn':
-      return createPlan(`Turn on ${subject}`, () => ({ on: true }));
-    case 'turnOff':
-      return createPlan(`Turn off ${subject}`, () => ({ on: false }));
+    case 'turnOff': {
+      const on = command.kind === 'turnOn';
+      const changedTargets = targets.flatMap((target) =>
+        command.deviceKind === 'light' ? selectLightTargets(target, records) : [target],
+      );
+      return createPlan(`Turn ${on ? 'on' : 'off'} ${subject}`, { on }, changedTargets);
+    }
     case 'setBrightness':
-      return createPlan(`Set ${subject} to ${command.brightness}%`, () => brightness);
+      return createPlan(`Set ${subject} to ${command.brightness}%`, brightness);
     case 'increaseBrightness':
-      return createPlan(`Brighten ${subject}`, (target) => ({
-        brightness: Math.min(100, getState(target).brightness + command.amount),
-      }));
-    case 'decreaseBrightness':
-      return createPlan(`Dim ${subject}`, (target) => {
-        const state = getState(target);
-        return state.on ? { brightness: Math.max(1, state.brightness - command.amount) } : null;
-      });
+    case 'decreaseBrightness': {
+      const commands = targets
+        .flatMap((target) => splitByBrightness(target, records, getState))
+        .flatMap(({ target, state }) => {
+          const level = getSteppedBrightness(command, state);
+          return level === null ? [] : [createCommand(target, { brightness: level })];
+        });
+      const verb = command.kind === 'increaseBrightness' ? 'Brighten' : 'Dim';
+      const limitSuffix = command.limit === undefined ? '' : ` to ${command.limit}%`;
+      return { isUnderstood: true, commands, summary: `${verb} ${subject}${limitSuffix}` };
+    }
     case 'setColor': {
       const { r, g, b, colorName } = command;
-      return createPlan(`Set ${subject} to ${colorName}${suffix}`, () => ({
+      return createPlan(`Set ${subject} to ${colorName}${suffix}`, {
         on: true,
         mode: 'color',
         r,
         g,
         b,
-      }));
+      });
     }
     case 'setWhite': {
       const { kelvin } = command;
-      return createPlan(`Set ${subject} to ${kelvin}K white${suffix}`, () => ({
+      return createPlan(`Set ${subject} to ${kelvin}K white${suffix}`, {
         on: true,
         mode: 'white',
         kelvin,
-      }));
+      });
     }
-    case 'setFanSpeed':
-      return createPlan(`Set ${subject} to ${command.fanSpeed}% speed`, () => ({
-        on: true,
-        fanSpeed: command.fanSpeed,
-      }));
+    case 'setFanSpeed': {
+      const { fanSpeed } = command;
+      return createPlan(`Set ${subject} to ${fanSpeed}% speed`, { on: true, fanSpeed });
+    }
     case 'playEffect': {
       const effect = findEffect(command.effectId, records.effects);
       if (!effect) return createVoiceFailure('unknown_name');
-      return createPlan(`Play ${effect.name} on ${subject}${suffix}`, () =>
+      return createPlan(
+        `Play ${effect.name} on ${subject}${suffix}`,
         createEffectChange(effect.id, effect),
       );
     }
     case 'recallScene': {
-      const scenes = command.sceneIds.map((sceneId) => records.scenes[sceneId]);
+      const scenes = command.sceneIds.flatMap((sceneId) => records.scenes[sceneId] ?? []);
       if (!scenes[0]) return createVoiceFailure('unknown_name');
-      return createPlan(
-        `Show ${scenes[0].name} on ${subject}${suffix}`,
-        (_, index) => scenes[index]?.state ?? null,
+      const commands = scenes.map(({ groupId, state }) =>
+        createCommand({ kind: 'group', id: groupId }, state),
       );
+      return {
+        isUnderstood: true,
+        commands,
+        summary: `Show ${scenes[0].name} on ${subject}${suffix}`,
+      };
     }
     case 'randomizeScene': {
       const previewEffect = createRandomEffect(null, getRandom);
-      return createPlan(
-        `Play a random look on ${subject}`,
-        () => createEffectChange(PREVIEW_EFFECT_ID, previewEffect),
-        { previewEffect },
-      );
+      const change = createEffectChange(PREVIEW_EFFECT_ID, previewEffect);
+      const commands = targets.map((target) => ({
+        ...createCommand(target, change),
+        previewEffect,
+      }));
+      return { isUnderstood: true, commands, summary: `Play a random look on ${subject}` };
     }
   }
 }

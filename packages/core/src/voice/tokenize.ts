@@ -1,41 +1,17 @@
-import { clampKelvin, type Rgb } from '../color';
+import { clampKelvin } from '../color';
+import { classifyByPosition } from './classifyByPosition';
 import { findColor, findKelvin } from './colorWords';
-import { findWordCategory, LEVEL_WORDS, rewriteIdioms, type WordCategory } from './lexicon';
-import { findNameMatches, isPartialMatch, type NameMatch, selectMatches } from './matchNames';
-import type { NamedRecord, VoiceNames } from './voiceCommand';
+import { NAME_PLACEHOLDER, rewriteIdioms } from './idioms';
+import { correctSpelling, findWordCategory, LEVEL_WORDS } from './lexicon';
+import { findNameMatches, isKnownWord, type NameMatch, selectMatches } from './matchNames';
+import type { Token } from './token';
+import type { VoiceNames } from './voiceCommand';
 
 const MAX_COLOR_WORD_COUNT = 3;
 /** "At 7" is a time of day, and "at 70" a level. */
 const LAST_HOUR = 24;
 /** A number without a unit is a level only after one of these. Elsewhere it is part of a name. */
 const LEVEL_PREFIXES = ['to', 'at', 'brightness', 'speed', 'level'];
-
-/** A `preset` is the name of a scene or an effect. */
-export type Token = { words: readonly string[] } & (
-  | { type: WordCategory | 'unknown' }
-  | { type: 'group'; records: NamedRecord[] }
-  | { type: 'preset'; records: NamedRecord[] }
-  | { type: 'color'; color: Rgb }
-  | { type: 'white'; kelvin: number }
-  | { type: 'level'; value: number; hasUnit: boolean; isRelative: boolean }
-);
-
-export type TokenType = Token['type'];
-
-export function filterTokens<Type extends TokenType>(
-  tokens: readonly Token[],
-  type: Type,
-): (Token & { type: Type })[] {
-  return tokens.filter((token): token is Token & { type: Type } => token.type === type);
-}
-
-export function isTokenType(token: Token | undefined, ...types: TokenType[]): boolean {
-  return token !== undefined && types.includes(token.type);
-}
-
-export function hasToken(tokens: readonly Token[], ...types: TokenType[]): boolean {
-  return tokens.some((token) => types.includes(token.type));
-}
 
 function readNumber(words: readonly string[], index: number): Token | null {
   const [word = '', unit = ''] = words.slice(index);
@@ -54,10 +30,10 @@ function readNumber(words: readonly string[], index: number): Token | null {
   return { type: 'level', words: [word], value, hasUnit: false, isRelative };
 }
 
-function readColor(words: readonly string[], index: number, isPhraseStart: boolean): Token | null {
+function readColor(words: readonly string[], index: number): Token | null {
   // "Light" is a shade in "to light blue", and the noun in "make the light blue".
   const allowsShade =
-    isPhraseStart || ['to', 'a', 'light', 'lights', 'it'].includes(words[index - 1] ?? '');
+    index === 0 || ['to', 'a', 'light', 'lights', 'it'].includes(words[index - 1] ?? '');
   if (words[index] === 'light' && !allowsShade) return null;
   for (let wordCount = MAX_COLOR_WORD_COUNT; wordCount > 0; wordCount--) {
     const colorWords = words.slice(index, index + wordCount);
@@ -76,53 +52,44 @@ function readWord(word: string): Token {
   return { type: findWordCategory(word) ?? 'unknown', words: [word] };
 }
 
-function readTokens(spokenWords: readonly string[], isPhraseStart: boolean): Token[] {
-  const words = rewriteIdioms(spokenWords);
+/** `nameTokens` has one token for each `NAME_PLACEHOLDER` in `words`. */
+function readTokens(words: readonly string[], nameTokens: readonly Token[]): Token[] {
+  const remainingNames = [...nameTokens];
   const tokens: Token[] = [];
   let index = 0;
   while (index < words.length) {
-    const token =
-      readNumber(words, index) ??
-      readColor(words, index, isPhraseStart && index === 0) ??
-      readWord(words[index] ?? '');
+    const word = words[index] ?? '';
+    const name = word === NAME_PLACEHOLDER ? remainingNames.shift() : undefined;
+    const token = name ?? readNumber(words, index) ?? readColor(words, index) ?? readWord(word);
     tokens.push(token);
-    index += token.words.length;
+    index += name ? 1 : token.words.length;
   }
   return tokens;
 }
 
 /** One misspelled word needs a cue: "turn on the front" must not play Frost on all lights. */
 function isPresetMatch(match: NameMatch, words: readonly string[]): boolean {
-  if (isPartialMatch(match)) return false;
   if (match.cost === 0 || match.endIndex - match.startIndex > 1) return true;
   return words
     .map(findWordCategory)
     .some((category) => category === 'scene' || category === 'effect');
 }
 
-/** A known word is part of a name in "the pool house" and "the lower deck". */
-function markNameWords(tokens: readonly Token[]): Token[] {
-  return tokens.map((token, index) => {
-    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-    const isCompound =
-      token.type === 'filler' &&
-      token.words[0] === 'house' &&
-      isTokenType(previous, 'group', 'color', 'unknown');
-    const isAdjective =
-      isTokenType(token, 'increase', 'decrease') &&
-      previous?.words[0] === 'the' &&
-      isTokenType(next, 'group', 'light', 'unknown');
-    return isCompound || isAdjective ? { type: 'unknown', words: token.words } : token;
-  });
+/** Whether `match` is one command word outside a list of names. "House" stays a name. */
+function isCommandWord({ startIndex, endIndex }: NameMatch, words: readonly string[]): boolean {
+  const text = words.slice(startIndex, endIndex).join(' ');
+  return (
+    isKnownWord(text) &&
+    (text === 'all' || findWordCategory(text) !== 'attribute') &&
+    (findWordCategory(text) === 'light' ||
+      !words.slice(Math.max(0, startIndex - 2), endIndex + 1).includes('and'))
+  );
 }
 
-/** A group named "Lights" is not meant by "the patio lights". */
+/** Groups named "Lights" and "Max" are not meant by "the patio lights to max". */
 function findGroupMatches(words: readonly string[], groups: VoiceNames['groups']): NameMatch[] {
-  const matches = findNameMatches(words, groups);
-  const specificMatches = matches.filter(
-    ({ startIndex, endIndex }) =>
-      findWordCategory(words.slice(startIndex, endIndex).join(' ')) !== 'light',
-  );
+  const matches = findNameMatches(words, [groups], { allowsPartialName: true });
+  const specificMatches = matches.filter((match) => !isCommandWord(match, words));
   return specificMatches.length > 0 ? specificMatches : matches;
 }
 
@@ -131,19 +98,21 @@ export function tokenizeWords(
   words: readonly string[],
   { groups, scenes, effects }: VoiceNames,
 ): Token[] {
-  const presetMatches = findNameMatches(words, [...scenes, ...effects]).filter((match) =>
+  const presetMatches = findNameMatches(words, [scenes, effects]).filter((match) =>
     isPresetMatch(match, words),
   );
   const matches = selectMatches([
     ...findGroupMatches(words, groups).map((match) => ({ ...match, type: 'group' as const })),
     ...presetMatches.map((match) => ({ ...match, type: 'preset' as const })),
   ]);
-  const tokens: Token[] = [];
-  let index = 0;
-  for (const { type, records, startIndex, endIndex } of matches) {
-    tokens.push(...readTokens(words.slice(index, startIndex), index === 0));
-    tokens.push({ type, records, words: words.slice(startIndex, endIndex) });
-    index = endIndex;
+  const template = words.map(correctSpelling);
+  for (const { startIndex, endIndex } of [...matches].reverse()) {
+    template.splice(startIndex, endIndex - startIndex, NAME_PLACEHOLDER);
   }
-  return markNameWords([...tokens, ...readTokens(words.slice(index), index === 0)]);
+  const nameTokens = matches.map(({ type, records, startIndex, endIndex }) => ({
+    type,
+    records,
+    words: words.slice(startIndex, endIndex),
+  }));
+  return classifyByPosition(readTokens(rewriteIdioms(template), nameTokens));
 }

@@ -12,11 +12,14 @@ export interface VoiceNames {
   effects: readonly NamedRecord[];
 }
 
-/** `amount` is in percentage points. An optional `brightness` is present if the phrase gave one. */
+/**
+ * `amount` is in percentage points, and `limit` is the brightness at which that change stops. An
+ * optional `brightness` is present if the phrase gave one. `deviceKind` leaves the other kind unchanged.
+ */
 export type VoiceAction =
-  | { kind: 'turnOn' | 'turnOff'; isFanOnly?: true }
+  | { kind: 'turnOn' | 'turnOff'; deviceKind?: 'light' | 'fan' }
   | { kind: 'setBrightness'; brightness: number }
-  | { kind: 'increaseBrightness' | 'decreaseBrightness'; amount: number }
+  | { kind: 'increaseBrightness' | 'decreaseBrightness'; amount: number; limit?: number }
   | ({ kind: 'setColor'; colorName: string; brightness?: number } & Rgb)
   | { kind: 'setWhite'; kelvin: number; brightness?: number }
   | { kind: 'playEffect'; effectId: string; brightness?: number }
