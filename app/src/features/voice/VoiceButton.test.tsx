@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fillField, pressButton, renderApp } from '../../../../test/app';
 
@@ -43,6 +44,26 @@ it('offers no undo for a command that was not sent', async () => {
   await screen.findAllByText('Out of range and no gateway');
   await waitFor(() => expect(screen.queryByText('Sending…')).toBeNull());
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+it('announces that a command was not sent', async () => {
+  await renderApp({ central: { bluetoothState: 'poweredOff' } });
+  await submitPhrase('roofline on');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Turn on Roofline. Out of range and no gateway',
+    ),
+  );
+});
+
+it('offers undo again after an undo that was not sent', async () => {
+  const app = await renderApp();
+  await submitPhrase('lights on');
+  await screen.findByText('Undo');
+  act(() => app.lights.simulator.updateCentral('phone', { bluetoothState: 'poweredOff' }));
+  await pressButton('Undo');
+  await screen.findByText('Undo didn’t reach your lights. Try again.');
+  expect(screen.getByText('Undo')).toBeOnTheScreen();
 });
 
 it('carries out the final transcript of speech', async () => {

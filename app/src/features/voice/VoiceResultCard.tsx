@@ -12,6 +12,7 @@ const OUTCOME_ICONS = {
   unchanged: { name: 'information-circle', color: 'muted' },
   unsent: { name: 'alert-circle', color: 'warning' },
   undone: { name: 'arrow-undo-circle', color: 'muted' },
+  undoUnsent: { name: 'alert-circle', color: 'warning' },
   rejected: { name: 'help-circle', color: 'warning' },
 } as const;
 
@@ -28,7 +29,11 @@ export function VoiceResultCard({
   const message = result.isUnderstood
     ? result.summary
     : t(`failures.${result.errorCode}`, { name: result.name ?? '' });
-  useAnnouncement(message);
+  const outcomeText =
+    outcome === 'rejected'
+      ? null
+      : t(`outcomes.${outcome === 'unsent' && !hasPath ? 'noPath' : outcome}`);
+  useAnnouncement(outcome === 'sending' ? null : [message, outcomeText].filter(Boolean).join('. '));
   return (
     <View className="flex-row items-center gap-2.5 rounded-card bg-inset p-3">
       <Icon {...OUTCOME_ICONS[outcome]} size={26} />
@@ -37,13 +42,13 @@ export function VoiceResultCard({
           {t('quotedPhrase', { phrase: result.phrase })}
         </Text>
         <Text weight="semibold">{message}</Text>
-        {outcome !== 'rejected' && (
+        {outcomeText && (
           <Text variant="secondary" color="muted">
-            {t(`outcomes.${outcome === 'unsent' && !hasPath ? 'noPath' : outcome}`)}
+            {outcomeText}
           </Text>
         )}
       </View>
-      {outcome === 'sent' && (
+      {(outcome === 'sent' || outcome === 'undoUnsent') && (
         <Button isCompact variant="secondary" label={t('undo')} onPress={onUndo} />
       )}
     </View>

@@ -24,6 +24,7 @@ export const voiceStrings = {
     unsent: 'That didn’t reach your lights.',
     noPath: 'Out of range and no gateway',
     undone: 'Undone',
+    undoUnsent: 'Undo didn’t reach your lights. Try again.',
   },
   failures: {
     phrase_not_understood: 'I didn’t understand that. Ask for one change at a time.',

@@ -9,7 +9,7 @@ import { attachUnsavedEffects, registerUnsavedEffect } from '../effects/unsavedE
 interface ExecutedPhrase {
   isUnderstood: true;
   summary: string;
-  outcome: 'sending' | 'sent' | 'unchanged' | 'unsent' | 'undone';
+  outcome: 'sending' | 'sent' | 'unchanged' | 'unsent' | 'undone' | 'undoUnsent';
   undoCommands: Command[];
 }
 
@@ -75,9 +75,11 @@ export function useVoiceCommands(): VoiceCommands {
 
   function undoResult(): void {
     if (!result?.isUnderstood) return;
+    const undoing = { ...result, outcome: 'sending' } as const;
+    setResult(undoing);
     void commands
       .sendCommands(result.undoCommands)
-      .then((isSent) => setOutcome(result, isSent ? 'undone' : 'unsent'));
+      .then((isSent) => setOutcome(undoing, isSent ? 'undone' : 'undoUnsent'));
   }
 
   return { result, executePhrase, undoResult, clearResult: () => setResult(null) };
