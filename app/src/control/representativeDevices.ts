@@ -1,6 +1,6 @@
 import type { Device, Group, NetworkRecords } from '@eavelight/api';
-import { groupBy, splitByKind, type StatusStore } from '@eavelight/controller';
-import { getDeviceGroups, memoizeByIdentity } from '@eavelight/core';
+import { splitByKind, type StatusStore } from '@eavelight/controller';
+import { getDeviceGroups, groupByMembership } from '@eavelight/core';
 import { uniqBy } from 'es-toolkit';
 
 /** A shorter list is quicker to read whole. */
@@ -14,9 +14,6 @@ const MIN_REDUCED_DEVICE_COUNT = 200;
 export class RepresentativeDevices {
   private byMembership = new WeakMap<readonly Group[], Device[]>();
   private byTarget = new WeakMap<readonly Device[], Device[]>();
-  private readonly partitionByMembership = memoizeByIdentity((devices: readonly Device[]) => [
-    ...groupBy(devices, ({ id }) => getDeviceGroups(this.tables, id)),
-  ]);
 
   constructor(
     readonly tables: Pick<NetworkRecords, 'devices' | 'groups'>,
@@ -28,7 +25,7 @@ export class RepresentativeDevices {
     if (targetDevices.length < MIN_REDUCED_DEVICE_COUNT) return targetDevices;
     const devices =
       this.byTarget.get(targetDevices) ??
-      this.partitionByMembership(targetDevices).flatMap(([groups, members]) =>
+      [...groupByMembership(this.tables, targetDevices)].flatMap(([groups, members]) =>
         this.reduceMembers(groups, members),
       );
     this.byTarget.set(targetDevices, devices);

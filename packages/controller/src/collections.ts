@@ -1,22 +1,17 @@
 import { memoizeByIdentity } from '@eavelight/core';
 
-/** `Map.groupBy`, which Hermes lacks. */
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
+export { groupBy } from '@eavelight/core';
 
 export function getIds(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
+}
+
+/** Returns as soon as `set` is empty, because `items` may be a whole site. */
+export function deleteAll<Item>(set: Set<Item>, items: Iterable<Item>): void {
+  for (const item of items) {
+    if (set.size === 0) return;
+    set.delete(item);
+  }
 }
 
 export const hasEntries = memoizeByIdentity((table: object) => Object.keys(table).length > 0);

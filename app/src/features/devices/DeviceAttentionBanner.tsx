@@ -1,22 +1,11 @@
-import { getDeviceGroups, getTargetDevices, UNGROUPED_ID } from '@eavelight/core';
+import { getUngroupedDevices, UNGROUPED_ID } from '@eavelight/core';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { useOfflineDeviceCount } from '../../control';
 import { usePermission, useRecords } from '../../sync';
-
-function useUngroupedDeviceCount(): number {
-  const tables = useRecords(({ devices, groups }) => ({ devices, groups }));
-  return useMemo(
-    () =>
-      getTargetDevices(tables, { kind: 'network' }).filter(
-        ({ id }) => getDeviceGroups(tables, id).length === 0,
-      ).length,
-    [tables],
-  );
-}
 
 /** Links Home to the offline and failed devices, or else to those that no group card shows. */
 export function DeviceAttentionBanner(): ReactElement | null {
@@ -24,7 +13,7 @@ export function DeviceAttentionBanner(): ReactElement | null {
   const navigation = useNavigation();
   const canCommission = usePermission('commission');
   const attentionCount = useOfflineDeviceCount({ kind: 'network' });
-  const ungroupedCount = useUngroupedDeviceCount();
+  const ungroupedCount = useRecords((records) => getUngroupedDevices(records).length);
 
   if (attentionCount > 0) {
     return (

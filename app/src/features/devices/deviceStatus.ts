@@ -1,5 +1,5 @@
-import { type DeviceStatus, type GetDeviceStatus, resolveDeviceStatus } from '@eavelight/core';
-import { useCallback } from 'react';
+import { createDeviceStatusGetter, type DeviceStatus, type GetDeviceStatus } from '@eavelight/core';
+import { useMemo } from 'react';
 
 import { useGetDeviceState } from '../../control';
 import { useNetworkState, useRecords } from '../../sync';
@@ -13,8 +13,8 @@ export function useGetDeviceStatus(): GetDeviceStatus {
     devices,
     groups,
   }));
-  return useCallback(
-    (device) => resolveDeviceStatus(isComplete ? tables : null, device, getDeviceState(device)),
+  return useMemo(
+    () => createDeviceStatusGetter(isComplete ? tables : null, getDeviceState),
     [getDeviceState, isComplete, tables],
   );
 }

@@ -1,6 +1,6 @@
 import type { Group } from '@eavelight/api';
-import { getGroupDevices, getRejectedGroups } from '@eavelight/core';
-import type { ReactElement } from 'react';
+import { createConfigurationMapper, getGroupDevices } from '@eavelight/core';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
@@ -11,10 +11,17 @@ const MAX_NAME_COUNT = 3;
 /** Names the devices whose subscription list had no room for the address of `group`. */
 export function SubscriptionFullBanner({ group }: { group: Group }): ReactElement | null {
   const { t } = useTranslation('groups');
-  const deviceNames = useRecords((records) =>
-    getGroupDevices(records, group.id)
-      .filter((device) => getRejectedGroups(records, device.id).some(({ id }) => id === group.id))
-      .map((device) => device.name),
+  const devices = useRecords((records) => getGroupDevices(records, group.id));
+  const address = group.meshGroupAddress;
+  const getRejectingNames = useMemo(
+    () =>
+      createConfigurationMapper(devices, ({ name }, configuration) =>
+        configuration?.rejectedGroupAddresses.includes(address) ? name : null,
+      ),
+    [devices, address],
+  );
+  const deviceNames = useRecords(({ configurations }) =>
+    getRejectingNames(configurations).filter((name) => name !== null),
   );
   if (deviceNames.length === 0) return null;
 

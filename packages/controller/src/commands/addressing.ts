@@ -1,11 +1,12 @@
 import type { CommandTarget, Device, NetworkRecords } from '@eavelight/api';
 import {
   ALL_LIGHTS_ADDRESS,
-  getDeviceGroups,
+  createConfigurationMapper,
+  getExpectedGroupAddresses,
   getGroupDevices,
   getTargetDevices,
+  groupByMembership,
   memoizeByIdentity,
-  getExpectedGroupAddresses,
 } from '@eavelight/core';
 
 /** Beyond this, devices that await a subscription get only their group's message. */
@@ -41,13 +42,28 @@ const getTargetsByGroupAddress = memoizeByIdentity(
     ),
 );
 
-/** Without fans, `light` is `devices` itself, so results that are cached for either serve both. */
-export const splitByKind = memoizeByIdentity(
-  (devices: readonly Device[]): Record<ControlledKind, readonly Device[]> => {
-    const fans = devices.filter(isFan);
-    return { light: fans.length === 0 ? devices : devices.filter(isLight), fan: fans };
-  },
+const getFilterCache = memoizeByIdentity((predicate: DevicePredicate) =>
+  memoizeByIdentity((devices: readonly Device[]) => {
+    const matches = devices.filter(predicate);
+    return matches.length === devices.length ? devices : matches;
+  }),
 );
+
+/**
+ * Memoized, for a `predicate` that is a constant. If all match, the result is `devices` itself, so
+ * values that are cached for either serve both.
+ */
+export function filterDevices(
+  devices: readonly Device[],
+  predicate: DevicePredicate,
+): readonly Device[] {
+  return getFilterCache(predicate)(devices);
+}
+
+export function splitByKind(devices: readonly Device[]): Record<ControlledKind, readonly Device[]> {
+  const fans = filterDevices(devices, isFan);
+  return { light: fans.length === 0 ? devices : filterDevices(devices, isLight), fan: fans };
+}
 
 /** The devices that a message to `address` is meant for. */
 export function getAddressedDevices(records: NetworkRecords, address: number): readonly Device[] {
@@ -60,20 +76,43 @@ export function getAddressedDevices(records: NetworkRecords, address: number): r
   return device ? [device] : [];
 }
 
+const getFormerMemberFinder = memoizeByIdentity((deviceTable: NetworkRecords['devices']) =>
+  memoizeByIdentity((groups: NetworkRecords['groups']) => {
+    const tables = { devices: deviceTable, groups };
+    const findFormerMembers = createConfigurationMapper(
+      Object.values(deviceTable),
+      (device, configuration) => {
+        const expectedAddresses = getExpectedGroupAddresses(tables, device.id);
+        const addresses = configuration?.groupAddresses.filter(
+          (address) => !expectedAddresses.includes(address),
+        );
+        return addresses?.length ? { device, addresses } : null;
+      },
+    );
+    return memoizeByIdentity((configurations: NetworkRecords['configurations']) => {
+      const devicesByAddress = new Map<number, Device[]>();
+      for (const { device, addresses } of findFormerMembers(configurations).filter(
+        (member) => member !== null,
+      )) {
+        for (const address of addresses) {
+          const devices = devicesByAddress.get(address) ?? [];
+          devices.push(device);
+          devicesByAddress.set(address, devices);
+        }
+      }
+      return devicesByAddress;
+    });
+  }),
+);
+
 /** By group address, the devices that have left the group and still subscribe to it. */
-export const getFormerMembers = memoizeByIdentity((records: NetworkRecords) => {
-  const devicesByAddress = new Map<number, Device[]>();
-  for (const device of Object.values(records.devices)) {
-    const expectedAddresses = getExpectedGroupAddresses(records, device.id);
-    for (const address of records.configurations[device.id]?.groupAddresses ?? []) {
-      if (expectedAddresses.includes(address)) continue;
-      const devices = devicesByAddress.get(address) ?? [];
-      devices.push(device);
-      devicesByAddress.set(address, devices);
-    }
-  }
-  return devicesByAddress;
-});
+export function getFormerMembers({
+  configurations,
+  devices,
+  groups,
+}: NetworkRecords): ReadonlyMap<number, readonly Device[]> {
+  return getFormerMemberFinder(devices)(groups)(configurations);
+}
 
 /** Addresses whose affected members are all in `devices`: largest first, groups before zones. */
 function getCandidates(
@@ -82,7 +121,7 @@ function getCandidates(
   isAffected: DevicePredicate,
 ): MulticastCandidate[] {
   const deviceIds = new Set(devices.map(({ id }) => id));
-  const groups = [...new Set(devices.flatMap(({ id }) => getDeviceGroups(records, id)))];
+  const groups = [...new Set([...groupByMembership(records, devices).keys()].flat())];
   groups.sort((first, second) => Number(first.kind === 'zone') - Number(second.kind === 'zone'));
   return [
     ...groups.map(({ id, meshGroupAddress }) => ({
@@ -91,8 +130,12 @@ function getCandidates(
     })),
     { address: ALL_LIGHTS_ADDRESS, members: getAddressedDevices(records, ALL_LIGHTS_ADDRESS) },
   ]
-    .filter(({ members }) => members.every((each) => deviceIds.has(each.id) || !isAffected(each)))
-    .map(({ address, members }, index) => ({ address, members: members.filter(isAffected), index }))
+    .map(({ address, members }, index) => ({
+      address,
+      members: filterDevices(members, isAffected),
+      index,
+    }))
+    .filter(({ members }) => members === devices || members.every(({ id }) => deviceIds.has(id)))
     .sort(
       (first, second) => second.members.length - first.members.length || first.index - second.index,
     );
@@ -115,6 +158,7 @@ function computeAddresses(
 
   function selectCandidates(isReached: (deviceId: string, address: number) => boolean): void {
     for (const { address, members } of candidates) {
+      if (remainingDevices.size === 0) return;
       for (const { id } of members) {
         if (!remainingDevices.has(id) || !isReached(id, address)) continue;
         remainingDevices.delete(id);
@@ -155,7 +199,7 @@ export function getAddresses(
   const last = lastResults.get(isAffected);
   const isRepeated =
     last?.devices.length === devices.length &&
-    devices.every((device, index) => device === last.devices[index]);
+    (last.devices === devices || devices.every((device, index) => device === last.devices[index]));
   const addresses = isRepeated ? last.addresses : computeAddresses(records, devices, isAffected);
   lastResults.set(isAffected, { devices, addresses });
   return addresses;

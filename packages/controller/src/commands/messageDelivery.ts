@@ -5,7 +5,7 @@ import { waitUntil } from '../async';
 import type { CommandMessage, DeliveryOptions } from '../context';
 import type { ControllerHost } from '../host';
 import type { MeshLink, MessageOptions } from '../link/meshLink';
-import { getAddresses, getDevicesByAddress } from './addressing';
+import { filterDevices, getAddresses, getDevicesByAddress } from './addressing';
 
 /** More replies than this to one multicast would collide. */
 export const MAX_ACKNOWLEDGED_DEVICE_COUNT = 50;
@@ -37,7 +37,7 @@ function getMessageAddresses(
   devices: readonly Device[],
   message: CommandMessage,
 ): number[] {
-  return getAddresses(records, devices.filter(message.appliesTo), message.appliesTo).filter(
+  return getAddresses(records, filterDevices(devices, message.appliesTo), message.appliesTo).filter(
     (address) => {
       const device = isGroupAddress(address)
         ? undefined
@@ -88,7 +88,7 @@ export class MessageDelivery {
   ): Promise<Delivery> {
     this.cancelRetries(devices);
     const messages = allMessages.filter((message) =>
-      devices.some((device) => isRequired(message, device)),
+      filterDevices(devices, message.appliesTo).some((device) => isRequired(message, device)),
     );
     const isAcknowledged = isFinal && devices.length <= MAX_ACKNOWLEDGED_DEVICE_COUNT;
     const multicast = this.multicastMessages(devices, messages, {

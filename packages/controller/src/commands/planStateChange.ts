@@ -12,10 +12,11 @@ import {
   deriveGroupState,
   type DisplayedState,
   getChangedFields,
-  getDeviceGroups,
   getGroupDevices,
   getMemberGroups,
   getTargetDevices,
+  getTargetKey,
+  getUngroupedDevices,
   memoizeByIdentity,
 } from '@eavelight/core';
 
@@ -49,6 +50,17 @@ export function partitionByState(
   }));
 }
 
+/** `partitionByState`, with all devices that are off in one partition. */
+export function partitionByOutput(
+  devices: readonly Device[],
+  getDisplayedState: GetDisplayedState,
+): ReturnType<typeof partitionByState> {
+  return partitionByState(devices, (deviceId) => {
+    const displayed = getDisplayedState(deviceId);
+    return displayed?.state.on ? displayed : undefined;
+  });
+}
+
 /** The parts of `target` with a state of their own, largest first so that subgroups prevail. */
 export function getSubtargets(records: NetworkRecords, target: CommandTarget): CommandTarget[] {
   if (target.kind === 'device') return [target];
@@ -57,28 +69,30 @@ export function getSubtargets(records: NetworkRecords, target: CommandTarget): C
     ? getMemberGroups(records, group)
     : Object.values(records.groups).filter(({ kind }) => kind === 'group');
   const getSize = ({ id }: { id: string }): number => getGroupDevices(records, id).length;
+  const ungroupedDevices = target.kind === 'network' ? getUngroupedDevices(records) : [];
   return [
     ...groups
       .sort((first, second) => getSize(second) - getSize(first))
       .map(({ id }): CommandTarget => ({ kind: 'group', id })),
-    ...getTargetDevices(records, target)
-      .filter(({ id }) => getDeviceGroups(records, id).length === 0)
-      .map(({ id }): CommandTarget => ({ kind: 'device', id })),
+    ...ungroupedDevices.map(({ id }): CommandTarget => ({ kind: 'device', id })),
   ];
 }
 
-/** Keyed by the target's devices, whose identity changes with the device and group tables. */
-const subtargetDevicesCache = new WeakMap<readonly Device[], (readonly Device[])[]>();
+const getSubtargetDevicesCache = memoizeByIdentity((_devices: NetworkRecords['devices']) =>
+  memoizeByIdentity(
+    (_groups: NetworkRecords['groups']) => new Map<string, (readonly Device[])[]>(),
+  ),
+);
 
 function getSubtargetDevices(
   records: NetworkRecords,
   target: CommandTarget,
 ): (readonly Device[])[] {
-  const devices = getTargetDevices(records, target);
+  const cache = getSubtargetDevicesCache(records.devices)(records.groups);
   const deviceLists =
-    subtargetDevicesCache.get(devices) ??
+    cache.get(getTargetKey(target)) ??
     getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget));
-  subtargetDevicesCache.set(devices, deviceLists);
+  cache.set(getTargetKey(target), deviceLists);
   return deviceLists;
 }
 
@@ -104,6 +118,11 @@ function planPowerOn(
   ];
 }
 
+/** A single list keeps its identity, by which its addresses are cached. */
+function uniteDevices([first = [], ...others]: (readonly Device[])[]): readonly Device[] {
+  return others.length === 0 ? first : [...new Set(first.concat(...others))];
+}
+
 /** Applies `change` to the own state of each device list that is on, or of all if none is. */
 function planDeviceLists(
   deviceLists: (readonly Device[])[],
@@ -124,7 +143,7 @@ function planDeviceLists(
     (equalUnits) =>
       equalUnits.slice(0, 1).map(({ state }) => ({
         kind: 'state' as const,
-        devices: [...new Set(equalUnits.flatMap(({ devices }) => devices))],
+        devices: uniteDevices(equalUnits.map(({ devices }) => devices)),
         change: state,
       })),
   );

@@ -4,7 +4,7 @@ import { delay } from '@eavelight/mesh';
 import { getIds } from '../collections';
 import type { CommandMessage, DeliveryOptions, EffectPlayer } from '../context';
 import type { MeshLink } from '../link/meshLink';
-import { isFan } from './addressing';
+import { filterDevices, isFan } from './addressing';
 import type { Delivery, MessageDelivery } from './messageDelivery';
 import type { StateOperation } from './planStateChange';
 import {
@@ -16,6 +16,8 @@ import {
 } from './stateMessages';
 
 const IDLE_POLL_INTERVAL_MS = 50;
+
+const isNonDimmable = (device: Device): boolean => !isDimmable(device);
 
 export interface OperationOptions extends DeliveryOptions {
   /** `COMMAND_DELAY` or `UNDISPLAYED_DELAY`. */
@@ -71,10 +73,15 @@ export class StateSender {
     }
     const { devices, change: state } = operation;
     const deliveries = [
-      await this.sendToLights(devices.filter(isDimmable), state, createTransaction, options),
+      await this.sendToLights(
+        filterDevices(devices, isDimmable),
+        state,
+        createTransaction,
+        options,
+      ),
       // Fans, and devices with only a power switch.
       await this.sendMessages(
-        devices.filter((device) => !isDimmable(device) && (options.isFinal || isFan(device))),
+        filterDevices(devices, isNonDimmable).filter((device) => options.isFinal || isFan(device)),
         [
           createPowerMessage(true, createTransaction()),
           createFanSpeedMessage(state.fanSpeed, createTransaction()),

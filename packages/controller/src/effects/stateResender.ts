@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { deleteAll, groupBy } from '../collections';
 import type { ControllerContext } from '../context';
 
 /** Longer than the interval of a drag, so that a resent value does not cross the next one. */
@@ -24,7 +24,7 @@ export class StateResender {
   }
 
   cancelResend(deviceIds: readonly string[]): void {
-    for (const deviceId of deviceIds) this.deviceIds.delete(deviceId);
+    deleteAll(this.deviceIds, deviceIds);
   }
 
   dispose(): void {

@@ -7,7 +7,7 @@ import {
   type DisplayedState,
 } from '@eavelight/core';
 
-import { getIds, groupBy } from '../collections';
+import { deleteAll, getIds, groupBy } from '../collections';
 import type { ControllerContext, ControllerKind } from '../context';
 import type { StreamSettings } from './keyframeStream';
 import type { StreamRegistry } from './streamRegistry';
@@ -62,7 +62,7 @@ export class StreamSupervisor {
   }
 
   stopStreaming(deviceIds: readonly string[]): void {
-    for (const deviceId of deviceIds) this.pendingIds.delete(deviceId);
+    deleteAll(this.pendingIds, deviceIds);
     this.registry.removeLights(deviceIds);
     this.resender.cancelResend(deviceIds);
   }

@@ -1,6 +1,7 @@
 import type { DeviceConfiguration, Group, Network, NetworkRecords } from '@eavelight/api';
 
-import { getDeviceGroups } from './targets';
+import { memoizeByIdentity } from './memoize';
+import { getDeviceGroups, type Membership } from './targets';
 
 export const ALL_LIGHTS_ADDRESS = 0xc000;
 
@@ -9,13 +10,18 @@ export type DeviceSyncStatus = 'applied' | 'waiting' | 'subscriptionListFull';
 
 type SubscriptionRecords = Pick<NetworkRecords, 'configurations' | 'devices' | 'groups'>;
 
+const getMembershipAddresses = memoizeByIdentity((membership: Membership) => {
+  const addresses = membership.map((group) => group.meshGroupAddress);
+  return { fan: addresses, light: [...addresses, ALL_LIGHTS_ADDRESS] };
+});
+
 /** The addresses to subscribe, most important first: groups, zones, then all lights (not fans). */
 export function getExpectedGroupAddresses(
   records: Pick<NetworkRecords, 'devices' | 'groups'>,
   deviceId: string,
-): number[] {
-  const addresses = getDeviceGroups(records, deviceId).map((group) => group.meshGroupAddress);
-  return records.devices[deviceId]?.kind === 'fan' ? addresses : [...addresses, ALL_LIGHTS_ADDRESS];
+): readonly number[] {
+  const addresses = getMembershipAddresses(getDeviceGroups(records, deviceId));
+  return records.devices[deviceId]?.kind === 'fan' ? addresses.fan : addresses.light;
 }
 
 /** The groups and zones that did not fit in the device's subscription list. */

@@ -11,3 +11,7 @@ test.each([
 ])('the query "%s" matches %j', (query, expectedNames) => {
   expect(filterByName(GROUPS, query).map(({ name }) => name)).toEqual(expectedNames);
 });
+
+test('a full-width query matches', () => {
+  expect(filterByName([{ name: 'Elm' }, { name: 'Oak' }], 'Ｅｌｍ')).toEqual([{ name: 'Elm' }]);
+});

@@ -1,10 +1,8 @@
 import { memoizeByIdentity } from './memoize';
+import { normalizeName } from './names';
 
 function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .toLowerCase();
+  return normalizeName(text).replace(/['‘’]/g, '');
 }
 
 const getSearchNames = memoizeByIdentity((items: readonly { name: string }[]) =>

@@ -1,32 +1,37 @@
+import { groupBy } from './groupBy';
 import { LIMITS } from './limits';
 
 const PADDED_NUMBER_LENGTH = 16;
+const NON_ASCII_PATTERN = /[^ -~]/;
+
+/** Lower case, without accents or full-width forms. */
+export function normalizeName(name: string): string {
+  if (!NON_ASCII_PATTERN.test(name)) return name.toLowerCase();
+  return name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
 
 /** Pads digit runs, because `Intl.Collator` makes a native call per comparison on Hermes. */
 function getSortKey(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
-}
-
-function compareSortKeys(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
+  return normalizeName(name).replace(/\d+/g, (digits) =>
+    digits.padStart(PADDED_NUMBER_LENGTH, '0'),
+  );
 }
 
 /** Natural order, ignoring case and accents: "Light 2" precedes "light 10". */
 export function compareNames(first: string, second: string): number {
-  return compareSortKeys(getSortKey(first), getSortKey(second));
+  const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+  if (firstKey === secondKey) return 0;
+  return firstKey < secondKey ? -1 : 1;
 }
 
 /** Returns a copy of `items` in the order of `compareNames`. */
 export function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
-  return items
-    .map((item) => ({ item, sortKey: getSortKey(item.name) }))
-    .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))
-    .map(({ item }) => item);
+  const itemsBySortKey = groupBy(items, ({ name }) => getSortKey(name));
+  // Without a comparator the sort runs natively, in half the time.
+  return [...itemsBySortKey.keys()].sort().flatMap((sortKey) => itemsBySortKey.get(sortKey) ?? []);
 }
 
 /** Returns "`baseName` N" names, numbered from above the highest N in `existingNames`. */

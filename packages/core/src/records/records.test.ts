@@ -12,6 +12,7 @@ import {
   getDeviceGroups,
   getGroupCapabilities,
   getGroupDevices,
+  getGroupMemberships,
   getTargetDevices,
 } from './targets';
 
@@ -38,6 +39,28 @@ describe('targets', () => {
 
   it("lists a device's groups before its zones", () => {
     expect(getDeviceGroups(records, whiteLight.id)).toEqual([porch, front, zone]);
+  });
+
+  it('lists a zone once for a device in two of its groups', () => {
+    expect(getGroupMemberships(records, zone.id)).toEqual([
+      [front, zone],
+      [porch, front, zone],
+    ]);
+  });
+
+  it("keeps the identity of a group's devices when another group changes", () => {
+    const groups = { ...records.groups, [porch.id]: { ...porch, deviceIds: [] } };
+
+    expect(getGroupDevices({ ...records, groups }, front.id)).toBe(
+      getGroupDevices(records, front.id),
+    );
+  });
+
+  it("updates a zone's devices when one of its groups changes", () => {
+    const groups = { ...records.groups, [front.id]: { ...front, deviceIds: [] } };
+    getGroupDevices(records, zone.id);
+
+    expect(getGroupDevices({ ...records, groups }, zone.id)).toEqual([whiteLight]);
   });
 
   it('has a capability if any device has it', () => {

@@ -1,12 +1,22 @@
 import type { Capability, CommandTarget, Device, Group, NetworkRecords } from '@eavelight/api';
 
-import { memoizeByIdentity } from './memoize';
+import { groupBy } from './groupBy';
+import { memoizeByIdentity, memoizeByKey } from './memoize';
 import { sortByName } from './names';
 
+type DeviceTable = NetworkRecords['devices'];
+type GroupTable = NetworkRecords['groups'];
 type GroupRecords = Pick<NetworkRecords, 'groups'>;
 type MembershipRecords = Pick<NetworkRecords, 'devices' | 'groups'>;
 
-const NO_GROUPS: readonly Group[] = [];
+/**
+ * A device's groups, then the zones that contain them, each in address order. Devices with the same
+ * groups share one array.
+ */
+export type Membership = readonly Group[];
+
+const NO_GROUPS: Membership = [];
+const NO_DEVICES: readonly Device[] = [];
 
 export function getTargetKey(target: CommandTarget): string {
   return target.kind === 'network' ? target.kind : `${target.kind}:${target.id}`;
@@ -33,64 +43,132 @@ export function getGroupDeviceIds(records: GroupRecords, group: Group): readonly
   return [...new Set(getMemberGroups(records, group).flatMap(({ deviceIds }) => deviceIds))];
 }
 
-function getTargetDeviceIds(records: MembershipRecords, target: CommandTarget): readonly string[] {
-  if (target.kind === 'network') return Object.keys(records.devices);
-  if (target.kind === 'device') return [target.id];
-  const group = records.groups[target.id];
-  return group ? getGroupDeviceIds(records, group) : [];
+function getActiveDevices(devices: DeviceTable, deviceIds: readonly string[]): readonly Device[] {
+  return deviceIds
+    .map((id) => devices[id])
+    .filter((device): device is Device => device?.isRemovalPending === false);
 }
 
-const getTargetCache = memoizeByIdentity((_devices: MembershipRecords['devices']) =>
-  memoizeByIdentity((_groups: GroupRecords['groups']) => new Map<string, readonly Device[]>()),
+const getNetworkDevices = memoizeByIdentity((devices: DeviceTable) =>
+  getActiveDevices(devices, Object.keys(devices)),
+);
+
+const getMemberDevices = memoizeByIdentity((devices: DeviceTable) =>
+  memoizeByIdentity((group: Group) => getActiveDevices(devices, group.deviceIds)),
+);
+
+const getZoneDevices = memoizeByIdentity((devices: DeviceTable) =>
+  memoizeByIdentity((groups: GroupTable) =>
+    memoizeByIdentity((zone: Group) => {
+      const zoneDevices = new Set<Device>();
+      for (const group of getMemberGroups({ groups }, zone)) {
+        for (const device of getMemberDevices(devices)(group)) zoneDevices.add(device);
+      }
+      return [...zoneDevices];
+    }),
+  ),
+);
+
+const getSingleDevice = memoizeByIdentity((devices: DeviceTable) =>
+  memoizeByKey((deviceId: string) => getActiveDevices(devices, [deviceId])),
 );
 
 /**
- * The devices of `target` in order, without those being removed. The result keeps its identity
- * until the device or group table changes, and is empty for an unknown ID.
+ * The devices of `target` in order, without those being removed. The result keeps its identity at
+ * least until the device or group table changes, and is empty for an unknown ID.
  */
 export function getTargetDevices(
-  records: MembershipRecords,
+  { devices, groups }: MembershipRecords,
   target: CommandTarget,
 ): readonly Device[] {
-  const cache = getTargetCache(records.devices)(records.groups);
-  const targetKey = getTargetKey(target);
-  const devices =
-    cache.get(targetKey) ??
-    getTargetDeviceIds(records, target)
-      .map((id) => records.devices[id])
-      .filter((device): device is Device => device?.isRemovalPending === false);
-  cache.set(targetKey, devices);
-  return devices;
+  if (target.kind === 'network') return getNetworkDevices(devices);
+  if (target.kind === 'device') return getSingleDevice(devices)(target.id);
+  const group = groups[target.id];
+  if (!group) return NO_DEVICES;
+  return group.kind === 'zone'
+    ? getZoneDevices(devices)(groups)(group)
+    : getMemberDevices(devices)(group);
 }
 
 export function getGroupDevices(records: MembershipRecords, groupId: string): readonly Device[] {
   return getTargetDevices(records, { kind: 'group', id: groupId });
 }
 
-const getGroupsByDeviceId = memoizeByIdentity((groups: GroupRecords['groups']) => {
-  const orderedGroups = Object.values(groups).sort(
-    (first, second) =>
-      Number(first.kind === 'zone') - Number(second.kind === 'zone') ||
-      first.meshGroupAddress - second.meshGroupAddress,
-  );
-  const groupsByDeviceId = new Map<string, readonly Group[]>();
-  for (const group of orderedGroups) {
-    const onlyGroup = [group];
-    const appendGroup = memoizeByIdentity((others: readonly Group[]) => [...others, group]);
-    for (const deviceId of getGroupDeviceIds({ groups }, group)) {
-      const others = groupsByDeviceId.get(deviceId);
-      groupsByDeviceId.set(deviceId, others ? appendGroup(others) : onlyGroup);
+function compareGroups(first: Group, second: Group): number {
+  const zoneOrder = Number(first.kind === 'zone') - Number(second.kind === 'zone');
+  return zoneOrder || first.meshGroupAddress - second.meshGroupAddress;
+}
+
+/** Maps each ID that `getIds` returns to the items that it was returned for. */
+function indexByIds<Item>(
+  items: Iterable<Item>,
+  getIds: (item: Item) => string[],
+): Map<string, Item[]> {
+  const itemsById = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const id of getIds(item)) {
+      const others = itemsById.get(id);
+      if (others) others.push(item);
+      else itemsById.set(id, [item]);
     }
   }
-  return groupsByDeviceId;
+  return itemsById;
+}
+
+const getMembershipsByDeviceId = memoizeByIdentity((groups: GroupTable) => {
+  const zonesByGroupId = indexByIds(Object.values(groups), ({ groupIds }) => groupIds);
+  const memberships = new Map<string, Membership>();
+  for (const group of Object.values(groups)) {
+    const zones = zonesByGroupId.get(group.id) ?? [];
+    const addGroup = memoizeByIdentity((others: Membership) =>
+      [...new Set([...others, group, ...zones])].sort(compareGroups),
+    );
+    const soleMembership = addGroup(NO_GROUPS);
+    for (const deviceId of group.deviceIds) {
+      const others = memberships.get(deviceId);
+      memberships.set(deviceId, others ? addGroup(others) : soleMembership);
+    }
+  }
+  return memberships;
 });
 
-/**
- * A device's groups, then the zones that contain them, each in address order. Devices with the same
- * groups share one array.
- */
-export function getDeviceGroups({ groups }: GroupRecords, deviceId: string): readonly Group[] {
-  return getGroupsByDeviceId(groups).get(deviceId) ?? NO_GROUPS;
+const getMembershipsByGroupId = memoizeByIdentity((groups: GroupTable) =>
+  indexByIds(new Set(getMembershipsByDeviceId(groups).values()), (membership) =>
+    membership.map(({ id }) => id),
+  ),
+);
+
+export function getDeviceGroups({ groups }: GroupRecords, deviceId: string): Membership {
+  return getMembershipsByDeviceId(groups).get(deviceId) ?? NO_GROUPS;
+}
+
+/** The distinct memberships of the devices in a group or zone. */
+export function getGroupMemberships(
+  { groups }: GroupRecords,
+  groupId: string,
+): readonly Membership[] {
+  return getMembershipsByGroupId(groups).get(groupId) ?? [];
+}
+
+const getMembershipPartitions = memoizeByIdentity((groups: GroupTable) =>
+  memoizeByIdentity((devices: readonly Device[]) => {
+    const memberships = getMembershipsByDeviceId(groups);
+    return groupBy(devices, ({ id }) => memberships.get(id) ?? NO_GROUPS);
+  }),
+);
+
+/** The result keeps its identity while `devices` and the group table keep theirs. */
+export function groupByMembership(
+  { groups }: GroupRecords,
+  devices: readonly Device[],
+): ReadonlyMap<Membership, readonly Device[]> {
+  return getMembershipPartitions(groups)(devices);
+}
+
+export function getUngroupedDevices(records: MembershipRecords): readonly Device[] {
+  return (
+    groupByMembership(records, getNetworkDevices(records.devices)).get(NO_GROUPS) ?? NO_DEVICES
+  );
 }
 
 /** `getDeviceGroups` without zones, which contain groups rather than devices. */

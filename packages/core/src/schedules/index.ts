@@ -3,6 +3,7 @@ export * from './builders';
 export * from './calendarMonths';
 export * from './compiler';
 export * from './copies';
+export * from './deviceBatches';
 export * from './evaluator';
 export * from './fingerprints';
 export * from './form';

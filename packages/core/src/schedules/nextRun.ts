@@ -54,9 +54,12 @@ function comparePrecedence(first: Segment, second: Segment): number {
 
 /** A group without devices still has schedules to show. */
 function getTargetSets(records: NetworkRecords, target: CommandTarget): readonly ScheduleSet[] {
-  const { getDeviceSets, getGroupSet } = getSchedulePlan(records);
-  const devices = getTargetDevices(records, target);
-  if (devices.length > 0) return getDeviceSets(devices);
+  const { getDeviceSets, getGroupSet, getMemberSets } = getSchedulePlan(records);
+  const sets =
+    target.kind === 'group'
+      ? getMemberSets(target.id)
+      : getDeviceSets(getTargetDevices(records, target));
+  if (sets.length > 0) return sets;
   return (target.kind === 'network' ? Object.keys(records.groups) : [target.id]).map(getGroupSet);
 }
 

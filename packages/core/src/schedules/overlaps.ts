@@ -2,7 +2,6 @@ import type { Group } from '@eavelight/api';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { type EpochDay, getLocalDay } from '../location';
-import { getGroupDeviceIds } from '../records';
 import {
   getCombinedOccurrences,
   getOccurrences,
@@ -87,13 +86,10 @@ export function findOverlaps(
 ): ScheduleOverlap[] {
   const schedule = records.schedules[scheduleId];
   if (!schedule) return [];
-  const { calendar, getDeviceSet, getGroupSet } = getSchedulePlan(records);
+  const { calendar, getGroupSet, getMemberSets } = getSchedulePlan(records);
   const groupsByOther = new Map<ResolvedSchedule, Group>();
   for (const group of schedule.groupIds.flatMap((id) => records.groups[id] ?? [])) {
-    const sets = new Set([
-      getGroupSet(group.id),
-      ...getGroupDeviceIds(records, group).map(getDeviceSet),
-    ]);
+    const sets = new Set([getGroupSet(group.id), ...getMemberSets(group.id)]);
     for (const other of [...sets].flatMap(({ schedules }) => schedules)) {
       if (other.id !== scheduleId && !groupsByOther.has(other)) groupsByOther.set(other, group);
     }

@@ -1,6 +1,12 @@
 import type { Device, Group, NetworkRecords, Schedule, ScheduleWrite } from '@eavelight/api';
 
-import { getDeviceGroups, getGroupDeviceIds, memoizeByIdentity, memoizeByKey } from '../records';
+import {
+  getDeviceGroups,
+  getGroupMemberships,
+  groupByMembership,
+  memoizeByIdentity,
+  memoizeByKey,
+} from '../records';
 import { getAppearanceKey, resolveAction, type ResolvedAction } from './actions';
 import {
   createTimeline,
@@ -34,6 +40,8 @@ export interface SchedulePlan {
   getDeviceSet: (deviceId: string) => ScheduleSet;
   /** The distinct sets of `devices`. */
   getDeviceSets: (devices: readonly Device[]) => readonly ScheduleSet[];
+  /** The distinct sets of the devices in a group or zone. */
+  getMemberSets: (groupId: string) => readonly ScheduleSet[];
   /** The schedules that name the group or its zone, or that reach every one of its devices. */
   getGroupSet: (groupId: string) => ScheduleSet;
   /** The set of exactly these schedules, which must be in ID order. */
@@ -130,15 +138,17 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
     getUnionSet(getDeviceGroups(records, deviceId));
 
   const getDeviceSets = memoizeByIdentity((devices: readonly Device[]) => [
-    ...new Set(devices.map(({ id }) => getDeviceSet(id))),
+    ...new Set(Array.from(groupByMembership(records, devices).keys(), getUnionSet)),
+  ]);
+
+  const getMemberSets = memoizeByKey((groupId: string) => [
+    ...new Set(getGroupMemberships(records, groupId).map(getUnionSet)),
   ]);
 
   const getGroupSet = memoizeByKey((groupId: string) => {
-    const group = groups[groupId];
-    const [firstSet, ...otherSets] = new Set(
-      group ? getGroupDeviceIds(records, group).map(getDeviceSet) : [],
-    );
+    const [firstSet, ...otherSets] = getMemberSets(groupId);
     if (!firstSet) return getUnionSet([{ id: groupId }]);
+    if (otherSets.length === 0) return firstSet;
     return getSharedSet(
       firstSet.schedules.filter((schedule) =>
         otherSets.every((set) => set.schedules.includes(schedule)),
@@ -146,7 +156,7 @@ function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): Sched
     );
   });
 
-  return { calendar, getDeviceSet, getDeviceSets, getGroupSet, getSharedSet };
+  return { calendar, getDeviceSet, getDeviceSets, getMemberSets, getGroupSet, getSharedSet };
 }
 
 interface PlanCache {

@@ -1,17 +1,9 @@
-import type {
-  Device,
-  DeviceConfiguration,
-  NetworkRecords,
-  Schedule,
-  SyncState,
-} from '@eavelight/api';
+import type { NetworkRecords, Schedule, SyncState } from '@eavelight/api';
 
-import { getTargetDevices, memoizeByIdentity } from '../records';
+import { memoizeByIdentity } from '../records';
+import { type DeviceBatch, getDeviceBatches, hasScheduleFailure } from './deviceBatches';
 import { usesSun } from './evaluator';
 import { getScheduleIdPrefix, markFingerprint } from './fingerprints';
-import { getSchedulePlan, type SchedulePlan, type ScheduleSet } from './plan';
-
-export const MAX_SCHEDULE_ATTEMPT_COUNT = 3;
 
 /** `expired`: the lights hold the schedule, but `validUntil` has passed. */
 export type ScheduleStatusKind =
@@ -46,53 +38,6 @@ export interface ScheduleSyncStatus extends DeviceCounts {
   syncState: SyncState;
   /** The 28 of "On 28 of 30 lights": stored, or switched by the network's gateway. */
   runningDeviceCount: number;
-}
-
-/** Devices with the same schedules and acknowledgments, which are counted together. */
-interface DeviceBatch {
-  set: ScheduleSet;
-  device: Device;
-  configuration: DeviceConfiguration | undefined;
-  deviceIds: string[];
-}
-
-function hasFailed(configuration: DeviceConfiguration | undefined): boolean {
-  return (configuration?.scheduleFailureCount ?? 0) >= MAX_SCHEDULE_ATTEMPT_COUNT;
-}
-
-function isInBatch(
-  batch: DeviceBatch,
-  device: Device,
-  configuration: DeviceConfiguration | undefined,
-): boolean {
-  const other = batch.configuration;
-  const fingerprints = configuration?.scheduleFingerprints ?? [];
-  return (
-    device.scheduleSupport === batch.device.scheduleSupport &&
-    configuration?.isSetUp === other?.isSetUp &&
-    configuration?.scheduleValidUntil === other?.scheduleValidUntil &&
-    hasFailed(configuration) === hasFailed(other) &&
-    fingerprints.length === (other?.scheduleFingerprints.length ?? 0) &&
-    fingerprints.every((fingerprint, index) => fingerprint === other?.scheduleFingerprints[index])
-  );
-}
-
-function getDeviceBatches(
-  plan: SchedulePlan,
-  devices: readonly Device[],
-  configurations: NetworkRecords['configurations'],
-): DeviceBatch[] {
-  const batchesBySet = new Map<ScheduleSet, DeviceBatch[]>();
-  for (const device of devices) {
-    const set = plan.getDeviceSet(device.id);
-    const configuration = configurations[device.id];
-    const batches = batchesBySet.get(set) ?? [];
-    const batch = batches.find((candidate) => isInBatch(candidate, device, configuration));
-    if (batch) batch.deviceIds.push(device.id);
-    else
-      batchesBySet.set(set, [...batches, { set, device, configuration, deviceIds: [device.id] }]);
-  }
-  return [...batchesBySet.values()].flat();
 }
 
 function createCounts(): DeviceCounts {
@@ -134,12 +79,13 @@ function countBatch(
     } else {
       counts.pendingDeviceCount += deviceIds.length;
       const wasAttempted = fingerprints.has(markFingerprint(schedule.fingerprint, 'pending'));
-      if (wasAttempted && hasFailed(configuration)) counts.failedDeviceIds.push(...deviceIds);
+      if (wasAttempted && hasScheduleFailure(configuration))
+        counts.failedDeviceIds.push(...deviceIds);
     }
   }
   for (const counts of Array.from(obsoletePrefixes, getCounts)) {
     counts.pendingDeviceCount += deviceIds.length;
-    if (hasFailed(configuration)) counts.failedDeviceIds.push(...deviceIds);
+    if (hasScheduleFailure(configuration)) counts.failedDeviceIds.push(...deviceIds);
   }
 }
 
@@ -154,13 +100,7 @@ function countBatches(batches: readonly DeviceBatch[]): Map<string, DeviceCounts
   return countsByIdPrefix;
 }
 
-const getCountsByIdPrefix = memoizeByIdentity((plan: SchedulePlan) =>
-  memoizeByIdentity((devices: readonly Device[]) =>
-    memoizeByIdentity((configurations: NetworkRecords['configurations']) =>
-      countBatches(getDeviceBatches(plan, devices, configurations)),
-    ),
-  ),
-);
+const getCountsByIdPrefix = memoizeByIdentity(countBatches);
 
 function getSyncState(
   { failedDeviceIds, pendingDeviceCount, gatewayDeviceCount }: DeviceCounts,
@@ -191,10 +131,7 @@ export function getScheduleSyncStatus(
   schedule: Schedule,
   now: number,
 ): ScheduleSyncStatus {
-  const devices = getTargetDevices(records, { kind: 'network' });
-  const countsByIdPrefix = getCountsByIdPrefix(getSchedulePlan(records))(devices)(
-    records.configurations,
-  );
+  const countsByIdPrefix = getCountsByIdPrefix(getDeviceBatches(records));
   const counts = countsByIdPrefix.get(getScheduleIdPrefix(schedule.id)) ?? createCounts();
   const hasGateway = records.network.gatewayId !== null;
   return {

@@ -42,6 +42,13 @@ export function getKeyRefreshProgress(
   isUnreachable: (device: Device) => boolean,
 ): KeyRefreshProgress | null {
   const { keyRefresh } = network;
+  const hasOldKeys = (configuration: DeviceConfiguration): boolean =>
+    !hasCurrentKeys(network, configuration);
+  if (
+    !keyRefresh &&
+    (network.keyGeneration === 0 || !Object.values(configurations).some(hasOldKeys))
+  )
+    return null;
   const skippedIds = new Set(keyRefresh?.skippedDeviceIds);
 
   function getStatus(device: Device, configuration: DeviceConfiguration): KeyStatus {

@@ -1,11 +1,11 @@
 import {
+  getDeviceBatches,
   getSchedulePlan,
-  getTargetDevices,
   isScheduleActive,
   type ScheduleSet,
 } from '@eavelight/core';
 
-import { getIds, groupBy } from '../../collections';
+import { groupBy } from '../../collections';
 import type { ControllerContext } from '../../context';
 import { getRunningSet, getScheduledState, type ScheduledState } from './scheduledState';
 
@@ -32,10 +32,11 @@ export function displayTransitions(context: ControllerContext): void {
   const records = context.host.getRecords();
   if (!Object.values(records.schedules).some(isScheduleActive)) return;
   const plan = getSchedulePlan(records);
-  const allDevices = getTargetDevices(records, { kind: 'network' });
-  for (const [set, devices] of groupBy(allDevices, (device) =>
+  const batchesBySet = groupBy(getDeviceBatches(records), ({ device }) =>
     getRunningSet(records, device, plan),
-  )) {
-    displayLastTransition(context, set, getIds(devices));
+  );
+  for (const [set, batches] of batchesBySet) {
+    const deviceIds = batches.flatMap((batch) => batch.deviceIds);
+    displayLastTransition(context, set, deviceIds);
   }
 }
