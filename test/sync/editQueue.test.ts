@@ -63,21 +63,24 @@ test.each([
   'captivePortal',
   'internal_error',
   'rate_limited',
-] as const)('an upload that meets %s is repeated with the same idempotency key', async (fault) => {
-  const phone = await fixture.startSyncedPhone();
-  fixture.injectFault('PATCH', groupId, fault);
-  await phone.network.submitEdit(renameEdit);
-  expect(await phone.network.pull()).toBe(false);
-  expect(phone.state).toMatchObject({ pendingEditCount: 1, notices: [] });
+] as const)(
+  'an upload that fails with %s is repeated with the same idempotency key',
+  async (fault) => {
+    const phone = await fixture.startSyncedPhone();
+    fixture.injectFault('PATCH', groupId, fault);
+    await phone.network.submitEdit(renameEdit);
+    expect(await phone.network.pull()).toBe(false);
+    expect(phone.state).toMatchObject({ pendingEditCount: 1, notices: [] });
 
-  fixture.server.setFaultInjector(null);
-  await phone.restart();
-  await fixture.reconnect(phone);
+    fixture.server.setFaultInjector(null);
+    await phone.restart();
+    await fixture.reconnect(phone);
 
-  const keys = fixture.getRequests('PATCH', groupId).map((request) => request.idempotencyKey);
-  expect([...new Set(keys)]).toEqual([expect.any(String)]);
-  expect(fixture.serverRecords.groups[groupId].name).toBe('Porch');
-});
+    const keys = fixture.getRequests('PATCH', groupId).map((request) => request.idempotencyKey);
+    expect([...new Set(keys)]).toEqual([expect.any(String)]);
+    expect(fixture.serverRecords.groups[groupId].name).toBe('Porch');
+  },
+);
 
 test('an acknowledged edit stays visible until a pull has cached it', async () => {
   const phone = await fixture.startSyncedPhone();

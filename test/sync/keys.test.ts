@@ -41,7 +41,7 @@ test("a closed network's key generations can be read", async () => {
   expect(await phone.engine.loadKeyGenerations(NETWORK_ID)).toEqual(generations);
 });
 
-test('a damaged chunk of device keys is fetched again', async () => {
+test('a corrupt chunk of device keys is fetched again', async () => {
   const phone = await fixture.startSyncedPhone();
   const chunkKey = [...phone.storage.values.keys()].find((key) =>
     key.endsWith(`/keys/${device.id[0]}`),

@@ -76,7 +76,7 @@ test('a start reads no records of a network that is not open', async () => {
   expect(getItem.mock.calls.join()).not.toContain(NETWORK_ID);
 });
 
-test('a damaged chunk leaves the other records usable, and is fetched again', async () => {
+test('a corrupt chunk leaves the other records usable, and is fetched again', async () => {
   const phone = await fixture.startOfflinePhone();
   const chunkKey = [...phone.storage.values.keys()].find((key) =>
     key.includes('/records/devices/'),

@@ -145,7 +145,7 @@ describe('after signing out offline', () => {
     await waitForTokenRemoval();
   });
 
-  test("the revocation leaves the same user's next session alone", async () => {
+  test("the revocation does not end the same user's next session", async () => {
     await fixture.signIn(phone, fixture.owner.user.email);
     fixture.server.setFaultInjector(null);
 

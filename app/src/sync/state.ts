@@ -46,7 +46,7 @@ export interface NetworkState {
   records: NetworkRecords | null;
   /**
    * False while `records` lacks its configurations, which load after the other tables, or the
-   * contents of a damaged cache chunk. Nothing may be reconciled from incomplete records.
+   * contents of a corrupt cache chunk. Nothing may be reconciled from incomplete records.
    */
   isComplete: boolean;
   /** Includes the device keys that have not been uploaded. */

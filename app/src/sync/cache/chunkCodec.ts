@@ -60,7 +60,7 @@ export function encodeChunk(tableName: TableName, records: readonly StoredRecord
   return serializeValue({ recordCount: records.length, columns } satisfies Chunk);
 }
 
-/** Returns null if `text` is missing or damaged. */
+/** Returns null if `text` is missing or corrupt. */
 export function decodeChunk(
   tableName: TableName,
   text: string | null,

@@ -11,7 +11,7 @@ export interface ChunkEntry {
   recordIds: readonly string[];
 }
 
-export interface EncodedChunk {
+interface EncodedChunk {
   text: string;
   recordIds: string[];
 }

@@ -24,7 +24,7 @@ const SCREEN_TABLE_NAMES = TABLE_NAMES.filter((tableName) => tableName !== 'conf
 const manifestSchema = z.object({
   network: networkSchema,
   cursor: z.string().nullable(),
-  /** `downloading` until the first load ends; `repairing` while damaged chunks are refetched. */
+  /** `downloading` until the first load ends; `repairing` while corrupt chunks are refetched. */
   phase: z.enum(['downloading', 'repairing', 'complete']),
   chunkKeys: z.array(z.string()),
   nextChunkNumber: z.number(),

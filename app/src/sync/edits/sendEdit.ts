@@ -13,7 +13,7 @@ export class KeyUnavailableError extends Error {
   }
 }
 
-export interface UploadTarget {
+interface UploadTarget {
   api: ApiClient;
   networkId: string;
   keyStore: KeyStore;

@@ -30,7 +30,7 @@ export class Cipher {
     return bytesToHex(concatBytes(nonce, cipher.encrypt(plaintext)));
   }
 
-  /** Returns null if `text` is damaged, or encrypted under another key or `associatedText`. */
+  /** Returns null if `text` is corrupt, or encrypted under another key or `associatedText`. */
   async decryptBytes(text: string, associatedText = ''): Promise<Uint8Array | null> {
     const key = await this.getKey();
     try {
@@ -47,7 +47,7 @@ export class Cipher {
     return this.encryptBytes(new TextEncoder().encode(serializeValue(value)));
   }
 
-  /** Returns null if `text` is missing, damaged or encrypted under another key. */
+  /** Returns null if `text` is missing, corrupt or encrypted under another key. */
   async decryptValue<Value>(text: string | null, schema: z.ZodType<Value>): Promise<Value | null> {
     const plaintext = text === null ? null : await this.decryptBytes(text);
     return plaintext && parseValue(new TextDecoder().decode(plaintext), schema);

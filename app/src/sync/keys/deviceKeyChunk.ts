@@ -21,7 +21,7 @@ export async function encryptDeviceKeys(cipher: Cipher, deviceKeys: DeviceKeys):
   });
 }
 
-/** Returns null if `text` is missing, damaged or encrypted under another key. */
+/** Returns null if `text` is missing, corrupt or encrypted under another key. */
 export async function decryptDeviceKeys(
   cipher: Cipher,
   text: string | null,

@@ -15,7 +15,7 @@ export function serializeValue(value: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, value });
 }
 
-/** Returns null if `text` is missing, damaged, of another version or not valid under `schema`. */
+/** Returns null if `text` is missing, corrupt, of another version or not valid under `schema`. */
 export function parseValue<Value>(text: string | null, schema: z.ZodType<Value>): Value | null {
   if (text === null) return null;
   try {

@@ -12,7 +12,6 @@ export interface AccountRoutes {
   getUser(options?: RequestOptions): Promise<User>;
   updateUser(data: UserUpdate, options?: RequestOptions): Promise<User>;
   deleteUser(options?: RequestOptions): Promise<void>;
-  checkHealth(options?: RequestOptions): Promise<unknown>;
   listNotifications(options?: RequestOptions): Promise<{ notifications: Notification[] }>;
   markNotificationsRead(
     data: { notificationIds: string[] },
@@ -29,7 +28,6 @@ export function createAccountRoutes(send: SendRequest): AccountRoutes {
     getUser: (options) => send('GET', '/me', options),
     updateUser: (data, options) => send('PATCH', '/me', { data, ...options }),
     deleteUser: (options) => send('DELETE', '/me', options),
-    checkHealth: (options) => send('GET', '/health', options),
     listNotifications: (options) => send('GET', '/notifications', options),
     markNotificationsRead: (data, options) =>
       send('POST', '/notifications/read', { data, ...options }),

@@ -1,8 +1,6 @@
 import type { RecordsDraft, ScheduleUpdate, ScheduleWrite } from '@eavelight/api';
+import { getScheduleIdPrefix } from '@eavelight/core';
 import { without } from 'es-toolkit';
-
-/** A schedule's fingerprint starts with this many characters of its ID. */
-const FINGERPRINT_PREFIX_LENGTH = 8;
 
 export function saveSchedule(draft: RecordsDraft, schedule: ScheduleWrite): void {
   if (draft.records.schedules[schedule.id]?.isRemovalPending) return;
@@ -20,7 +18,7 @@ export function updateSchedule(draft: RecordsDraft, id: string, changes: Schedul
 
 /** A schedule that some device holds remains until the controller reports its removal. */
 export function deleteSchedule(draft: RecordsDraft, id: string): void {
-  const prefix = id.slice(0, FINGERPRINT_PREFIX_LENGTH);
+  const prefix = getScheduleIdPrefix(id);
   const isOnDevice = Object.values(draft.records.configurations).some((configuration) =>
     configuration.scheduleFingerprints.some((fingerprint) => fingerprint.startsWith(prefix)),
   );
