@@ -35,20 +35,30 @@ const getAddress = (network, groupName) => network.getGroup(groupName).meshGroup
 const getSyncStatus = (network, name) =>
   getDeviceSyncStatus(network.backend.records, network.getDevice(name).id);
 
-describe('regrouping', () => {
-  it('resumes when an exhausted lease is renewed', async () => {
-    const network = createNetwork();
+describe('with an exhausted lease', () => {
+  let network, host;
+  beforeEach(async () => {
+    network = createNetwork({}, { devices: { A: 'rgb', B: 'rgb' } });
     const lease = { ...network.backend.createLease(), sequenceEnd: 2 };
     updateMembers(network, 'Porch', 'addDeviceIds', ['A', 'B']);
-    const { host } = await network.connectController({ lease, isOnline: false });
+    ({ host } = await network.connectController({ lease, isOnline: false }));
     await jest.advanceTimersByTimeAsync(10_000);
-
-    await host.requestLease({ ivIndex: 0, isRenewal: true });
-    await jest.advanceTimersByTimeAsync(10_000);
-
-    expect(getSyncStatus(network, 'B')).toBe('applied');
   });
 
+  it('writes no further records', async () => {
+    const { records } = network.backend;
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(network.backend.records).toBe(records);
+  });
+
+  it('resumes when the lease is renewed', async () => {
+    await host.requestLease({ ivIndex: 0, isRenewal: true });
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(getSyncStatus(network, 'B')).toBe('applied');
+  });
+});
+
+describe('regrouping', () => {
   it('moves the subscriptions and reports progress', async () => {
     const network = createNetwork();
     const { controller } = await network.connectController();

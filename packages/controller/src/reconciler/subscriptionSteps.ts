@@ -29,13 +29,14 @@ async function changeOptionalSubscriptions(
 /** What holds if the step is interrupted: the address is neither subscribed nor absent. */
 export function getPartialSubscriptionChange(
   { address }: SubscriptionStep,
-  configuration: DeviceConfiguration,
+  { completedSteps, groupAddresses }: DeviceConfiguration,
 ): ConfigurationChange {
+  const partialKey = getPartialSubscriptionKey(address);
+  // Saving it again would start another pass, which may be interrupted in the same way.
+  if (completedSteps.includes(partialKey)) return {};
   return {
-    completedSteps: [
-      ...new Set([...configuration.completedSteps, getPartialSubscriptionKey(address)]),
-    ],
-    groupAddresses: configuration.groupAddresses.filter((each) => each !== address),
+    completedSteps: [...completedSteps, partialKey],
+    groupAddresses: groupAddresses.filter((each) => each !== address),
   };
 }
 
