@@ -1,5 +1,7 @@
 """The application factory."""
 
+import gc
+
 from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
@@ -26,6 +28,8 @@ REDIS_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
 }
+# At Python's default, a bulk request spends about half of its time in garbage collection.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 def create_api() -> APIFlask:
@@ -41,6 +45,7 @@ def create_api() -> APIFlask:
 
 
 def create_app(settings: Settings, backends: Backends) -> APIFlask:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = create_api()
     app.config.update(
         SETTINGS=settings,

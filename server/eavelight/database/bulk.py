@@ -31,8 +31,11 @@ def is_any_of(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> Colu
 
 
 def build_row_source(model: type[Base], rows: Rows) -> TableValuedAlias:
-    """Return `rows`, whose keys name columns of `model`, as a table to select from."""
-    columns = [column(name, model.__table__.c[name].type) for name in rows[0]]
+    """Return `rows` as a table. Each key names a column of `model`, or is `ids`, a UUID array."""
+    columns = [
+        column(name, ARRAY(Uuid) if name == "ids" else model.__table__.c[name].type)
+        for name in rows[0]
+    ]
     document = literal(to_json(rows, by_alias=True).decode(), Text).cast(JSON)
     return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
 

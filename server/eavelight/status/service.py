@@ -96,9 +96,8 @@ def filter_latest(
 
 def save_health(network: NetworkRow, reports: list[DeviceHealth]) -> None:
     rows = [
-        {"id": device_id, "state": report.state, "observed_at": report.observed_at}
+        {"ids": report.device_ids, "state": report.state, "observed_at": report.observed_at}
         for report in reports
-        for device_id in report.device_ids
     ]
     online_rows = [
         {**row, "last_seen_at": row["observed_at"]}
@@ -112,24 +111,28 @@ def save_health(network: NetworkRow, reports: list[DeviceHealth]) -> None:
 def save_light_states(network: NetworkRow, reports: list[LightStateUpdate]) -> None:
     rows = [
         {
-            "id": device_id,
+            "ids": report.device_ids,
             "light_state": report.state,
             "changed_at": report.changed_at,
             "is_manual": report.is_manual,
         }
         for report in reports
-        for device_id in report.device_ids
     ]
     update_device_rows(network, rows)
 
 
 def update_device_rows(network: NetworkRow, rows: Rows) -> None:
+    """Write the columns of each row to all devices in its `ids`."""
     if not rows:
         return
-    source = build_row_source(DeviceRow, rows)
+    column_names = [name for name in rows[0] if name != "ids"]
+    reports = build_row_source(DeviceRow, rows)
+    source = select(
+        func.unnest(reports.c.ids).label("id"), *(reports.c[name] for name in column_names)
+    ).subquery()
     db.session.execute(
         update(DeviceRow)
         .where(DeviceRow.network_id == network.id, DeviceRow.id == source.c.id)
-        .values({name: source.c[name] for name in rows[0] if name != "id"})
+        .values({name: source.c[name] for name in column_names})
         .execution_options(synchronize_session=False)
     )
