@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Text, useAnnouncement } from '../../components';
+import { Button, Icon, Text, useAnnouncement, useIsLargeText } from '../../components';
 import { useControlPath } from '../../control';
 import type { VoiceResult } from './useVoiceCommands';
 
@@ -24,6 +24,7 @@ export function VoiceResultCard({
   onUndo: () => void;
 }): ReactElement {
   const { t } = useTranslation('voice');
+  const isLargeText = useIsLargeText();
   const hasPath = useControlPath() !== 'none';
   const outcome = result.isUnderstood ? result.outcome : 'rejected';
   const message = result.isUnderstood
@@ -35,9 +36,11 @@ export function VoiceResultCard({
       : t(`outcomes.${outcome === 'unsent' && !hasPath ? 'noPath' : outcome}`);
   useAnnouncement(outcome === 'sending' ? null : [message, outcomeText].filter(Boolean).join('. '));
   return (
-    <View className="flex-row items-center gap-2.5 rounded-card bg-inset p-3">
-      <Icon {...OUTCOME_ICONS[outcome]} size={26} />
-      <View className="flex-1 gap-0.5">
+    <View
+      className={`gap-2.5 rounded-card bg-inset p-3 ${isLargeText ? '' : 'flex-row items-center'}`}
+    >
+      {!isLargeText && <Icon {...OUTCOME_ICONS[outcome]} size={26} />}
+      <View className={`gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
         <Text variant="secondary" color="muted" numberOfLines={2}>
           {t('quotedPhrase', { phrase: result.phrase })}
         </Text>
