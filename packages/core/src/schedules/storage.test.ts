@@ -1,4 +1,10 @@
-import { buildDevice, buildGroup, buildRecords, buildSchedule } from '../../../../test/factories';
+import {
+  buildDevice,
+  buildGroup,
+  buildLightState,
+  buildRecords,
+  buildSchedule,
+} from '../../../../test/factories';
 import { NOW } from '../../../../test/schedules/roofline';
 import { applyScheduleDrafts } from './plan';
 import { getStoragePreview } from './storage';
@@ -43,4 +49,20 @@ test('a light without a scheduler needs a gateway', () => {
 test('a pixel light with a 65th rule needs a gateway', () => {
   const schedules = Array.from({ length: 64 }, () => buildSchedule({ groupIds: [group.id] }));
   expect(getPreview('rules', schedules).needsGateway).toBe(true);
+});
+
+test.each([
+  ['scheduler', 15, false],
+  ['scheduler', 16, true],
+  ['rules', 16, false],
+])('a %s light with %d other colors has willFlashAgain %s', (support, colorCount, expected) => {
+  const schedules = Array.from({ length: colorCount }, (_, index) =>
+    buildSchedule({
+      groupIds: [group.id],
+      repeat: 'yearly',
+      dateFrom: `10-${10 + index}`,
+      action: buildLightState({ mode: 'color', r: index }),
+    }),
+  );
+  expect(getPreview(support, schedules).willFlashAgain).toBe(expected);
 });

@@ -6,8 +6,8 @@ import { getGroupDevices, memoizeByIdentity, memoizeByKey } from '../records';
 import {
   type CompiledTable,
   compileSchedules,
+  DEFAULT_SCENE_CAPACITY,
   getWindowEndDay,
-  MAX_COMPILED_ENTRY_COUNT,
 } from './compiler';
 import type { ScheduleCalendar } from './evaluator';
 import { getSchedulePlan, type ResolvedSchedule, type ScheduleSet } from './plan';
@@ -24,6 +24,8 @@ export interface StoragePreview {
   needsGateway: boolean;
   /** Standard lights show each new scene briefly while they store it. */
   willFlash: boolean;
+  /** A standard light has more scenes than it can hold, so it stores some when their dates near. */
+  willFlashAgain: boolean;
   /** The earliest time until which a device is exact on its own; null if unlimited. */
   validUntil: number | null;
   /** The step to which standard lights round the sun times of later months, or null. */
@@ -47,7 +49,7 @@ export function getCompiledTable(
   set: ScheduleSet,
   calendar: ScheduleCalendar,
   today: EpochDay,
-  sceneCapacity = MAX_COMPILED_ENTRY_COUNT,
+  sceneCapacity = DEFAULT_SCENE_CAPACITY,
 ): CompiledTable | null {
   const tables = getTableCache(calendar)(today);
   const key = `${sceneCapacity} ${getContentKey(set)}`;
@@ -92,6 +94,12 @@ export function getStoredState(
   return { ...state, ...getSpreadColor(effect, lightIndex), mode: 'color', effectId: null };
 }
 
+/** The scenes that a standard light needs in order to hold every action of the set. */
+export const countScenes = memoizeByIdentity(
+  ({ schedules }: ScheduleSet) =>
+    new Set(schedules.flatMap(({ actionKey }) => actionKey ?? [])).size,
+);
+
 const hasNewAction = memoizeByIdentity((savedSet: ScheduleSet) => {
   const savedKeys = new Set(savedSet.schedules.map(({ actionKey }) => actionKey));
   return memoizeByIdentity((draftSet: ScheduleSet) =>
@@ -119,6 +127,7 @@ export function getStoragePreview(
 
   let gatewayDeviceCount = 0;
   let willFlash = false;
+  let willFlashAgain = false;
   let validUntil = Infinity;
   let sunRoundingMinutes = 0;
   for (const { id, scheduleSupport } of devices) {
@@ -126,6 +135,7 @@ export function getStoragePreview(
     const table = scheduleSupport === 'scheduler' ? getCompiledTable(set, calendar, today) : null;
     if (table) {
       willFlash ||= hasNewAction(savedPlan.getDeviceSet(id))(set);
+      willFlashAgain ||= countScenes(set) > DEFAULT_SCENE_CAPACITY;
       validUntil = Math.min(validUntil, table.validUntil ?? Infinity);
       sunRoundingMinutes = Math.max(sunRoundingMinutes, table.sunRoundingMinutes ?? 0);
     } else if (scheduleSupport === 'rules' && set.schedules.length <= MAX_PIXEL_RULE_COUNT) {
@@ -139,6 +149,7 @@ export function getStoragePreview(
     gatewayDeviceCount,
     needsGateway: gatewayDeviceCount > 0 && draftRecords.network.gatewayId === null,
     willFlash,
+    willFlashAgain,
     validUntil: Number.isFinite(validUntil) ? validUntil : null,
     sunRoundingMinutes: sunRoundingMinutes || null,
   };

@@ -14,6 +14,8 @@ import type { CompiledEntry, CompilerSchedule } from './entries';
 import { getCompilerYear } from './months';
 
 export const MAX_COMPILED_ENTRY_COUNT = 16;
+/** A light's capacity cannot be queried. This is the default of Nordic's SDKs. */
+export const DEFAULT_SCENE_CAPACITY = 16;
 
 /** A larger base uses coarser sun times, to leave entries for corrections. */
 const MAX_FINE_BASE_ENTRY_COUNT = 12;
@@ -45,7 +47,7 @@ export function compileSchedules(
   schedules: readonly CompilerSchedule[],
   exactCalendar: ScheduleCalendar,
   today: EpochDay,
-  sceneCapacity = MAX_COMPILED_ENTRY_COUNT,
+  sceneCapacity = DEFAULT_SCENE_CAPACITY,
 ): CompiledTable | null {
   const fitsDevice = (entries: readonly CompiledEntry[]): boolean =>
     entries.length <= MAX_COMPILED_ENTRY_COUNT &&

@@ -1,2 +1,7 @@
 export * from './compile';
-export { type CompiledEntry, type CompilerSchedule, replayEntries } from './entries';
+export {
+  type CompiledEntry,
+  type CompilerSchedule,
+  type EntryEvent,
+  replayEntries,
+} from './entries';

@@ -59,6 +59,11 @@ function getStorageNotices(storage: StoragePreview, context: ScheduleContext): D
       message: t('notices.needsGateway', { count: storage.gatewayDeviceCount }),
     },
     storage.willFlash && { level: 'info', icon: 'flash', message: t('notices.willFlash') },
+    storage.willFlashAgain && {
+      level: 'info',
+      icon: 'flash',
+      message: t('notices.willFlashAgain'),
+    },
     storage.validUntil !== null && {
       level: 'footnote',
       icon: 'hourglass-outline',
@@ -70,6 +75,11 @@ function getStorageNotices(storage: StoragePreview, context: ScheduleContext): D
       message: t('storage.roundedSun', { minutes: storage.sunRoundingMinutes }),
     },
   ]);
+}
+
+function describeFlashing({ willFlash, willFlashAgain }: StoragePreview): string {
+  if (willFlashAgain) return t('notices.willFlashAgainSummary');
+  return willFlash ? t('notices.willFlashSummary') : '';
 }
 
 /** Evaluates `drafts` with the saved schedules. Overlaps among the drafts are intended. */
@@ -97,7 +107,7 @@ export function getDraftPreview(
     summary: compact([
       storage.needsGateway && t('badges.needsGateway'),
       overlaps.length > 0 && t('notices.overlapSummary', { count: overlaps.length }),
-      storage.willFlash && t('notices.willFlashSummary'),
+      describeFlashing(storage),
     ]).join(' · '),
     notices: [...getOverlapNotices(overlaps, context), ...getStorageNotices(storage, context)],
   };

@@ -152,6 +152,9 @@ export const schedulesStrings = {
       '{{count, number}} of these lights can’t store this schedule. They need a gateway to follow it.',
     willFlash: 'Some lights will flash briefly as they store this. That’s normal.',
     willFlashSummary: 'Lights flash while saving',
+    willFlashAgain:
+      'That’s more colors than some lights can remember at once. They’ll flash briefly now and then, usually in the daytime, to store the next ones.',
+    willFlashAgainSummary: 'Lights flash during the year',
   },
   firstRun: {
     next: 'First run: {{day}} at {{time}}',
