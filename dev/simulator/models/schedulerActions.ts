@@ -5,6 +5,8 @@ import type { SeededRandom } from '../environment/seededRandom';
 import type { SimulatedNode } from '../node/simulatedNode';
 import type { TimedAction } from '../vendorModel';
 
+const SEARCH_DAY_COUNT = 400;
+
 /** The interval of each repeating value of the minute and second fields. */
 const SEXAGESIMAL_STEPS: Record<number, number> = { 0x3c: 1, 0x3d: 15, 0x3e: 20 };
 const HOUR_STEPS: Record<number, number> = { [SchedulerWildcard.hour]: 1 };
@@ -53,6 +55,7 @@ function runEntry({ light }: SimulatedNode, entry: SchedulerRegisterEntry): void
 
 function getActionsAtOffset(
   node: SimulatedNode,
+  entries: readonly SchedulerRegisterEntry[],
   startTime: number,
   endTime: number,
   utcOffsetMinutes: number,
@@ -62,7 +65,7 @@ function getActionsAtOffset(
   const firstDay = Math.floor((startTime + offsetMs) / millisecondsInDay) * millisecondsInDay;
   for (let day = firstDay; day <= endTime + offsetMs; day += millisecondsInDay) {
     const date = new Date(day);
-    for (const entry of node.state.schedulerEntries.filter((entry) => matchesDate(entry, date))) {
+    for (const entry of entries.filter((entry) => matchesDate(entry, date))) {
       for (const second of listSecondsOfDay(entry, node.environment.random)) {
         actions.push({ time: day + second * 1000 - offsetMs, run: () => runEntry(node, entry) });
       }
@@ -71,29 +74,56 @@ function getActionsAtOffset(
   return actions.filter(({ time }) => time > startTime && time <= endTime);
 }
 
+function getEntryActions(
+  node: SimulatedNode,
+  entries: readonly SchedulerRegisterEntry[],
+  startTime: number,
+  endTime: number,
+): TimedAction[] {
+  if (entries.length === 0) return [];
+  const { utcOffsetMinutes, zoneChange } = node.state.time;
+  if (!zoneChange) return getActionsAtOffset(node, entries, startTime, endTime, utcOffsetMinutes);
+  const boundary = Math.min(endTime, Math.max(startTime, zoneChange.time - 1));
+  return [
+    ...getActionsAtOffset(node, entries, startTime, boundary, utcOffsetMinutes),
+    ...getActionsAtOffset(node, entries, boundary, endTime, zoneChange.utcOffsetMinutes),
+  ];
+}
+
+export function findEntry(node: SimulatedNode, index: number): SchedulerRegisterEntry | undefined {
+  return node.state.schedulerEntries.find((entry) => entry.index === index);
+}
+
+/** Returns undefined if the entry at `index` does not run within `SEARCH_DAY_COUNT` days. */
+export function findNextRunTime(node: SimulatedNode, index: number): number | undefined {
+  const entry = findEntry(node, index);
+  const now = node.clock.getTime();
+  for (let dayCount = 0; entry && now !== null && dayCount < SEARCH_DAY_COUNT; dayCount++) {
+    const startTime = now + dayCount * millisecondsInDay;
+    const [action] = getEntryActions(node, [entry], startTime, startTime + millisecondsInDay);
+    if (action) return action.time;
+  }
+  return undefined;
+}
+
+/** The firmware reads the action when the timer expires, and takes `none` for On. */
+function runStaleTimer(node: SimulatedNode, index: number): void {
+  const entry = findEntry(node, index);
+  if (entry) runEntry(node, entry);
+  else node.light.setOn(true);
+}
+
 /** Returns the actions of the Scheduler Server in (`startTime`, `endTime`], in order. */
 export function getSchedulerActions(
   node: SimulatedNode,
   startTime: number,
   endTime: number,
 ): TimedAction[] {
-  if (node.state.schedulerEntries.length === 0) return [];
-  const { utcOffsetMinutes, zoneChange } = node.state.time;
-  const lastTimeBeforeChange = zoneChange ? zoneChange.time - 1 : endTime;
+  const staleActions = [...node.clock.staleTimers]
+    .map(([index, time]) => ({ time, run: () => runStaleTimer(node, index) }))
+    .filter(({ time }) => time > startTime && time <= endTime);
   return [
-    ...getActionsAtOffset(
-      node,
-      startTime,
-      Math.min(endTime, lastTimeBeforeChange),
-      utcOffsetMinutes,
-    ),
-    ...(zoneChange
-      ? getActionsAtOffset(
-          node,
-          Math.max(startTime, lastTimeBeforeChange),
-          endTime,
-          zoneChange.utcOffsetMinutes,
-        )
-      : []),
+    ...getEntryActions(node, node.state.schedulerEntries, startTime, endTime),
+    ...staleActions,
   ].sort((first, second) => first.time - second.time);
 }

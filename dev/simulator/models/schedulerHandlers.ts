@@ -16,18 +16,26 @@ import {
   type MessageHandler,
   type ModelRequest,
 } from './messageHandler';
+import { findEntry, findNextRunTime } from './schedulerActions';
 
 function getActionStatus({ node }: ModelRequest, { index }: { index: number }): Uint8Array {
-  return SchedulerActionStatus.encode(
-    node.state.schedulerEntries.find((entry) => entry.index === index) ?? { index },
-  );
+  return SchedulerActionStatus.encode(findEntry(node, index) ?? { index });
 }
 
-function setEntry({ node }: ModelRequest, entry: SchedulerRegisterEntry): void {
+function replaceEntry({ node }: ModelRequest, entry: SchedulerRegisterEntry): void {
   const entries = node.state.schedulerEntries.filter(({ index }) => index !== entry.index);
   if (entry.action !== SchedulerAction.none) entries.push(entry);
   node.state.schedulerEntries = entries.sort((first, second) => first.index - second.index);
   node.clock.invalidatePlan();
+}
+
+function setEntry(request: ModelRequest, entry: SchedulerRegisterEntry): void {
+  const { node } = request;
+  if (!node.settings.keepsSchedulerTimers) return replaceEntry(request, entry);
+  const previousRunTime = findNextRunTime(node, entry.index);
+  replaceEntry(request, entry);
+  if (findNextRunTime(node, entry.index)) node.clock.staleTimers.delete(entry.index);
+  else if (previousRunTime) node.clock.staleTimers.set(entry.index, previousRunTime);
 }
 
 export const schedulerHandlers: MessageHandler[] = [

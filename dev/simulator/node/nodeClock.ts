@@ -10,6 +10,8 @@ import type { SimulatedNode } from './simulatedNode';
  * own time, before the node is read or changed. One second and one year therefore pass alike.
  */
 export class NodeClock {
+  /** With `keepsSchedulerTimers`, when each replaced Scheduler entry would have run, by index. */
+  readonly staleTimers = new Map<number, number>();
   private plan: { actions: TimedAction[]; endTime: number } | null = null;
   private runningAction: { time: number; delayMs: number } | null = null;
 
@@ -43,7 +45,8 @@ export class NodeClock {
       evaluatedUntil: time ?? 0,
     };
     this.invalidatePlan();
-    if (time !== null) this.node.vendorModel?.onTimeSet?.(previousTime);
+    if (time === null) this.staleTimers.clear();
+    else this.node.vendorModel?.onTimeSet?.(previousTime);
   }
 
   /** As in nRF Connect SDK, replacing a past change restores the offset of the last Time Set. */
