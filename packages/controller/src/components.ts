@@ -1,11 +1,12 @@
 import type { Device, DeviceState, LightState } from '@eavelight/api';
-import { type Clock, DEFAULT_LIGHT_STATE } from '@eavelight/core';
+import type { Clock } from '@eavelight/core';
 import { type GetRandomBytes, isMeshError } from '@eavelight/mesh';
 
 import { getIds } from './collections';
 import { getAddresses, isLight } from './commands/addressing';
 import { CommandExecutor } from './commands/commandExecutor';
 import { type Delivery, MessageDelivery } from './commands/messageDelivery';
+import { partitionByOutput } from './commands/planStateChange';
 import { StateSender } from './commands/stateSender';
 import type { CommissioningDependencies } from './commissioning/types';
 import {
@@ -105,12 +106,18 @@ export function createComponents(
       const { retries } = await sendState(devices, state, UNDISPLAYED_DELAY);
       await retries;
     },
-    async restoreState(device) {
-      for (;;) {
-        await sender.waitUntilIdle([device]);
-        const displayed = status.getDisplayedState(device.id);
-        await context.sendState([device], displayed?.state ?? DEFAULT_LIGHT_STATE);
-        if (displayed === status.getDisplayedState(device.id)) return;
+    async restoreStates(devices) {
+      for (let unrestored = devices; unrestored.length > 0;) {
+        await sender.waitUntilIdle(unrestored);
+        const sentStates = unrestored.map(({ id }) => status.getDisplayedState(id));
+        await Promise.all(
+          partitionByOutput(unrestored, status.getDisplayedState).map((partition) =>
+            context.sendState(partition.devices, partition.state),
+          ),
+        );
+        unrestored = unrestored.filter(
+          ({ id }, index) => status.getDisplayedState(id) !== sentStates[index],
+        );
       }
     },
     async applyState(allDevices, displayed) {

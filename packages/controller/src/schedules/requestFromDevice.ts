@@ -3,11 +3,14 @@ import type { MessageType } from '@eavelight/mesh';
 
 import type { ControllerContext } from '../context';
 
-/** The device that a reconciler step is working on. */
-export interface DeviceSession {
+export interface Session {
   context: ControllerContext;
-  device: Device;
   signal: AbortSignal;
+}
+
+/** The device that a reconciler step is working on. */
+export interface DeviceSession extends Session {
+  device: Device;
 }
 
 /** Sends a background request. `isResponse` tells its status from a late one of the same type. */

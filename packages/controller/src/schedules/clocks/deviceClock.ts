@@ -4,6 +4,7 @@ import {
   convertUnixToTaiSeconds,
   createTimeState,
   encodeTimeZoneOffset,
+  MeshError,
   type MessageValues,
   TimeGet,
   TimeSet,
@@ -14,7 +15,7 @@ import {
 
 import type { ControllerContext } from '../../context';
 import { type DeviceSession, requestFromDevice } from '../requestFromDevice';
-import { MINUTE_MS, DAY_MS } from '../timers';
+import { DAY_MS, MINUTE_MS } from '../timers';
 
 const MAX_CLOCK_ERROR_MS = 5_000;
 /** A 50 ppm crystal drifts by 26 minutes in a year. */
@@ -83,7 +84,8 @@ export async function setClock(session: DeviceSession): Promise<void> {
     )
       return;
   }
-  throw new Error(
+  throw new MeshError(
+    'responseTimeout',
     `The clock of device ${device.id} is wrong after ${MAX_SET_COUNT} Time Set messages`,
   );
 }

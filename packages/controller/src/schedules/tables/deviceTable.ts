@@ -1,4 +1,6 @@
 import type { DeviceSession } from '../requestFromDevice';
+import type { EncodedEntry, SchedulerRegister } from './schedulerEntries';
+import type { StoredScene } from './storedScenes';
 import type { TableRecord } from './tableRecord';
 
 /**
@@ -13,6 +15,8 @@ export interface TableWrite extends DeviceSession {
   record: TableRecord;
   /** Starts as a copy of the record's. The write updates it with each Scene Store. */
   sceneDigests: TableRecord['sceneDigests'];
+  /** The entries that the device acknowledged in a multicast of this pass. */
+  acknowledgedEntries: SchedulerRegister;
 }
 
 export type WriteResult =
@@ -27,7 +31,8 @@ export interface DeviceTable {
   validUntil: number | null;
   /** The rules table, which several pixel lights can receive at once. */
   rulesBytes?: Uint8Array;
-  /** The states that a standard light must show in order to store them. */
-  sceneDigests?: readonly string[];
+  /** Empty for a pixel light, as is `scenes`. */
+  entries: readonly EncodedEntry[];
+  scenes: readonly StoredScene[];
   writeToDevice: (write: TableWrite) => Promise<WriteResult>;
 }

@@ -39,6 +39,8 @@ function createPixelTable(rulesBytes: Uint8Array, validUntil: number | null): De
     digest: rulesBytes.length > 0 ? computeDigest([computeChecksum(rulesBytes), validUntil]) : null,
     validUntil,
     rulesBytes,
+    entries: [],
+    scenes: [],
     writeToDevice: (write) => writeRules(write, rulesBytes),
   };
 }

@@ -2,6 +2,7 @@ import type { NetworkRecords } from '@eavelight/api';
 import {
   type CompiledTable,
   computeDigest,
+  countScenes,
   type EpochDay,
   getCompiledTable,
   getScheduleCalendar,
@@ -12,16 +13,17 @@ import {
 
 import { writeOffsetChange } from '../clocks/deviceClock';
 import type { DeviceTable, TableWrite, WriteResult } from './deviceTable';
-import { deleteScenes, numberScenes, type StoredScene, storeMissingScenes } from './sceneRegister';
+import { deleteScenes, storeMissingScenes } from './sceneRegister';
 import {
   assignIndexes,
   type EncodedEntry,
   encodeEntry,
   getChangedIndexes,
-  readRegister,
+  omitElapsedEntries,
   type SchedulerRegister,
-  writeChangedEntries,
-} from './schedulerRegister';
+} from './schedulerEntries';
+import { readRegister, writeChangedEntries } from './schedulerRegister';
+import { numberScenes, type StoredScene } from './storedScenes';
 import { getCachedTable } from './tableCache';
 
 interface TableContents {
@@ -40,18 +42,22 @@ async function readCurrentRegister(
 ): Promise<SchedulerRegister> {
   const { entries } = write.record;
   if (write.mode === 'extension') {
-    const sampled = await readRegister(write, getChangedIndexes(entries, planned), entries);
+    const retainedEntries = entries.map((entry, index) =>
+      entry === planned[index] ? entry : null,
+    );
+    const sampled = await readRegister(write, retainedEntries);
     if (getChangedIndexes(entries, sampled).length === 0) return sampled;
   }
-  return readRegister(write);
+  return readRegister(write, write.acknowledgedEntries);
 }
 
 /** Scenes are stored first and deleted last, so that an interruption leaves every entry usable. */
 async function writeContents(
   write: TableWrite,
-  { entries, scenes, offsetChangeTime }: TableContents,
+  { entries: compiledEntries, scenes, offsetChangeTime }: TableContents,
 ): Promise<WriteResult> {
-  const { mode, record } = write;
+  const { context, mode, record } = write;
+  const entries = omitElapsedEntries(context, compiledEntries);
   const planned = assignIndexes(record.entries, entries);
   const current = await readCurrentRegister(write, planned);
   const isForeign = getChangedIndexes(record.entries, current).some(
@@ -76,21 +82,23 @@ async function writeContents(
 export const EMPTY_STANDARD_TABLE: DeviceTable = {
   digest: null,
   validUntil: null,
+  entries: [],
+  scenes: [],
   writeToDevice: (write) =>
     writeContents(write, { entries: [], scenes: [], offsetChangeTime: null }),
 };
 
 /**
- * The schedules whose scenes a light stores. If the register has room, that includes those that no
+ * The schedules whose scenes a light stores. If `sceneCapacity` allows, that includes those that no
  * entry recalls yet, so that the light flashes when they are saved and not months later.
  */
 function selectStoredSchedules(
-  { schedules }: ScheduleSet,
+  set: ScheduleSet,
   { entries }: CompiledTable,
   sceneCapacity: number,
 ): ResolvedSchedule[] {
-  const withScene = schedules.filter(({ actionKey }) => actionKey !== null);
-  if (new Set(withScene.map(({ actionKey }) => actionKey)).size <= sceneCapacity) return withScene;
+  const withScene = set.schedules.filter(({ actionKey }) => actionKey !== null);
+  if (countScenes(set) <= sceneCapacity) return withScene;
   return withScene.filter(({ actionKey }) =>
     entries.some((entry) => entry.actionKey === actionKey),
   );
@@ -112,26 +120,30 @@ export function getStandardTable(
   );
   if (!compiled) return null;
   const storedSchedules = selectStoredSchedules(set, compiled, sceneCapacity);
-  const states = storedSchedules.map((schedule) => getStoredState(records, schedule, deviceId));
-  const spreadColors = states.flatMap(({ r, g, b }) => [r, g, b]);
+  const actions = storedSchedules.map((schedule) => ({
+    state: getStoredState(records, schedule, deviceId),
+    effect: schedule.effect,
+  }));
+  const spreadColors = actions.flatMap(({ state: { r, g, b } }) => [r, g, b]);
 
   return getCachedTable(set, today, `scheduler ${sceneCapacity} ${spreadColors.join()}`, () => {
-    const scenes = numberScenes(states);
+    const actionScenes = numberScenes(actions);
     const numbersByActionKey = new Map(
-      storedSchedules.map(({ actionKey }, index) => [actionKey, scenes[index]?.sceneNumber]),
+      storedSchedules.map(({ actionKey }, index) => [actionKey, actionScenes[index]?.sceneNumber]),
     );
     const entries = compiled.entries.map((entry) =>
       encodeEntry(entry, numbersByActionKey.get(entry.actionKey) ?? null),
     );
     const offsetChangeTime = compiled.offsetChange?.time ?? null;
     const { validUntil } = compiled;
+    const scenes = [...new Set(actionScenes)];
     const sceneDigests = scenes.map(({ digest }) => digest);
     return {
       digest: computeDigest([entries, sceneDigests, offsetChangeTime, validUntil]),
       validUntil,
-      sceneDigests,
-      writeToDevice: (write) =>
-        writeContents(write, { entries, scenes: [...new Set(scenes)], offsetChangeTime }),
+      entries,
+      scenes,
+      writeToDevice: (write) => writeContents(write, { entries, scenes, offsetChangeTime }),
     };
   });
 }

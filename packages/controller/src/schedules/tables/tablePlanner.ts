@@ -1,64 +1,48 @@
 import type { Device, DeviceConfiguration, NetworkRecords } from '@eavelight/api';
-import { getToday, visitInTimeSlices } from '@eavelight/core';
+import { getToday } from '@eavelight/core';
+import { MeshError } from '@eavelight/mesh';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ControllerContext } from '../../context';
 import type { ConfigurationChange, ReconcilerStep } from '../../reconciler/step';
+import { multicastRules } from '../multicast/multicastRules';
+import { StandardMulticaster } from '../multicast/standardMulticaster';
 import { applyWrittenSchedules } from '../transitions/restoreState';
 import type { WriteMode } from './deviceTable';
-import { multicastRules } from './multicastRules';
+import { collectPendingWrites, type PendingWrite, saveWriteAhead } from './pendingWrite';
+import { getLastAction } from './schedulerEntries';
 import { getTableRecord, type TableRecord } from './tableRecord';
-import {
-  getTableTarget,
-  getWriteAheadChange,
-  type TableTarget,
-  isDeferredToDaytime,
-} from './tableTarget';
+import { getTableTarget, isDeferredToDaytime, type TableTarget } from './tableTarget';
 import type { WriterElection } from './writerElection';
-import { getLastAction } from './schedulerRegister';
-import { shallow } from 'zustand/vanilla/shallow';
-
-/** Keeps one upload far below the server's body limit. */
-const SAVE_BATCH_SIZE = 250;
-
-interface PendingWrite {
-  device: Device;
-  configuration: DeviceConfiguration;
-  target: TableTarget;
-}
 
 /** Plans and executes the writes of schedule tables. */
 export class TablePlanner {
   /** Lights on which an offline gateway found another controller's table. */
   private readonly foreignTableIds = new Set<string>();
+  /** The `setDigest` of each write that the running pass has prepared, by device ID. */
+  private preparedDigests = new Map<string, string>();
+  private readonly multicaster: StandardMulticaster;
 
   constructor(
     private readonly context: ControllerContext,
     private readonly election: WriterElection,
-  ) {}
+  ) {
+    this.multicaster = new StandardMulticaster(context, election, this.getUnguardedWrite);
+  }
 
-  /** Records all pending edits at once, then multicasts the rules tables that lights share. */
+  /** Records all pending edits at once, then multicasts the tables that lights share. */
   async prepareWrites(devices: readonly Device[], signal: AbortSignal): Promise<void> {
-    const { host } = this.context;
-    if (host.isOnline()) this.foreignTableIds.clear();
-    const writes: PendingWrite[] = [];
-    await visitInTimeSlices(devices, (device) => {
-      const records = host.getRecords();
-      const configuration = records.configurations[device.id];
-      const write = configuration && this.getPendingWrite(device, configuration, records);
-      if (write) writes.push(write);
-    });
-    for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
-      await this.saveWriteAhead(writes.slice(start, start + SAVE_BATCH_SIZE));
-    }
-
-    const bytesByDeviceId = new Map<string, Uint8Array>();
-    for (const { device, configuration, target } of writes) {
-      const { rulesBytes } = target.table;
-      const isRetry = configuration.scheduleFailureCount > 0;
-      if (rulesBytes && !isRetry && this.getWriteMode(target) !== 'guardedExtension')
-        bytesByDeviceId.set(device.id, rulesBytes);
-    }
-    await multicastRules(this.context, bytesByDeviceId, signal);
+    const { context } = this;
+    if (context.host.isOnline()) this.foreignTableIds.clear();
+    this.multicaster.resetAcknowledgments();
+    const writes = await collectPendingWrites(devices, this.getUnguardedWrite);
+    this.preparedDigests = new Map(
+      writes.map(({ device, target }) => [device.id, target.setDigest]),
+    );
+    await saveWriteAhead(context, writes);
+    if (writes.some(({ target }) => target.table.rulesBytes))
+      await multicastRules(context, this.getUnguardedWrite, signal);
+    await this.multicaster.writeLargeGroups(writes, signal);
   }
 
   getStep(
@@ -66,12 +50,30 @@ export class TablePlanner {
     configuration: DeviceConfiguration,
     records: NetworkRecords,
   ): ReconcilerStep | null {
-    const write = this.getPendingWrite(device, configuration, records);
+    const write = this.getPendingWrite(device, records, configuration);
     if (!write) return null;
-    const { table, setDigest } = write.target;
-    const sceneDigests = { ...getTableRecord(configuration).sceneDigests };
+    const { isEdit, setDigest } = write.target;
+    if (isEdit && this.preparedDigests.get(device.id) !== setDigest) return this.getDeferralStep();
+    return this.multicaster.getStep(write) ?? this.getUnicastStep(write);
+  }
+
+  /** Leaves an edit to the next pass. Once any light has it by unicast, it cannot be multicast. */
+  private getDeferralStep(): ReconcilerStep {
     return {
-      key: `schedules:${setDigest}:${table.digest}:${getTableRecord(configuration).sceneCapacity}`,
+      key: 'schedules:deferral',
+      execute: () => {
+        this.context.requestReconciliation();
+        return Promise.reject(new MeshError('aborted', 'The schedules changed during the pass.'));
+      },
+    };
+  }
+
+  private getUnicastStep(write: PendingWrite): ReconcilerStep {
+    const record = getTableRecord(write.configuration);
+    const { table, setDigest } = write.target;
+    const sceneDigests = { ...record.sceneDigests };
+    return {
+      key: `schedules:${setDigest}:${table.digest}:${record.sceneCapacity}`,
       execute: ({ signal }) => this.executeWrite(write, sceneDigests, signal),
       getInterruptionChange: () => this.getSceneProgressChange(write, sceneDigests),
     };
@@ -89,10 +91,11 @@ export class TablePlanner {
 
   private getPendingWrite(
     device: Device,
-    configuration: DeviceConfiguration,
-    records: NetworkRecords,
+    records = this.context.host.getRecords(),
+    configuration = records.configurations[device.id],
   ): PendingWrite | null {
-    if (this.foreignTableIds.has(device.id) || this.election.isSuspended()) return null;
+    if (!configuration || this.foreignTableIds.has(device.id) || this.election.isSuspended())
+      return null;
     const { timezone } = records.network;
     const now = this.context.clock.getTime();
     const target = getTableTarget(records, device, configuration, getToday(timezone, now));
@@ -100,21 +103,16 @@ export class TablePlanner {
     return { device, configuration, target };
   }
 
+  /** A guarded extension must read each light before it writes, so it is never multicast. */
+  private readonly getUnguardedWrite = (device: Device): PendingWrite | null => {
+    const write = this.getPendingWrite(device);
+    return write && this.getWriteMode(write.target) !== 'guardedExtension' ? write : null;
+  };
+
   private getWriteMode({ isEdit }: TableTarget): WriteMode {
     if (isEdit) return 'edit';
     const { kind, host } = this.context;
     return kind === 'gateway' && !host.isOnline() ? 'guardedExtension' : 'extension';
-  }
-
-  private async saveWriteAhead(writes: readonly PendingWrite[]): Promise<void> {
-    const { host, controllerId } = this.context;
-    const configurations = writes.flatMap(({ configuration, target }) => {
-      const change = getWriteAheadChange(configuration, target);
-      // The device has acknowledged nothing, so any other controller's later record must win.
-      const acknowledgedAt = new Date(Date.parse(configuration.acknowledgedAt) + 1).toISOString();
-      return change ? { ...configuration, ...change, acknowledgedAt, controllerId } : [];
-    });
-    if (configurations.length > 0) await host.saveConfigurations(configurations);
   }
 
   private async executeWrite(
@@ -126,10 +124,19 @@ export class TablePlanner {
     const { device, configuration, target } = write;
     const { set, storedSet, table, fingerprints, isEdit } = target;
     const record = getTableRecord(configuration);
-    await this.saveWriteAhead([write]);
+    const acknowledgedEntries = this.multicaster.beginUnicastWrite(device);
+    await saveWriteAhead(context, [write]);
     const mode = this.getWriteMode(target);
     const result = await this.election.runWrite(stepSignal, (signal) =>
-      table.writeToDevice({ context, device, signal, record, mode, sceneDigests }),
+      table.writeToDevice({
+        context,
+        device,
+        signal,
+        record,
+        mode,
+        sceneDigests,
+        acknowledgedEntries,
+      }),
     );
     if (result.kind === 'foreignTable') {
       this.foreignTableIds.add(device.id);
@@ -140,6 +147,7 @@ export class TablePlanner {
       return {
         scheduleTable: JSON.stringify({
           ...record,
+          sceneDigests,
           sceneCapacity,
           pendingDigest: target.setDigest,
         }),
@@ -151,14 +159,12 @@ export class TablePlanner {
       scheduleValidUntil !== null && Date.parse(scheduleValidUntil) <= context.clock.getTime();
     const isLeftToGateway =
       storedSet !== set && context.host.getRecords().network.gatewayId !== null;
-    const [previousAction, action] = [record.entries, result.changes.entries ?? []].map((entries) =>
-      getLastAction(entries, context.host.getRecords().network.timezone, context.clock.getTime()),
-    );
     if (!isLeftToGateway) {
       await applyWrittenSchedules(context, device, storedSet, {
         hadTable: record.digest !== null,
         wasOutdated: isEdit || hadExpired,
-        hasOtherLastAction: action !== previousAction,
+        hasOtherLastAction:
+          getLastAction(context, table.entries) !== getLastAction(context, record.entries),
       });
     }
     const writtenRecord = {
@@ -166,6 +172,7 @@ export class TablePlanner {
       ...result.changes,
       digest: table.digest,
       pendingDigest: null,
+      multicastDigest: null,
     };
     return {
       scheduleFingerprints: fingerprints,

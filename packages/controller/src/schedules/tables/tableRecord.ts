@@ -1,5 +1,5 @@
 import type { DeviceConfiguration } from '@eavelight/api';
-import { MAX_COMPILED_ENTRY_COUNT, memoizeByIdentity, memoizeByKey } from '@eavelight/core';
+import { DEFAULT_SCENE_CAPACITY, memoizeByIdentity, memoizeByKey } from '@eavelight/core';
 import { z } from 'zod';
 
 const MAX_CACHED_RECORD_COUNT = 2_000;
@@ -9,6 +9,8 @@ const tableRecordSchema = z.object({
   digest: z.string().nullable().default(null),
   /** Identifies the schedules of a write that has begun and is not acknowledged. */
   pendingDigest: z.string().nullable().default(null),
+  /** Standard lights: the `pendingDigest` of the last unacknowledged multicast. */
+  multicastDigest: z.string().nullable().default(null),
   /** Pixel lights: the CRC-32 of the rules table. */
   rulesChecksum: z.number().default(0),
   /** Standard lights: each Scheduler entry as hex, by index. */
@@ -16,7 +18,7 @@ const tableRecordSchema = z.object({
   /** Standard lights: the digest of each stored state, by scene number. */
   sceneDigests: z.record(z.string(), z.string()).default({}),
   /** Standard lights: lowered when the light reports a full register. */
-  sceneCapacity: z.number().default(MAX_COMPILED_ENTRY_COUNT),
+  sceneCapacity: z.number().default(DEFAULT_SCENE_CAPACITY),
   /** Standard lights: the time of the offset change that the light holds. */
   offsetChangeTime: z.number().nullable().default(null),
 });

@@ -12,11 +12,12 @@ import {
 } from '@eavelight/core';
 
 import type { ConfigurationChange } from '../../reconciler/step';
+import { DAY_MS } from '../timers';
 import type { DeviceTable } from './deviceTable';
 import { EMPTY_PIXEL_TABLE, getPixelTable } from './pixelTable';
 import { EMPTY_STANDARD_TABLE, getStandardTable } from './standardTable';
+import { getUnrecordedScenes } from './storedScenes';
 import { getTableRecord } from './tableRecord';
-import { DAY_MS } from '../timers';
 
 const FIRST_DAYTIME_HOUR = 9;
 const LAST_DAYTIME_HOUR = 20;
@@ -75,7 +76,7 @@ export function getTableTarget(
     table = isPixelLight
       ? getPixelTable(records, set, device.id, today)
       : getStandardTable(records, set, device.id, today, sceneCapacity);
-    // Tonight's sun time can take one entry too many. The previous table is better than none.
+    // Today's sun time can add a 17th entry. The light then keeps its acknowledged table.
     if (!table && hasAcknowledged(configuration, stored)) return null;
   }
   const fingerprints = table ? stored : gateway;
@@ -127,8 +128,7 @@ export function isDeferredToDaytime(
   const isExtension = !isEdit && validUntil < (table.validUntil ?? Infinity);
   if (!isExtension || validUntil < now + DAY_MS) return false;
 
-  const storedDigests = Object.values(getTableRecord(configuration).sceneDigests);
-  if (!table.sceneDigests?.some((digest) => !storedDigests.includes(digest))) return false;
+  if (getUnrecordedScenes(getTableRecord(configuration), table.scenes).length === 0) return false;
   const hour = Number(formatInTimezone(now, timezone, 'H'));
   return hour < FIRST_DAYTIME_HOUR || hour > LAST_DAYTIME_HOUR;
 }

@@ -1,5 +1,8 @@
 import {
+  isGroupAddress,
   readOpcode,
+  SceneStoreUnacknowledged,
+  SchedulerActionSetUnacknowledged,
   SceneRegisterGet,
   SceneStore,
   SchedulerActionGet,
@@ -19,10 +22,12 @@ const WRITE_OPCODES = new Set<number | null>(
     SchedulerGet,
     SchedulerActionGet,
     SchedulerActionSet,
+    SchedulerActionSetUnacknowledged,
     SchedulerStatus,
     SchedulerActionStatus,
     SceneRegisterGet,
     SceneStore,
+    SceneStoreUnacknowledged,
     SceneRegisterStatus,
   ].map(({ opcode }) => opcode),
 );
@@ -39,7 +44,8 @@ export class WriterElection {
   constructor(private readonly context: ControllerContext) {
     this.unsubscribe = context.link.subscribeToMessages(({ src, dst, payload }) => {
       // A proxy does not relay requests to itself, so replies count too.
-      const hasPrecedence = Math.max(src, dst) > (context.host.getLease()?.address ?? Infinity);
+      const writerAddress = isGroupAddress(dst) ? src : Math.max(src, dst);
+      const hasPrecedence = writerAddress > (context.host.getLease()?.address ?? Infinity);
       if (hasPrecedence && WRITE_OPCODES.has(readOpcode(payload))) this.suspendWrites();
     });
   }

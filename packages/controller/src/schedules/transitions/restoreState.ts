@@ -85,7 +85,7 @@ export async function applyMissedTransition(
   } else if (reading.condition === 'lost' && scheduled.phase === 'active') {
     if (displayed.changedAt < powerUpTime)
       await applyScheduledState(context, [device], scheduled.state);
-    else if (isPixelLight) await context.restoreState(device);
+    else if (isPixelLight) await context.restoreStates([device]);
   }
 }
 
@@ -108,7 +108,7 @@ export async function applyWrittenSchedules(
   if (context.status.getDisplayedState(device.id)?.isManual) {
     // The previous table may have turned the light on since, and nothing would turn it off.
     if (wasOutdated && hadTable && (await readPower(context.link, device)))
-      await context.restoreState(device);
+      await context.restoreStates([device]);
     return;
   }
   if (scheduled?.phase === 'expired') return;
