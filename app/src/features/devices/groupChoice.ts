@@ -1,10 +1,11 @@
 import type { Group } from '@eavelight/api';
-import { compareNames, getAssignableGroups } from '@eavelight/core';
+import { getAssignableGroups } from '@eavelight/core';
 import { getNameError } from '@eavelight/core/text';
 import { useMemo } from 'react';
 
 import { i18n } from '../../i18n';
 import { useRecords } from '../../sync';
+import { isSameGroupName } from '../groups/isSameGroupName';
 
 /** An existing group, or the name of a group to create. */
 export interface GroupChoice {
@@ -20,11 +21,11 @@ export function useAssignableGroups(): readonly Group[] {
   return useMemo(() => getAssignableGroups(groups), [groups]);
 }
 
-/** Returns undefined if `choice` names a new group. Case and surrounding spaces are ignored. */
+/** Returns undefined if `choice` names a new group. */
 export function findChosenGroup(groups: readonly Group[], choice: GroupChoice): Group | undefined {
   return (
     groups.find(({ id }) => id === choice.groupId) ??
-    groups.find(({ name }) => compareNames(name, choice.name.trim()) === 0)
+    groups.find(({ name }) => isSameGroupName(name, choice.name))
   );
 }
 

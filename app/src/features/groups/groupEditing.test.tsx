@@ -53,6 +53,16 @@ test('a new group cannot take the name of another', async () => {
   expect(Object.keys(app.getRecords().groups)).toHaveLength(1);
 });
 
+test('the style of apostrophe does not distinguish two names', async () => {
+  await renderApp({
+    layout: { devices: { Eave: 'colorWhite' }, groups: { 'Pat’s Porch': ['Eave'] } },
+  });
+
+  await createGroup("Pat's Porch", 'Eave');
+
+  expect(await screen.findByText(/^You already have a group named/)).toBeVisible();
+});
+
 test('a group cannot be renamed to the name of a zone', async () => {
   await renderApp({
     layout: {

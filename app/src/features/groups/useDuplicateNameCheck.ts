@@ -1,7 +1,7 @@
-import { compareNames } from '@eavelight/core';
 import { useTranslation } from 'react-i18next';
 
 import { useRecords } from '../../sync';
+import { isSameGroupName } from './isSameGroupName';
 
 /**
  * Voice commands and webhooks find a group by its name. The returned function gives an error if a
@@ -12,9 +12,7 @@ export function useDuplicateNameCheck(groupId?: string): (name: string) => strin
   const groups = useRecords((records) => records.groups);
 
   return function getDuplicateNameError(name) {
-    const matches = Object.values(groups).filter(
-      (group) => compareNames(group.name, name.trim()) === 0,
-    );
+    const matches = Object.values(groups).filter((group) => isSameGroupName(group.name, name));
     const [duplicate] = matches;
     if (!duplicate || matches.some(({ id }) => id === groupId)) return undefined;
     return t(`${duplicate.kind}.duplicateName`, { name: duplicate.name });
