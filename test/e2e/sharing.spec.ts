@@ -224,7 +224,7 @@ test('a photo that the owner chooses appears on a member’s network card', asyn
   await openSettingsRow(ownerPhone, 'Photo');
 
   const fileChooser = ownerPhone.waitForEvent('filechooser');
-  await ownerPhone.getByText('Choose from your photos').click();
+  await ownerPhone.getByText('Choose a photo').click();
   await (await fileChooser).setFiles({ name: 'house.png', mimeType: 'image/png', buffer });
 
   const phone = await openPhone({ email: member.user.email, phoneName: 'Member' });

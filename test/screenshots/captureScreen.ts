@@ -62,18 +62,26 @@ async function captureScrollPages(page: Page, name: string) {
   await scrollView.evaluate((element, offset) => (element.scrollTop = offset), initialOffset);
 }
 
+function isLargeTextProject() {
+  return 'fontScale' in test.info().project.use;
+}
+
+export async function captureTheme(page: Page, name: string, colorScheme: 'dark' | 'light') {
+  if (isLargeTextProject()) return captureScrollPages(page, name);
+  await page.emulateMedia({ colorScheme });
+  await writeScreenshot(page, `${name}-${colorScheme}-${page.viewportSize()!.width}`);
+}
+
 /**
  * Writes screenshots/NAME-THEME-WIDTH.png for both themes. Only the console passes `viewports`:
  * resizing misplaces the app's open sheets, so each phone size is a Playwright project.
  */
 export async function captureScreen(page: Page, name: string, viewports = [page.viewportSize()!]) {
-  if ('fontScale' in test.info().project.use) return captureScrollPages(page, name);
+  if (isLargeTextProject()) return captureScrollPages(page, name);
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await writeScreenshot(page, `${name}-${colorScheme}-${viewport.width}`);
-    }
+    for (const colorScheme of ['dark', 'light'] as const)
+      await captureTheme(page, name, colorScheme);
   }
 }
 

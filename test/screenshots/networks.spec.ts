@@ -40,13 +40,23 @@ test('several networks, one of them large', async ({
   openPhone,
 }) => {
   const cabinOwner = await createAccount('Robin Lee');
-  const cabin = await seedNetwork(cabinOwner.api, simulator, CABIN_PLAN);
+  const cabin = await seedNetwork(cabinOwner.api, simulator, {
+    ...CABIN_PLAN,
+    initialStates: { Eaves: { mode: 'color', r: 0, g: 120, b: 255 } },
+  });
   await addMember(cabinOwner, cabin.id, owner, 'member');
-  await seedHouse(owner.api, simulator);
+  const house = await seedHouse(owner.api, simulator);
   const name = 'Riverside District and the Old Harbor Waterfront Promenade';
   await seedNetwork(owner.api, simulator, { ...planDistrict(520), name });
   const phone = await openPhone({ email: owner.user.email });
   await phone.getByText(cabin.name).waitFor();
+  await openConnectedNetwork(phone, house.name);
+  await getTopButton(phone, 'Open Roofline').click();
+  await getTopButton(phone, 'Candy Cane').click();
+  await getTopButton(phone, 'Back').click();
+  await getTopButton(phone, /^Switch network/).click();
+  await getTopButton(phone, 'All networks').click();
+  await expect(phone.getByRole('tab', { name: 'Home' })).toBeHidden();
   await captureScreen(phone, 'networks');
   await openConnectedNetwork(phone, name);
   await captureScreen(phone, 'home-large');

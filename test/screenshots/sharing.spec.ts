@@ -6,7 +6,7 @@ import { type SeededNetwork, seedNetwork } from '../../dev/seed/seedNetwork';
 import { getTopButton, openConnectedNetwork, openSettingsRow } from '../e2e/support/navigation';
 import { enterInviteCode, readCode, removePerson } from '../e2e/support/peoplePage';
 import type { InternetLink } from '../support/internetLink';
-import { captureScreen, captureWithText } from './captureScreen';
+import { captureScreen, captureTheme, captureWithText } from './captureScreen';
 import { expect, test as baseTest } from './fixtures';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley of Bright Eaves Lighting';
@@ -36,15 +36,17 @@ test('settings and the photo', async ({ phone }) => {
   await phone.getByRole('switch', { name: 'Roofline power' }).click();
   const buffer = await phone.screenshot({ clip: { x: 90, y: 90, width: 200, height: 100 } });
   // The menu keeps the colors that it opened with.
-  await phone.emulateMedia({ colorScheme: 'dark' });
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await phone.emulateMedia({ colorScheme });
+    await openSettingsRow(phone, 'Photo');
+    await phone.getByText('Take a photo').waitFor();
+    await captureTheme(phone, 'photo-menu', colorScheme);
+    await phone.getByText('Cancel').click();
+    await expect(phone.getByText('Take a photo')).toBeHidden();
+  }
   await openSettingsRow(phone, 'Photo');
-  await captureWithText(phone, 'Take a photo', 'photo-menu-opened-dark');
-  await phone.getByText('Cancel').click();
-  await expect(phone.getByText('Take a photo')).toBeHidden();
-  await openSettingsRow(phone, 'Photo');
-  await captureWithText(phone, 'Take a photo', 'photo-menu');
   const fileChooser = phone.waitForEvent('filechooser');
-  await phone.getByText('Choose from your photos').click();
+  await phone.getByText('Choose a photo').click();
   await (await fileChooser).setFiles({ name: 'house.png', mimeType: 'image/png', buffer });
   await expect(phone.getByText('Photo saved.')).toBeVisible();
   await expect(phone.getByText('Photo saved.')).toBeHidden();

@@ -25,7 +25,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   // Above large text, a picture would move the buttons out of view.
-  const hasPicture = !useIsLargeText();
+  const hasPicture = !useIsLargeText() || !children;
   return (
     <View className="grow justify-center gap-5 py-4">
       {hasPicture && illustration}

@@ -13,7 +13,7 @@ interface RowContentProps {
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
-  /** Muted text at the trailing edge. */
+  /** Muted text at the trailing edge. Large text moves it below the title. */
   value?: string;
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -29,6 +29,7 @@ function RowContent({
   isDestructive,
 }: RowContentProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const detail = isLargeText ? [value, subtitle].filter(Boolean).join('\n') : subtitle;
 
   return (
     <>
@@ -48,13 +49,13 @@ function RowContent({
         >
           {title}
         </Text>
-        {subtitle ? (
+        {detail ? (
           <Text variant="secondary" color="muted">
-            {subtitle}
+            {detail}
           </Text>
         ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Text
           variant="secondary"
           color="muted"

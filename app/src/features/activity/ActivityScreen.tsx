@@ -74,7 +74,7 @@ export function ActivityScreen(): ReactElement {
           <StaleDataBanner query={query} />
         </View>
       )}
-      {searchField && <View className="px-4">{searchField}</View>}
+      {searchField && <View className="px-4 pb-2">{searchField}</View>}
       <VirtualList
         {...refreshProps}
         data={rows}

@@ -31,14 +31,14 @@ export function NotificationCard({ notification, isNew }: NotificationCardProps)
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {isNew && <Badge tone="info" label={t('unread')} />}
         <Text
           variant="secondary"
           weight="semibold"
           color="muted"
           numberOfLines={1}
-          className="flex-1"
+          className="max-w-full grow"
         >
           {networkName}
         </Text>

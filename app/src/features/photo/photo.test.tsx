@@ -48,7 +48,7 @@ function renderWithPhoto(options = {}) {
 test('a library photo is uploaded as a reduced JPEG', async () => {
   const app = await renderApp();
 
-  await selectPhotoOption('Choose from your photos');
+  await selectPhotoOption('Choose a photo');
 
   await screen.findByLabelText('Photo of Front House');
   expect(launchImageLibraryAsync).toHaveBeenCalled();

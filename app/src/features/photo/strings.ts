@@ -4,7 +4,7 @@ export const photoStrings = {
   present: 'Shown on this network’s card',
   saving: 'Saving…',
   label: 'Photo of {{name}}',
-  actions: { camera: 'Take a photo', library: 'Choose from your photos', remove: 'Remove photo' },
+  actions: { camera: 'Take a photo', library: 'Choose a photo', remove: 'Remove photo' },
   saved: 'Photo saved.',
   removeTitle: 'Remove this photo?',
   removeMessage: 'It’s removed for everyone who shares these lights.',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { ButtonField, Card, Icon, Text } from '../../../components';
+import { ButtonField, Card, Icon, Text, useIsLargeText } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { CandidateBlinkButton } from '../CandidateBlinkButton';
 import type { DeviceDraft } from './deviceDrafts';
@@ -17,14 +17,16 @@ interface DraftCardProps {
 export function DraftCard({ draft, onRename, onEnterCode, onBlink }: DraftCardProps): ReactElement {
   const { t } = useTranslation('commissioning');
   const { name, candidate, setupCode } = draft;
+  const isLargeText = useIsLargeText();
+
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <View className={isLargeText ? 'items-end' : 'flex-row items-center gap-3'}>
         <Pressable
           role="button"
           aria-label={t('naming.rename', { name })}
           onPress={onRename}
-          className="min-h-11 flex-1 flex-row items-center gap-2 rounded-tile bg-inset px-3 py-1.5 active:opacity-60"
+          className={`min-h-11 flex-row items-center gap-2 rounded-tile bg-inset px-3 py-1.5 active:opacity-60 ${isLargeText ? 'w-full' : 'flex-1'}`}
         >
           <View className="flex-1 gap-0.5">
             <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>

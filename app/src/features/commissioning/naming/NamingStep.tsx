@@ -54,13 +54,19 @@ export function NamingStep({
   const devices = useRecords((records) => records.devices);
   const existingNames = useMemo(() => Object.values(devices).map(({ name }) => name), [devices]);
   const [codeDraft, setCodeDraft] = useState<DeviceDraft | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const drafts = createDeviceDrafts(
     candidates,
     inputsByUuid,
     groupForm.groupName || t('defaultBaseName'),
     existingNames,
   );
-  const { matches, searchField, noMatchesMessage } = useSearch(drafts, t('naming.search'));
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(
+    drafts,
+    t('naming.search'),
+  );
+  // With the keyboard open, the group field would leave no room for the matches.
+  const isGroupVisible = !isSearching || isSubmitted;
   useBackOverride(true, onBack);
 
   async function renameDraft(draft: DeviceDraft): Promise<void> {
@@ -70,6 +76,7 @@ export function NamingStep({
 
   function submitDrafts(): void {
     // Any error appears under the group field, at the top of the list.
+    setIsSubmitted(true);
     listRef.current?.scrollToTop({ animated: true });
     groupForm.submitForm(() => onSubmit(drafts));
   }
@@ -102,10 +109,12 @@ export function NamingStep({
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
           <>
-            <Card>
-              <GroupField {...groupForm.fieldProps} />
-            </Card>
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5 pt-4">
+            {isGroupVisible && (
+              <Card className="mb-4">
+                <GroupField {...groupForm.fieldProps} />
+              </Card>
+            )}
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2.5">
               <Text role="heading" variant="subheading">
                 {t('naming.names')}
               </Text>

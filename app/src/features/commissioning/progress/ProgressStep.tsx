@@ -79,12 +79,12 @@ export function ProgressStep({
       footer={<BatchActions {...actionProps} />}
     >
       {isRunning && <KeepAwake />}
-      {!isComplete && !isSearching && (
+      {!isComplete && (
         <View className="gap-3 px-4 pb-3">
           {blocker && (
             <Banner icon={blocker.icon} message={blocker.title} action={blocker.action} />
           )}
-          <BatchProgress jobs={jobs} isRunning={isRunning} />
+          {!isSearching && <BatchProgress jobs={jobs} isRunning={isRunning} />}
         </View>
       )}
       {searchField && <View className="px-4 pb-3">{searchField}</View>}

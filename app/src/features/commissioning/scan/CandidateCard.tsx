@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
+import { Icon, Text, useIsLargeText } from '../../../components';
 import type { CommissioningActions } from '../../../control';
 import { CandidateBlinkButton } from '../CandidateBlinkButton';
 import { SignalStrength } from './SignalStrength';
@@ -26,6 +26,8 @@ export function CandidateCard({
 }: CandidateCardProps): ReactElement {
   const { t } = useTranslation('commissioning', { keyPrefix: 'scan' });
   const { name, rssi, hasRecord, requiresSetupCode } = candidate;
+  const isLargeText = useIsLargeText();
+  const layoutClass = isLargeText ? 'flex-col items-end' : 'flex-row items-center';
   const isSelected = selectionIndex >= 0;
   const selectionMark = isMultiple ? (
     <Text variant="secondary" weight="bold" color="on-solid">
@@ -36,13 +38,13 @@ export function CandidateCard({
   );
   return (
     <View
-      className={`flex-row items-center rounded-card border-2 bg-surface pr-3 ${isSelected ? 'border-accent' : 'border-outline'}`}
+      className={`rounded-card border-2 bg-surface pr-3 ${layoutClass} ${isSelected ? 'border-accent' : 'border-outline'}`}
     >
       <Pressable
         role={isMultiple ? 'checkbox' : 'radio'}
         aria-checked={isSelected}
         onPress={onPress}
-        className="flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+        className={`flex-row items-center gap-3 p-3 active:opacity-60 ${isLargeText ? 'w-full pb-0' : 'flex-1'}`}
       >
         <View
           className={`min-h-8 min-w-8 items-center justify-center rounded-full border-2 px-1 ${isSelected ? 'border-primary bg-primary' : 'border-muted'}`}
@@ -50,9 +52,7 @@ export function CandidateCard({
           {isSelected && selectionMark}
         </View>
         <View className="flex-1 gap-0.5">
-          <Text variant="subheading" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text variant="subheading">{name}</Text>
           <SignalStrength rssi={rssi} />
           {(hasRecord || requiresSetupCode) && (
             <Text variant="secondary" color="link">

@@ -24,7 +24,7 @@ export function TechnicalCard({ device }: { device: Device }): ReactElement {
           <Text variant="secondary" color="muted">
             {t(labelKey)}
           </Text>
-          <Text selectable variant="secondary" className="shrink">
+          <Text selectable variant="secondary" className="max-w-full">
             {value || t('unknown')}
           </Text>
         </View>
