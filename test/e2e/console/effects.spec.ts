@@ -43,3 +43,15 @@ test('an effect becomes a scene of each group that has room', async ({
     { groupId: plaza.getGroup('Paths').id, state: { effectId: Object.keys(effects)[0] } },
   ]);
 });
+
+test('the copy button counts only the matches of a search', async ({
+  page,
+  house,
+  openConsole,
+}) => {
+  await openConsole(`networks/${house.id}/effects`);
+
+  await page.getByLabel('Search effects').fill('pool');
+
+  await expect(page.getByRole('button', { name: 'Copy 1 to other networks' })).toBeVisible();
+});

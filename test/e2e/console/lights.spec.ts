@@ -134,3 +134,21 @@ test('a group of fans skips a color, a white and an effect, and follows off', as
   await clickButton(page, 'Apply to 2 groups');
   await expect.poll(getFanOutput).toMatchObject({ isOn: false });
 });
+
+test('groups are listed only once those of every network have loaded', async ({
+  page,
+  house,
+  plaza,
+  openConsole,
+}) => {
+  let releaseRequest!: () => void;
+  const releasePromise = new Promise<void>((resolve) => (releaseRequest = resolve));
+  await page.route(`**/${plaza.id}/groups`, (route) => releasePromise.then(() => route.continue()));
+  await openConsole('lights?effect=');
+  await expect(page.getByRole('radiogroup', { name: 'Effects' })).toContainText(house.name);
+  await expect(getRows(page, 'Groups')).toHaveCount(0);
+
+  releaseRequest();
+
+  await expect(getRow(page, 'Paths, Plaza')).toBeVisible();
+});
