@@ -7,6 +7,7 @@ import { Button, formatNumber, NoMatches, SearchField } from '../../components';
 import { EffectTile } from './EffectTile';
 
 const INITIAL_TILE_COUNT = 40;
+const SECTION_TITLE_HEIGHT = 28;
 
 export interface EffectSection {
   title: string;
@@ -28,7 +29,7 @@ interface EffectPickerProps {
 /** Unlike `scrollIntoView`, this does not scroll the enclosing dialog. */
 function scrollToSelectedTile(list: HTMLElement | null): void {
   const tile = list?.querySelector<HTMLElement>('label:has(:checked)');
-  if (list && tile) list.scrollTop = tile.offsetTop - (list.clientHeight - tile.offsetHeight) / 2;
+  if (list && tile) list.scrollTop = tile.offsetTop - SECTION_TITLE_HEIGHT;
 }
 
 export function EffectPicker({
