@@ -42,7 +42,10 @@ export interface NetworkState {
   status: 'loading' | 'ready' | 'failed' | 'removed';
   /** Non-null while the whole network is being downloaded. */
   progress: LoadProgress | null;
-  /** The server's records with the queued edits applied. Non-null from the first `ready` on. */
+  /**
+   * The server's records with the queued edits applied. Non-null from the first `ready` on. The
+   * network's `revision` and `updatedAt` advance only with another of its fields.
+   */
   records: NetworkRecords | null;
   /**
    * False while `records` lacks its configurations, which load after the other tables, or the

@@ -45,11 +45,13 @@ const CHUNK_SCHEMAS = mapValues(SCHEMAS_BY_TABLE, (_, tableName) => createChunkS
 
 function encodeColumn(records: readonly StoredRecord[], field: string): Column {
   const values: unknown[] = [];
-  const indexesByJson = new Map<string, number>();
+  const indexesByKey = new Map<unknown, number>();
   const indexes = records.map((record) => {
-    const json = JSON.stringify(record[field]);
-    const index = indexesByJson.get(json) ?? values.push(record[field]) - 1;
-    indexesByJson.set(json, index);
+    const value = record[field];
+    // No field mixes objects with strings, so an object's JSON cannot collide with another value.
+    const key = value && typeof value === 'object' ? JSON.stringify(value) : value;
+    const index = indexesByKey.get(key) ?? values.push(value) - 1;
+    indexesByKey.set(key, index);
     return index;
   });
   return values.length === 1 || values.length === records.length ? { values } : { values, indexes };

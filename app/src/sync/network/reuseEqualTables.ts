@@ -1,21 +1,27 @@
-import type { NetworkRecords, RecordTable } from '@eavelight/api';
-import { memoizeByIdentity } from '@eavelight/core';
+import type { Network, NetworkRecords, RecordTable } from '@eavelight/api';
+import { memoizeByIdentities } from '@eavelight/core';
 import { isEqual } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 
 /** Memoized because the cache keeps its own table, so the same pair recurs after every pull. */
-const areTablesEqual = memoizeByIdentity((first: RecordTable<unknown>) =>
-  memoizeByIdentity((second: RecordTable<unknown>) => {
+const areTablesEqual = memoizeByIdentities(
+  (first: RecordTable<unknown>, second: RecordTable<unknown>) => {
     const ids = Object.keys(first);
     return (
       ids.every((id) => first[id] === second[id] || isEqual(first[id], second[id])) &&
       ids.length === Object.keys(second).length
     );
-  }),
+  },
 );
 
 function reuseTable<T>(previous: RecordTable<T>, next: RecordTable<T>): RecordTable<T> {
-  return previous === next || areTablesEqual(previous)(next) ? previous : next;
+  return previous === next || areTablesEqual(previous, next) ? previous : next;
+}
+
+/** Ignores `revision` and `updatedAt`, which every write changes and no screen shows. */
+function reuseNetwork(previous: Network, next: Network): Network {
+  const { revision, updatedAt } = next;
+  return isEqual({ ...previous, revision, updatedAt }, next) ? previous : next;
 }
 
 /**
@@ -24,7 +30,7 @@ function reuseTable<T>(previous: RecordTable<T>, next: RecordTable<T>): RecordTa
  */
 export function reuseEqualTables(previous: NetworkRecords, next: NetworkRecords): NetworkRecords {
   const records: NetworkRecords = {
-    network: isEqual(previous.network, next.network) ? previous.network : next.network,
+    network: reuseNetwork(previous.network, next.network),
     devices: reuseTable(previous.devices, next.devices),
     // The server reformats `acknowledgedAt`, so a confirmed configuration always differs.
     configurations: next.configurations,

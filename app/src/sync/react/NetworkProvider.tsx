@@ -8,7 +8,7 @@ import {
   useState,
 } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { NetworkSync } from '../network/networkSync';
 import type { NetworkState } from '../state';
@@ -66,16 +66,24 @@ export function useNetworkSync(): NetworkSync {
 }
 
 /**
- * Renders again when the result of `selector` changes in a shallow comparison. A whole table is
- * compared by identity, because it may have 32,000 entries.
+ * Returns a function that replaces a selection with the previous one if they are shallowly equal.
+ * Unlike `useShallow`, it compares a memoized list once instead of after every state change, and a
+ * whole table only by identity. Either may have 32,000 entries.
  */
+function createSelectionCache<Selected>(): (selected: Selected, state: NetworkState) => Selected {
+  let last: { input: Selected; output: Selected } | null = null;
+  return (input, { records }) => {
+    if (last && last.input === input) return last.output;
+    const isTable = TABLE_NAMES.some((tableName) => records?.[tableName] === input);
+    last = { input, output: last && !isTable && shallow(last.output, input) ? last.output : input };
+    return last.output;
+  };
+}
+
+/** Renders again when the result of `selector` changes in a shallow comparison. */
 export function useNetworkState<Selected>(selector: (state: NetworkState) => Selected): Selected {
-  const reuseIfEqual = useShallow((selected: Selected) => selected);
-  return useStore(useNetworkSync().store, (state) => {
-    const selected = selector(state);
-    const isTable = TABLE_NAMES.some((tableName) => state.records?.[tableName] === selected);
-    return isTable ? selected : reuseIfEqual(selected);
-  });
+  const [reuseSelection] = useState(createSelectionCache<Selected>);
+  return useStore(useNetworkSync().store, (state) => reuseSelection(selector(state), state));
 }
 
 export function useRecords<Selected>(selector: (records: NetworkRecords) => Selected): Selected {

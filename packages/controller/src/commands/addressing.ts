@@ -6,6 +6,7 @@ import {
   getGroupDevices,
   getTargetDevices,
   groupByMembership,
+  memoizeByIdentities,
   memoizeByIdentity,
 } from '@eavelight/core';
 
@@ -18,6 +19,12 @@ const MAX_EXACT_DEVICE_COUNT = 8;
 export type ControlledKind = 'light' | 'fan';
 
 type DevicePredicate = (device: Device) => boolean;
+
+interface FormerMember {
+  device: Device;
+  /** The subscriptions that it should no longer have. */
+  addresses: number[];
+}
 
 interface MulticastCandidate {
   address: number;
@@ -42,23 +49,16 @@ const getTargetsByGroupAddress = memoizeByIdentity(
     ),
 );
 
-const getFilterCache = memoizeByIdentity((predicate: DevicePredicate) =>
-  memoizeByIdentity((devices: readonly Device[]) => {
-    const matches = devices.filter(predicate);
-    return matches.length === devices.length ? devices : matches;
-  }),
-);
-
 /**
  * Memoized, for a `predicate` that is a constant. If all match, the result is `devices` itself, so
  * values that are cached for either serve both.
  */
-export function filterDevices(
-  devices: readonly Device[],
-  predicate: DevicePredicate,
-): readonly Device[] {
-  return getFilterCache(predicate)(devices);
-}
+export const filterDevices = memoizeByIdentities(
+  (devices: readonly Device[], predicate: DevicePredicate): readonly Device[] => {
+    const matches = devices.filter(predicate);
+    return matches.length === devices.length ? devices : matches;
+  },
+);
 
 export function splitByKind(devices: readonly Device[]): Record<ControlledKind, readonly Device[]> {
   const fans = filterDevices(devices, isFan);
@@ -76,34 +76,28 @@ export function getAddressedDevices(records: NetworkRecords, address: number): r
   return device ? [device] : [];
 }
 
-const getFormerMemberFinder = memoizeByIdentity((deviceTable: NetworkRecords['devices']) =>
-  memoizeByIdentity((groups: NetworkRecords['groups']) => {
-    const tables = { devices: deviceTable, groups };
-    const findFormerMembers = createConfigurationMapper(
-      Object.values(deviceTable),
-      (device, configuration) => {
-        const expectedAddresses = getExpectedGroupAddresses(tables, device.id);
-        const addresses = configuration?.groupAddresses.filter(
-          (address) => !expectedAddresses.includes(address),
-        );
-        return addresses?.length ? { device, addresses } : null;
-      },
-    );
-    return memoizeByIdentity((configurations: NetworkRecords['configurations']) => {
-      const devicesByAddress = new Map<number, Device[]>();
-      for (const { device, addresses } of findFormerMembers(configurations).filter(
-        (member) => member !== null,
-      )) {
-        for (const address of addresses) {
-          const devices = devicesByAddress.get(address) ?? [];
-          devices.push(device);
-          devicesByAddress.set(address, devices);
-        }
-      }
-      return devicesByAddress;
-    });
-  }),
+const getFormerMemberMapper = memoizeByIdentities(
+  (devices: NetworkRecords['devices'], groups: NetworkRecords['groups']) =>
+    createConfigurationMapper(Object.values(devices), (device, configuration) => {
+      const expectedAddresses = getExpectedGroupAddresses({ devices, groups }, device.id);
+      const addresses = configuration?.groupAddresses.filter(
+        (address) => !expectedAddresses.includes(address),
+      );
+      return addresses?.length ? { device, addresses } : null;
+    }),
 );
+
+const indexFormerMembers = memoizeByIdentity((members: readonly (FormerMember | null)[]) => {
+  const devicesByAddress = new Map<number, Device[]>();
+  for (const { device, addresses } of members.filter((member) => member !== null)) {
+    for (const address of addresses) {
+      const devices = devicesByAddress.get(address) ?? [];
+      devices.push(device);
+      devicesByAddress.set(address, devices);
+    }
+  }
+  return devicesByAddress;
+});
 
 /** By group address, the devices that have left the group and still subscribe to it. */
 export function getFormerMembers({
@@ -111,7 +105,7 @@ export function getFormerMembers({
   devices,
   groups,
 }: NetworkRecords): ReadonlyMap<number, readonly Device[]> {
-  return getFormerMemberFinder(devices)(groups)(configurations);
+  return indexFormerMembers(getFormerMemberMapper(devices, groups)(configurations));
 }
 
 /** Addresses whose affected members are all in `devices`: largest first, groups before zones. */

@@ -17,10 +17,11 @@ import {
   getTargetDevices,
   getTargetKey,
   getUngroupedDevices,
+  groupBy,
+  memoizeByIdentities,
   memoizeByIdentity,
 } from '@eavelight/core';
 
-import { groupBy } from '../collections';
 import { type ControlledKind, splitByKind } from './addressing';
 
 export type GetDisplayedState = (deviceId: string) => DisplayedState | undefined;
@@ -78,17 +79,16 @@ export function getSubtargets(records: NetworkRecords, target: CommandTarget): C
   ];
 }
 
-const getSubtargetDevicesCache = memoizeByIdentity((_devices: NetworkRecords['devices']) =>
-  memoizeByIdentity(
-    (_groups: NetworkRecords['groups']) => new Map<string, (readonly Device[])[]>(),
-  ),
+const getSubtargetDevicesCache = memoizeByIdentities(
+  (_devices: NetworkRecords['devices'], _groups: NetworkRecords['groups']) =>
+    new Map<string, (readonly Device[])[]>(),
 );
 
 function getSubtargetDevices(
   records: NetworkRecords,
   target: CommandTarget,
 ): (readonly Device[])[] {
-  const cache = getSubtargetDevicesCache(records.devices)(records.groups);
+  const cache = getSubtargetDevicesCache(records.devices, records.groups);
   const deviceLists =
     cache.get(getTargetKey(target)) ??
     getSubtargets(records, target).map((subtarget) => getTargetDevices(records, subtarget));

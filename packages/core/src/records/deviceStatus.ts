@@ -1,7 +1,7 @@
 import type { Device, DeviceConfiguration, DeviceState, NetworkRecords } from '@eavelight/api';
 
 import { type DeviceSyncStatus, getDeviceSyncStatus } from './deviceSync';
-import { memoizeByIdentity } from './memoize';
+import { memoizeByIdentities } from './memoize';
 
 /** The most important fact about a device: its removal, then its health, then its configuration. */
 export type DeviceStatus = 'removalPending' | DeviceState | Exclude<DeviceSyncStatus, 'applied'>;
@@ -9,10 +9,9 @@ export type DeviceStatus = 'removalPending' | DeviceState | Exclude<DeviceSyncSt
 export type GetDeviceStatus = (device: Device) => DeviceStatus;
 
 /** Valid for one pair of device and group tables, so an acknowledgment invalidates one entry. */
-const getSyncStatusCache = memoizeByIdentity((_devices: NetworkRecords['devices']) =>
-  memoizeByIdentity(
-    (_groups: NetworkRecords['groups']) => new WeakMap<DeviceConfiguration, DeviceSyncStatus>(),
-  ),
+const getSyncStatusCache = memoizeByIdentities(
+  (_devices: NetworkRecords['devices'], _groups: NetworkRecords['groups']) =>
+    new WeakMap<DeviceConfiguration, DeviceSyncStatus>(),
 );
 
 /** `records` is null until the configurations have loaded. */
@@ -20,7 +19,7 @@ export function createDeviceStatusGetter(
   records: Pick<NetworkRecords, 'configurations' | 'devices' | 'groups'> | null,
   getDeviceState: (device: Device) => DeviceState,
 ): GetDeviceStatus {
-  const cache = records && getSyncStatusCache(records.devices)(records.groups);
+  const cache = records && getSyncStatusCache(records.devices, records.groups);
   return (device) => {
     if (device.isRemovalPending) return 'removalPending';
     const state = getDeviceState(device);

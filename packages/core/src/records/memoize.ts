@@ -13,6 +13,28 @@ export function memoizeByIdentity<Key extends object, Value>(
   };
 }
 
+interface CacheNode<Value> {
+  children?: WeakMap<object, CacheNode<Value>>;
+  value?: Value;
+}
+
+/** `memoizeByIdentity` for several arguments. `compute` must not return null or undefined. */
+export function memoizeByIdentities<Keys extends object[], Value>(
+  compute: (...keys: Keys) => Value,
+): (...keys: Keys) => Value {
+  const root: CacheNode<Value> = {};
+  return (...keys) => {
+    let node = root;
+    for (const key of keys) {
+      node.children ??= new WeakMap();
+      const child = node.children.get(key) ?? {};
+      node.children.set(key, child);
+      node = child;
+    }
+    return (node.value ??= compute(...keys));
+  };
+}
+
 /**
  * Caches `compute` by its primitive argument. `compute` must not return undefined. The cache is
  * emptied when it would exceed `maxEntryCount`.

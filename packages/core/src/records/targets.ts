@@ -1,7 +1,7 @@
 import type { Capability, CommandTarget, Device, Group, NetworkRecords } from '@eavelight/api';
 
 import { groupBy } from './groupBy';
-import { memoizeByIdentity, memoizeByKey } from './memoize';
+import { memoizeByIdentities, memoizeByIdentity } from './memoize';
 import { sortByName } from './names';
 
 type DeviceTable = NetworkRecords['devices'];
@@ -53,25 +53,21 @@ const getNetworkDevices = memoizeByIdentity((devices: DeviceTable) =>
   getActiveDevices(devices, Object.keys(devices)),
 );
 
-const getMemberDevices = memoizeByIdentity((devices: DeviceTable) =>
-  memoizeByIdentity((group: Group) => getActiveDevices(devices, group.deviceIds)),
+const getMemberDevices = memoizeByIdentities((devices: DeviceTable, group: Group) =>
+  getActiveDevices(devices, group.deviceIds),
 );
 
-const getZoneDevices = memoizeByIdentity((devices: DeviceTable) =>
-  memoizeByIdentity((groups: GroupTable) =>
-    memoizeByIdentity((zone: Group) => {
-      const zoneDevices = new Set<Device>();
-      for (const group of getMemberGroups({ groups }, zone)) {
-        for (const device of getMemberDevices(devices)(group)) zoneDevices.add(device);
-      }
-      return [...zoneDevices];
-    }),
-  ),
+const getZoneDevices = memoizeByIdentities(
+  (devices: DeviceTable, groups: GroupTable, zone: Group) => {
+    const zoneDevices = new Set<Device>();
+    for (const group of getMemberGroups({ groups }, zone)) {
+      for (const device of getMemberDevices(devices, group)) zoneDevices.add(device);
+    }
+    return [...zoneDevices];
+  },
 );
 
-const getSingleDevice = memoizeByIdentity((devices: DeviceTable) =>
-  memoizeByKey((deviceId: string) => getActiveDevices(devices, [deviceId])),
-);
+const getSingletonList = memoizeByIdentity((device: Device) => [device]);
 
 /**
  * The devices of `target` in order, without those being removed. The result keeps its identity at
@@ -82,12 +78,15 @@ export function getTargetDevices(
   target: CommandTarget,
 ): readonly Device[] {
   if (target.kind === 'network') return getNetworkDevices(devices);
-  if (target.kind === 'device') return getSingleDevice(devices)(target.id);
+  if (target.kind === 'device') {
+    const device = devices[target.id];
+    return device?.isRemovalPending === false ? getSingletonList(device) : NO_DEVICES;
+  }
   const group = groups[target.id];
   if (!group) return NO_DEVICES;
   return group.kind === 'zone'
-    ? getZoneDevices(devices)(groups)(group)
-    : getMemberDevices(devices)(group);
+    ? getZoneDevices(devices, groups, group)
+    : getMemberDevices(devices, group);
 }
 
 export function getGroupDevices(records: MembershipRecords, groupId: string): readonly Device[] {
@@ -150,11 +149,11 @@ export function getGroupMemberships(
   return getMembershipsByGroupId(groups).get(groupId) ?? [];
 }
 
-const getMembershipPartitions = memoizeByIdentity((groups: GroupTable) =>
-  memoizeByIdentity((devices: readonly Device[]) => {
+const getMembershipPartitions = memoizeByIdentities(
+  (groups: GroupTable, devices: readonly Device[]) => {
     const memberships = getMembershipsByDeviceId(groups);
     return groupBy(devices, ({ id }) => memberships.get(id) ?? NO_GROUPS);
-  }),
+  },
 );
 
 /** The result keeps its identity while `devices` and the group table keep theirs. */
@@ -162,7 +161,7 @@ export function groupByMembership(
   { groups }: GroupRecords,
   devices: readonly Device[],
 ): ReadonlyMap<Membership, readonly Device[]> {
-  return getMembershipPartitions(groups)(devices);
+  return getMembershipPartitions(groups, devices);
 }
 
 export function getUngroupedDevices(records: MembershipRecords): readonly Device[] {

@@ -1,6 +1,11 @@
 import type { Device, DeviceConfiguration, NetworkRecords } from '@eavelight/api';
 
-import { createConfigurationMapper, getTargetDevices, memoizeByIdentity } from '../records';
+import {
+  createConfigurationMapper,
+  getTargetDevices,
+  memoizeByIdentities,
+  memoizeByIdentity,
+} from '../records';
 import { getSchedulePlan, type SchedulePlan, type ScheduleSet } from './plan';
 
 export const MAX_SCHEDULE_ATTEMPT_COUNT = 3;
@@ -39,24 +44,22 @@ function matchesProfile(
   );
 }
 
-const getProfileMapper = memoizeByIdentity((plan: SchedulePlan) =>
-  memoizeByIdentity((devices: readonly Device[]) => {
-    const getProfiles = memoizeByIdentity((_set: ScheduleSet): ScheduleProfile[] => []);
-    return createConfigurationMapper(devices, (device, configuration) => {
-      const set = plan.getDeviceSet(device.id);
-      const profiles = getProfiles(set);
-      let profile = profiles.find((candidate) => matchesProfile(candidate, device, configuration));
-      if (!profile) {
-        profile = { set, scheduleSupport: device.scheduleSupport, configuration };
-        profiles.push(profile);
-      }
-      return profile;
-    });
-  }),
-);
+const getProfileMapper = memoizeByIdentities((plan: SchedulePlan, devices: readonly Device[]) => {
+  const getProfiles = memoizeByIdentity((_set: ScheduleSet): ScheduleProfile[] => []);
+  return createConfigurationMapper(devices, (device, configuration) => {
+    const set = plan.getDeviceSet(device.id);
+    const profiles = getProfiles(set);
+    let profile = profiles.find((candidate) => matchesProfile(candidate, device, configuration));
+    if (!profile) {
+      profile = { set, scheduleSupport: device.scheduleSupport, configuration };
+      profiles.push(profile);
+    }
+    return profile;
+  });
+});
 
-const groupByProfile = memoizeByIdentity((devices: readonly Device[]) =>
-  memoizeByIdentity((profiles: readonly ScheduleProfile[]) => {
+const groupByProfile = memoizeByIdentities(
+  (devices: readonly Device[], profiles: readonly ScheduleProfile[]) => {
     const batches = new Map<ScheduleProfile, DeviceBatch>();
     devices.forEach((device, index) => {
       const profile = profiles[index] as ScheduleProfile;
@@ -65,7 +68,7 @@ const groupByProfile = memoizeByIdentity((devices: readonly Device[]) =>
       else batches.set(profile, { ...profile, device, deviceIds: [device.id] });
     });
     return [...batches.values()];
-  }),
+  },
 );
 
 /**
@@ -74,6 +77,6 @@ const groupByProfile = memoizeByIdentity((devices: readonly Device[]) =>
  */
 export function getDeviceBatches(records: NetworkRecords): readonly DeviceBatch[] {
   const devices = getTargetDevices(records, { kind: 'network' });
-  const profiles = getProfileMapper(getSchedulePlan(records))(devices)(records.configurations);
-  return groupByProfile(devices)(profiles);
+  const profiles = getProfileMapper(getSchedulePlan(records), devices)(records.configurations);
+  return groupByProfile(devices, profiles);
 }
