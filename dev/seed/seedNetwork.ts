@@ -1,6 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { AddressKind, ApiClient, DeviceState, LightStateChange } from '@eavelight/api';
+import type {
+  AddressKind,
+  ApiClient,
+  DeviceState,
+  GroupCreate,
+  LightStateChange,
+} from '@eavelight/api';
 import { createPreloadedScenes } from '@eavelight/core';
 import { chunk } from 'es-toolkit';
 
@@ -11,6 +17,7 @@ import { buildInitialState, convertToSimulatedLight } from './initialStates';
 
 // Keeps each request well inside the client's timeout on a slow machine.
 const DEVICES_PER_REQUEST = 1_000;
+const GROUPS_PER_REQUEST = 250;
 
 export const DENVER = { latitude: 39.7392, longitude: -104.9903, timezone: 'America/Denver' };
 
@@ -127,6 +134,7 @@ export async function seedNetwork(
     return group;
   };
 
+  const groupCreations: GroupCreate[] = [];
   for (const groupName of [...Object.keys(groups), ...Object.keys(zones)]) {
     const group = {
       id: randomUUID(),
@@ -135,7 +143,7 @@ export async function seedNetwork(
       deviceUuids: [],
     };
     seededGroups.set(groupName, group);
-    await api.createGroup(networkId, {
+    groupCreations.push({
       id: group.id,
       name: groupName,
       kind: groupName in zones ? 'zone' : 'group',
@@ -144,6 +152,9 @@ export async function seedNetwork(
       groupIds: (zones[groupName] ?? []).map((memberName) => getGroup(memberName).id),
       scenes: createPreloadedScenes(randomUUID),
     });
+  }
+  for (const newGroups of chunk(groupCreations, GROUPS_PER_REQUEST)) {
+    await api.bulkEditDevices(networkId, { newGroups, devices: [] });
   }
 
   const devices: PlannedDevice[] = [];
