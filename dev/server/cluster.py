@@ -12,7 +12,7 @@ from pathlib import Path
 
 from eavelight.settings import SERVER_DIRECTORY
 from mail_sink import LOOPBACK_ADDRESS
-from polling import wait_until
+from polling import TIMEOUT_SECONDS, wait_until
 
 
 class ManagedProcess:
@@ -94,7 +94,7 @@ class Cluster:
             return ManagedProcess(list(command), environment, log_path, ready_text)
 
         redis = ["redis-server", "--bind", LOOPBACK_ADDRESS, "--dir", str(output_directory)]
-        gunicorn = [sys.executable, "-m", "gunicorn"]
+        gunicorn = [sys.executable, "-m", "gunicorn", f"--timeout={TIMEOUT_SECONDS}"]
         celery = [sys.executable, "-m", "celery", "--app=eavelight.worker"]
         worker = [*celery, "worker", "--loglevel=INFO", "--concurrency=1"]
         beat = [*celery, "beat", "--loglevel=INFO", f"--schedule={output_directory / 'beat'}"]

@@ -40,7 +40,7 @@ class LiveSocket:
         return {"errorCode": None, "summary": "Done"}
 
     def send_heartbeat(self):
-        return self.client.call("heartbeat", {"isMeshConnected": True})
+        return self.client.call("heartbeat", {"isMeshConnected": True}, timeout=TIMEOUT_SECONDS)
 
     def get_command_sequences(self):
         return [command["sequence"] for command in self.events["command"]]

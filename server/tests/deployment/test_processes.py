@@ -57,6 +57,9 @@ def test_relay_recovers_from_a_restart_of_the_requests_process(cluster, network,
     with cluster.servers[0].simulate_outage():
         assert gateway_socket.send_heartbeat()
 
+    network.account.get("/health")  # Waits for the worker to boot, which can outlast a heartbeat.
+    gateway_socket.send_heartbeat()
+
     assert network.post("/commands", build_command_request()) == {"summary": "Done"}
 
 
