@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKeyConstraint
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, select
 from sqlalchemy.orm import Mapped
 
+from eavelight.devices.models import DeviceRow
 from eavelight.sync.models import SyncedRow, build_feed_index
 
 
@@ -29,3 +30,11 @@ class ConfigurationRow(SyncedRow):
     schedule_valid_until: Mapped[datetime | None]
     schedule_failure_count: Mapped[int]
     schedule_table: Mapped[str | None]
+
+
+# A primary key lookup for each row. A join is quadratic when PostgreSQL underestimates a network.
+HAS_ACTIVE_DEVICE = (
+    select(~DeviceRow.is_removal_pending)
+    .where(DeviceRow.network_id == ConfigurationRow.network_id, DeviceRow.id == ConfigurationRow.id)
+    .scalar_subquery()
+)

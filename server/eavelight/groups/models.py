@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped
 
 from eavelight.groups.schemas import GroupKind
-from eavelight.sync.models import SyncedRow, build_feed_index
+from eavelight.sync.models import SyncedRow, build_feed_index, build_unique_index
 
 
 class GroupRow(SyncedRow):
@@ -15,8 +15,8 @@ class GroupRow(SyncedRow):
         CheckConstraint(f"mesh_group_address BETWEEN {0xC001} AND {0xFEFF}", name="address_range"),
         CheckConstraint("kind = 'group' OR device_ids = '{}'", name="zone_has_no_devices"),
         CheckConstraint("kind = 'zone' OR group_ids = '{}'", name="group_has_no_groups"),
-        UniqueConstraint("mesh_group_address", "network_id"),
-        UniqueConstraint("name", "network_id"),
+        build_unique_index("mesh_group_address"),
+        build_unique_index("name"),
     )
 
     name: Mapped[str]

@@ -5,10 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from eavelight.configurations.models import ConfigurationRow
+from eavelight.configurations.models import HAS_ACTIVE_DEVICE, ConfigurationRow
 from eavelight.database.bulk import is_any_of
 from eavelight.database.session import db
-from eavelight.devices.models import DeviceRow
 from eavelight.keys.models import KeyRefreshRow
 from eavelight.keys.service import increment_key_version, store_network_keys
 from eavelight.networks.models import NetworkRow
@@ -63,15 +62,11 @@ def finish_key_refresh(network: NetworkRow, refresh: KeyRefreshRow) -> None:
 
 
 def has_pending_device(network: NetworkRow, refresh: KeyRefreshRow) -> bool:
-    pending_devices = (
-        select(ConfigurationRow.id)
-        .join(DeviceRow)
-        .where(
-            ConfigurationRow.network_id == network.id,
-            build_pending_condition(network.key_generation, refresh.phase),
-            ~is_any_of(ConfigurationRow.id, refresh.skipped_device_ids),
-            ~DeviceRow.is_removal_pending,
-        )
+    pending_devices = select(ConfigurationRow.id).where(
+        ConfigurationRow.network_id == network.id,
+        build_pending_condition(network.key_generation, refresh.phase),
+        ~is_any_of(ConfigurationRow.id, refresh.skipped_device_ids),
+        HAS_ACTIVE_DEVICE,
     )
     return db.session.scalars(select(pending_devices.exists())).one()
 

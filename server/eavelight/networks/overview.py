@@ -3,7 +3,7 @@
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from eavelight.access.permissions import NetworkAccess
-from eavelight.configurations.models import ConfigurationRow
+from eavelight.configurations.models import HAS_ACTIVE_DEVICE, ConfigurationRow
 from eavelight.database.bulk import is_any_of
 from eavelight.database.session import db
 from eavelight.devices.models import DeviceRow
@@ -40,8 +40,7 @@ def build_overviews(accesses: list[NetworkAccess]) -> list[NetworkOverview]:
         ),
         "schedule_valid_until": (
             select(func.min(ConfigurationRow.schedule_valid_until))
-            .join(DeviceRow)
-            .where(DeviceRow.network_id == NetworkRow.id, ~DeviceRow.is_removal_pending)
+            .where(ConfigurationRow.network_id == NetworkRow.id, HAS_ACTIVE_DEVICE)
             .scalar_subquery()
         ),
     }

@@ -5,7 +5,7 @@ from typing import Any
 
 from sqlalchemy import Select, Subquery, exists, func, select
 
-from eavelight.configurations.models import ConfigurationRow
+from eavelight.configurations.models import HAS_ACTIVE_DEVICE, ConfigurationRow
 from eavelight.devices.models import DeviceRow
 from eavelight.devices.schemas import DeviceState
 from eavelight.gateways.models import HEARTBEAT_TIMEOUT, GatewayRow
@@ -48,10 +48,9 @@ def select_schedule_expiries() -> Select[Any, Any]:
     )
     return (
         select(network_id, func.min(ConfigurationRow.schedule_valid_until).label("subject"))
-        .join(DeviceRow)
         .where(
             ConfigurationRow.schedule_valid_until < func.now() + EXPIRY_REMINDER_PERIOD,
-            ~DeviceRow.is_removal_pending,
+            HAS_ACTIVE_DEVICE,
             has_enabled_schedule,
             ~has_active_gateway,
         )

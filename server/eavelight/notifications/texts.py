@@ -8,7 +8,7 @@ from sqlalchemy import select
 from eavelight.database.session import db
 from eavelight.devices.models import DeviceRow
 from eavelight.networks.models import NetworkRow
-from eavelight.notifications.conditions import select_subjects
+from eavelight.notifications.conditions import QUERY_BUILDERS_BY_KIND, select_subjects
 from eavelight.notifications.schemas import NotificationKind
 from eavelight.schedules.models import ScheduleRow
 
@@ -59,10 +59,8 @@ def describe_schedule_expiry(network: NetworkRow) -> NotificationText:
 def load_subject_names(
     network: NetworkRow, kind: NotificationKind, model: type[DeviceRow | ScheduleRow]
 ) -> list[str]:
-    subjects = select_subjects(kind)
-    subject_ids = select(subjects.c.subject).where(subjects.c.network_id == network.id)
-    statement = select(model.name).where(model.network_id == network.id, model.id.in_(subject_ids))
-    return list(db.session.scalars(statement.order_by(model.name)))
+    subjects = QUERY_BUILDERS_BY_KIND[kind]().where(model.network_id == network.id)
+    return list(db.session.scalars(subjects.with_only_columns(model.name).order_by(model.name)))
 
 
 def format_names(names: list[str]) -> str:

@@ -17,7 +17,7 @@ class SceneRow(SyncedRow):
         ),
         # Together these limit a group's scenes. Deferrable lets one statement swap two orders.
         CheckConstraint(f'"order" BETWEEN 1 AND {MAX_SCENES_PER_GROUP}', name="order_range"),
-        UniqueConstraint("group_id", "network_id", "order", deferrable=True),
+        UniqueConstraint("network_id", "group_id", "order", deferrable=True),
     )
 
     group_id: Mapped[UUID]

@@ -27,6 +27,13 @@ def build_feed_index() -> Index:
     return Index(None, "network_id", "revision", "id", postgresql_where=FEED_INDEX_PREDICATE)
 
 
+def build_unique_index(column_name: str) -> Index:
+    """Make a column unique in its network. The predicate hides it from foreign key checks."""
+    return Index(
+        None, column_name, "network_id", unique=True, postgresql_where=FEED_INDEX_PREDICATE
+    )
+
+
 class TombstoneRow(SyncedRow):
     __tablename__ = "tombstones"
     __table_args__ = (build_feed_index(),)

@@ -313,10 +313,20 @@ def upgrade() -> None:
             ["network_id"], ["networks.id"], name=op.f("fk_groups_network_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("network_id", "id", name=op.f("pk_groups")),
-        sa.UniqueConstraint(
-            "mesh_group_address", "network_id", name=op.f("uq_groups_mesh_group_address_network_id")
-        ),
-        sa.UniqueConstraint("name", "network_id", name=op.f("uq_groups_name_network_id")),
+    )
+    op.create_index(
+        op.f("ix_groups_mesh_group_address_network_id"),
+        "groups",
+        ["mesh_group_address", "network_id"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
+    )
+    op.create_index(
+        op.f("ix_groups_name_network_id"),
+        "groups",
+        ["name", "network_id"],
+        unique=True,
+        postgresql_where=sa.text("revision > 0"),
     )
     op.create_index(
         op.f("ix_groups_network_id_revision_id"),
@@ -763,11 +773,11 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("network_id", "id", name=op.f("pk_scenes")),
         sa.UniqueConstraint(
-            "group_id",
             "network_id",
+            "group_id",
             "order",
             deferrable=True,
-            name=op.f("uq_scenes_group_id_network_id_order"),
+            name=op.f("uq_scenes_network_id_group_id_order"),
         ),
     )
     op.create_index(
