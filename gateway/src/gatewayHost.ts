@@ -52,7 +52,7 @@ export function createGatewayHost(store: StateStore, sync: ServerSync): Controll
     getKeys: () => store.state.replica?.keys ?? null,
     getLease: () => store.state.lease,
     isOnline: () => sync.isOnline,
-    subscribe: (listener) => changes.subscribe(listener),
+    subscribe: changes.subscribe,
     async pullChanges() {
       if (!(await sync.synchronize())) throw new Error('The pull failed.');
     },

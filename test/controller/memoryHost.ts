@@ -40,7 +40,7 @@ export function createMemoryHost(backend: MemoryBackend, installation: Installat
     getKeys: () => (installation.hasDeviceKeys ? backend.keys : removeDeviceKeys(backend.keys)),
     getLease: () => installation.lease,
     isOnline: () => installation.isOnline,
-    subscribe: (listener) => backend.changes.subscribe(listener),
+    subscribe: backend.changes.subscribe,
     pullChanges: () => Promise.resolve(),
     requestLease: ({ ivIndex, isRenewal }) =>
       runWrite(() => {

@@ -34,7 +34,7 @@ export type GetDeviceState = (device: Pick<Device, 'id' | 'state'>) => DeviceSta
  */
 export class TargetStatus {
   private readonly changes = new Emitter<void>();
-  readonly subscribe = this.changes.subscribe.bind(this.changes);
+  readonly subscribe = this.changes.subscribe;
   /** A new function whenever the health of a device changes. */
   getDeviceState = this.createDeviceStateGetter();
   private derivedStates = new WeakMap<readonly Device[], LightState>();

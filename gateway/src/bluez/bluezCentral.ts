@@ -34,7 +34,7 @@ interface Scan {
 
 export class BluezCentral implements BleCentral {
   private readonly stateChanges = new Emitter<BluetoothState>();
-  readonly subscribeToState = this.stateChanges.subscribe.bind(this.stateChanges);
+  readonly subscribeToState = this.stateChanges.subscribe;
   private readonly peripherals = new Map<string, Peripheral>();
   /** Many adapters abort a connection attempt that overlaps discovery or another attempt. */
   private readonly operations = new SerialQueue();

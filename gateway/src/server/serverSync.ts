@@ -32,9 +32,7 @@ export class ServerSync {
   /** Whether the last exchange succeeded. */
   isOnline = false;
   private readonly reachabilityChanges = new Emitter<void>();
-  readonly subscribeToReachability = this.reachabilityChanges.subscribe.bind(
-    this.reachabilityChanges,
-  );
+  readonly subscribeToReachability = this.reachabilityChanges.subscribe;
   private readonly task = new RetryingTask(() => this.attemptExchange());
   private readonly refetchTimer = setInterval(() => void this.synchronize(), REFETCH_INTERVAL_MS);
   private announcedRevision = 0;

@@ -34,7 +34,7 @@ export const MAX_JOURNAL_LENGTH = 2_000_000;
  */
 export class StateStore {
   private readonly changes = new Emitter<StateChange>();
-  readonly subscribe = this.changes.subscribe.bind(this.changes);
+  readonly subscribe = this.changes.subscribe;
   private readonly writes = new SerialQueue();
   private readonly snapshotPath: string;
   private readonly journalPath: string;

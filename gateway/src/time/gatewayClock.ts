@@ -34,6 +34,6 @@ export function createUptimeClock(options: UptimeClockOptions): GatewayClock {
       onBootTime(bootTime);
       adjustments.emit();
     },
-    subscribeToAdjustments: (listener) => adjustments.subscribe(listener),
+    subscribeToAdjustments: adjustments.subscribe,
   };
 }

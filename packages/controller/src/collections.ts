@@ -1,7 +1,5 @@
 import { memoizeByIdentity } from '@eavelight/core';
 
-export { groupBy } from '@eavelight/core';
-
 export function getIds(records: readonly { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }

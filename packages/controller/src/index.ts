@@ -1,5 +1,5 @@
 export { getBackoffMs, waitWithTimeout, waitUntil } from './async';
-export { getIds, groupBy } from './collections';
+export { getIds } from './collections';
 export { type ControlledKind, splitByKind } from './commands/addressing';
 export { CommandError } from './commands/commandError';
 export { BLINK_SECONDS } from './commands/commandExecutor';

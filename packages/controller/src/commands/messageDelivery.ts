@@ -72,11 +72,7 @@ export class MessageDelivery {
   async waitForAcknowledgment(devices: readonly Device[]): Promise<boolean> {
     const isPending = (): boolean =>
       devices.length > 0 && devices.every(({ id }) => this.retriesByDeviceId.has(id));
-    await waitUntil(
-      (listener) => this.retryCompletions.subscribe(listener),
-      () => !isPending(),
-      {},
-    );
+    await waitUntil(this.retryCompletions.subscribe, () => !isPending(), {});
     return this.options.link.isConnected();
   }
 
@@ -160,7 +156,7 @@ export class MessageDelivery {
       await multicast;
       for (let retryCount = 0; ; retryCount++) {
         const isConfirmed = await waitUntil(
-          (listener) => link.subscribeToMessages(listener),
+          link.subscribeToMessages,
           () => pendingMessages.length === 0,
           { timeoutMs: ACKNOWLEDGMENT_TIMEOUT_MS, signal },
         );

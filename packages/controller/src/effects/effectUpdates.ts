@@ -1,6 +1,5 @@
-import { getTargetDevices } from '@eavelight/core';
+import { getTargetDevices, groupBy } from '@eavelight/core';
 
-import { groupBy } from '../collections';
 import type { ControllerContext } from '../context';
 import { getEffectChecksum } from '../vendor';
 

@@ -1,4 +1,6 @@
-import { deleteAll, groupBy } from '../collections';
+import { groupBy } from '@eavelight/core';
+
+import { deleteAll } from '../collections';
 import type { ControllerContext } from '../context';
 
 /** Longer than the interval of a drag, so that a resent value does not cross the next one. */

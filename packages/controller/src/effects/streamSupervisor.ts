@@ -1,13 +1,14 @@
 import type { LightState, NetworkRecords, Device } from '@eavelight/api';
 import {
+  type DisplayedState,
   findEffect,
   getTargetDevices,
+  groupBy,
   isLightStateAnimated,
   PREVIEW_EFFECT_ID,
-  type DisplayedState,
 } from '@eavelight/core';
 
-import { deleteAll, getIds, groupBy } from '../collections';
+import { deleteAll, getIds } from '../collections';
 import type { ControllerContext, ControllerKind } from '../context';
 import type { StreamSettings } from './keyframeStream';
 import type { StreamRegistry } from './streamRegistry';

@@ -36,8 +36,8 @@ export interface ProxyConnectionOptions {
 export class ProxyConnection implements MeshLink {
   private readonly connectionChanges = new Emitter<boolean>();
   private readonly messages = new Emitter<AccessMessage>();
-  readonly subscribeToConnection = this.connectionChanges.subscribe.bind(this.connectionChanges);
-  readonly subscribeToMessages = this.messages.subscribe.bind(this.messages);
+  readonly subscribeToConnection = this.connectionChanges.subscribe;
+  readonly subscribeToMessages = this.messages.subscribe;
   private readonly selector: ProxySelector;
   private client: ProxyClient | null = null;
   private abortController: AbortController | null = null;

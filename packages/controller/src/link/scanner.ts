@@ -35,7 +35,7 @@ export class Scanner {
   readonly staleGattPeripheralIds = new Set<string>();
   private readonly results = new Emitter<ScanResult>();
   /** Receives results without keeping the scan running. */
-  readonly subscribePassively = this.results.subscribe.bind(this.results);
+  readonly subscribePassively = this.results.subscribe;
   private readonly unsubscribeFromState: () => void;
   private subscriberCount = 0;
   private startTimes: number[] = [];

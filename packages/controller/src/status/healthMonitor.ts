@@ -33,7 +33,7 @@ export interface HealthMonitorOptions {
 export class HealthMonitor {
   private readonly recoveries = new Emitter<string>();
   /** Reports the ID of a device that replies after being offline. */
-  readonly subscribeToRecoveries = this.recoveries.subscribe.bind(this.recoveries);
+  readonly subscribeToRecoveries = this.recoveries.subscribe;
   private readonly lastPollTimes = new Map<string, number>();
   private readonly subscriptions: (() => void)[];
   private suspendedUntil = -Infinity;

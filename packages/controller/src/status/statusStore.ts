@@ -4,10 +4,9 @@ import {
   type Clock,
   DEFAULT_LIGHT_STATE,
   type DisplayedState,
+  groupBy,
 } from '@eavelight/core';
 import { Emitter } from '@eavelight/mesh';
-
-import { groupBy } from '../collections';
 
 /** Another controller's clock may be this far ahead before its `changedAt` counts as wrong. */
 const MAX_CLOCK_SKEW_MS = 60_000;
@@ -32,7 +31,7 @@ export class StatusStore {
   private readonly displayedStates = new Map<string, DisplayedState>();
   private readonly health = new Map<string, ObservedHealth>();
   private readonly changes = new Emitter<StatusChange>();
-  readonly subscribe = this.changes.subscribe.bind(this.changes);
+  readonly subscribe = this.changes.subscribe;
 
   constructor(private readonly clock: Clock) {}
 

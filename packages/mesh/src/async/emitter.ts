@@ -2,12 +2,12 @@ export class Emitter<Event> {
   private readonly listeners = new Set<(event: Event) => void>();
 
   /** Returns the unsubscribe function. */
-  subscribe(listener: (event: Event) => void): () => void {
+  readonly subscribe = (listener: (event: Event) => void): (() => void) => {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);
     };
-  }
+  };
 
   emit(event: Event): void {
     for (const listener of [...this.listeners]) listener(event);

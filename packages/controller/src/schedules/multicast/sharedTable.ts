@@ -1,7 +1,6 @@
 import type { Device } from '@eavelight/api';
-import { computeDigest, memoizeByIdentity } from '@eavelight/core';
+import { computeDigest, groupBy, memoizeByIdentity } from '@eavelight/core';
 
-import { groupBy } from '../../collections';
 import { partitionByOutput } from '../../commands/planStateChange';
 import type { ControllerContext } from '../../context';
 import type { DeviceTable } from '../tables/deviceTable';

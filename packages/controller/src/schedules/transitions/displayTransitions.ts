@@ -1,11 +1,11 @@
 import {
   getDeviceBatches,
   getSchedulePlan,
+  groupBy,
   isScheduleActive,
   type ScheduleSet,
 } from '@eavelight/core';
 
-import { groupBy } from '../../collections';
 import type { ControllerContext } from '../../context';
 import { getRunningSet, getScheduledState, type ScheduledState } from './scheduledState';
 

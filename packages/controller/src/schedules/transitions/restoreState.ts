@@ -3,11 +3,11 @@ import {
   DEFAULT_LIGHT_STATE,
   getSchedulePlan,
   getTargetDevices,
+  groupBy,
   memoizeByIdentity,
   type ScheduleSet,
 } from '@eavelight/core';
 
-import { groupBy } from '../../collections';
 import type { ControllerContext } from '../../context';
 import { MINUTE_MS } from '../timers';
 import { displayLastTransition } from './displayTransitions';

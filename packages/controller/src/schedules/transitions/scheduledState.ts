@@ -3,13 +3,12 @@ import {
   getScheduleIdPrefix,
   getSchedulePlan,
   getTargetDevices,
+  groupBy,
   hasFingerprintMarker,
   memoizeByIdentity,
   type SchedulePlan,
   type ScheduleSet,
 } from '@eavelight/core';
-
-import { groupBy } from '../../collections';
 
 export interface ScheduledState {
   state: LightState;

@@ -1,7 +1,6 @@
 import type { Device, LightState } from '@eavelight/api';
-import { areLightStatesEqual } from '@eavelight/core';
+import { areLightStatesEqual, groupBy } from '@eavelight/core';
 
-import { groupBy } from '../../collections';
 import type { ControllerContext } from '../../context';
 import type { StatusChange } from '../../status/statusStore';
 import { applyScheduledState, getDisplayedOffState } from './restoreState';
