@@ -1,12 +1,12 @@
 import type { Schedule, ScheduleUpdate, ScheduleWrite } from '@eavelight/api';
-import { LIMITS } from '@eavelight/core';
+import { getRetainedSchedules, LIMITS } from '@eavelight/core';
 import { useTranslation } from 'react-i18next';
 
 import { confirmAction, showToast } from '../../components';
 import { useNetworkSync, useRecords } from '../../sync';
 
 interface ScheduleEdits {
-  /** Resolves with false if the network has no room for `schedules`. */
+  /** Resolves with false if `schedules` would exceed the network's limit. */
   createSchedules: (schedules: ScheduleWrite[]) => Promise<boolean>;
   updateSchedule: (scheduleId: string, changes: ScheduleUpdate) => Promise<void>;
   /** Resolves with false if the user cancels. */
@@ -16,7 +16,7 @@ interface ScheduleEdits {
 export function useScheduleEdits(): ScheduleEdits {
   const { t } = useTranslation('schedules');
   const networkSync = useNetworkSync();
-  const scheduleCount = useRecords(({ schedules }) => Object.keys(schedules).length);
+  const scheduleCount = useRecords((records) => getRetainedSchedules(records).length);
   return {
     async createSchedules(schedules) {
       if (scheduleCount + schedules.length > LIMITS.scheduleCount) {

@@ -56,7 +56,8 @@ export function getAppearanceKey({
   ].join();
 }
 
-function getRetainedSchedules({ schedules }: Pick<NetworkRecords, 'schedules'>): Schedule[] {
+/** Omits the deleted schedules that await removal from the lights. They count toward no limit. */
+export function getRetainedSchedules({ schedules }: Pick<NetworkRecords, 'schedules'>): Schedule[] {
   return Object.values(schedules).filter(({ isRemovalPending }) => !isRemovalPending);
 }
 

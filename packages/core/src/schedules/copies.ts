@@ -10,7 +10,7 @@ import { difference, sortBy } from 'es-toolkit';
 import { planEffectCopy } from '../effects';
 import { hasCoordinates } from '../location';
 import { LIMITS } from '../records';
-import { resolveAction } from './actions';
+import { getRetainedSchedules, resolveAction } from './actions';
 import type { ShortcutOptions } from './builders';
 import { usesSun } from './evaluator';
 import { getEditableFields, getScheduleUpdate } from './form';
@@ -37,10 +37,8 @@ function getCopyError(
   copies: readonly ScheduleWrite[],
 ): ScheduleCopyPlan['error'] {
   if (copies.some(usesSun) && !hasCoordinates(destination.network)) return 'needsLocation';
-  const retainedSchedules = Object.values(destination.schedules).filter(
-    ({ isRemovalPending }) => !isRemovalPending,
-  );
-  return retainedSchedules.length + copies.length > LIMITS.scheduleCount ? 'scheduleLimit' : null;
+  const scheduleCount = getRetainedSchedules(destination).length + copies.length;
+  return scheduleCount > LIMITS.scheduleCount ? 'scheduleLimit' : null;
 }
 
 /**

@@ -15,3 +15,11 @@ it('sorts daily schedules first, then the current season, then by the next date'
     schedules,
   );
 });
+
+it('sorts February 29 by its run on February 28 of a common year', () => {
+  const schedules = ['02-29', '03-01'].map((dateFrom) =>
+    buildSchedule({ repeat: 'yearly', dateFrom }),
+  );
+
+  expect(sortByUpcomingDate(schedules, createEpochDay(2027, 1, 15))).toEqual(schedules);
+});

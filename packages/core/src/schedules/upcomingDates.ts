@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit';
 import { getNextHolidayDay } from '../holidays';
 import type { EpochDay } from '../location';
 import { sortByName } from '../records';
-import { formatMonthDay, isInSeason } from './evaluator/timing';
+import { formatMonthDay, isInSeason, isYearlyDate } from './evaluator';
 
 /** Sunday to Saturday, as the weekday indexes of `Schedule.weekdays`. */
 export const WEEKDAY_DISPLAY_ORDER = [6, 0, 1, 2, 3, 4, 5];
@@ -17,11 +17,15 @@ export interface DayRange {
   lastDay: EpochDay;
 }
 
+function findNextDay(today: EpochDay, isMatch: (day: EpochDay) => boolean): EpochDay {
+  let day = today;
+  while (!isMatch(day) && day < today + MAX_MONTH_DAY_INTERVAL) day++;
+  return day;
+}
+
 /** The first date from `today` whose "MM-DD" is `monthDay`. */
 export function getNextMonthDay(monthDay: string, today: EpochDay): EpochDay {
-  let day = today;
-  while (formatMonthDay(day) !== monthDay && day < today + MAX_MONTH_DAY_INTERVAL) day++;
-  return day;
+  return findNextDay(today, (day) => formatMonthDay(day) === monthDay);
 }
 
 /** The current or next dates around a holiday, or null if it has no known date. */
@@ -37,7 +41,7 @@ export function getHolidayRange(
 function getSortDay(schedule: Schedule, today: EpochDay): number {
   if (schedule.repeat === 'daily') return -Infinity;
   if (isInSeason(schedule, today)) return today;
-  if (schedule.dateFrom) return getNextMonthDay(schedule.dateFrom, today);
+  if (schedule.dateFrom) return findNextDay(today, (day) => isYearlyDate(schedule.dateFrom, day));
   return getHolidayRange(schedule.holidayCode, schedule, today)?.firstDay ?? Infinity;
 }
 

@@ -33,7 +33,8 @@ export interface Occurrence<S extends ScheduleTiming = ScheduleTiming> {
 /** Returns the start or end of the occurrence on `day`, or null if its sun event is missing. */
 type TimeResolver = (day: EpochDay) => number | null;
 
-function isYearlyDate(dateFrom: string | null, day: EpochDay): boolean {
+/** February 29 falls on February 28 in common years. */
+export function isYearlyDate(dateFrom: string | null, day: EpochDay): boolean {
   return dateFrom === '02-29'
     ? formatMonthDay(day + 1) === '03-01'
     : formatMonthDay(day) === dateFrom;
