@@ -27,7 +27,7 @@ interface Audit {
 
 /** Decides which clocks to check: on each connection, periodically, and when a light returns. */
 export class ClockAuditor {
-  private readonly silentIdsByAddress = new Map<number, string>();
+  private readonly offlineIdsByAddress = new Map<number, string>();
   private readonly subscriptions: (() => void)[];
   private audit: Audit | null = null;
   private isAuditRequested = false;
@@ -109,7 +109,7 @@ export class ClockAuditor {
     } catch (error) {
       if (!isMeshError(error, 'responseTimeout')) throw error;
       // An unpowered light is not a failure. It is checked when it next sends a message.
-      this.silentIdsByAddress.set(device.meshAddress, device.id);
+      this.offlineIdsByAddress.set(device.meshAddress, device.id);
       return;
     }
     if (reading.condition === 'accurate') return;
@@ -121,9 +121,9 @@ export class ClockAuditor {
   }
 
   private handleMessage(sourceAddress: number): void {
-    const deviceId = this.silentIdsByAddress.get(sourceAddress);
+    const deviceId = this.offlineIdsByAddress.get(sourceAddress);
     if (deviceId === undefined) return;
-    this.silentIdsByAddress.delete(sourceAddress);
+    this.offlineIdsByAddress.delete(sourceAddress);
     this.audit?.checkedIds.delete(deviceId);
     this.audit?.unsampledIds.delete(deviceId);
     this.context.requestReconciliation();
@@ -134,7 +134,7 @@ export class ClockAuditor {
     const { host, status } = this.context;
     for (const device of deviceIds.flatMap((id) => host.getRecords().devices[id] ?? [])) {
       if (status.getHealth(device.id)?.state === 'offline')
-        this.silentIdsByAddress.set(device.meshAddress, device.id);
+        this.offlineIdsByAddress.set(device.meshAddress, device.id);
     }
   }
 }

@@ -1,13 +1,15 @@
 import type { Device } from '@eavelight/api';
 import { delay, isMeshError, throwIfAborted } from '@eavelight/mesh';
 
-import { waitUntil } from '../../async';
+import { runConcurrently, waitUntil } from '../../async';
 import {
   ACKNOWLEDGMENT_TIMEOUT_MS,
   TRANSMISSION_INTERVAL_MS,
   UNACKNOWLEDGED_TRANSMISSION_COUNT,
 } from '../../commands/messageDelivery';
 import type { Session } from '../requestFromDevice';
+
+export const UNICAST_CONCURRENCY = 4;
 
 /** The group address that a multicast is working on. */
 export interface GroupSession extends Session {
@@ -43,11 +45,10 @@ export async function requestFromGroup<Light extends { device: Device }, Result>
   });
   try {
     await link.send(address, payload, options);
-    await waitUntil(
-      (listener) => link.subscribeToMessages(listener),
-      () => results.size === lights.length,
-      { timeoutMs: ACKNOWLEDGMENT_TIMEOUT_MS, signal },
-    );
+    await waitUntil(link.subscribeToMessages, () => results.size === lights.length, {
+      timeoutMs: ACKNOWLEDGMENT_TIMEOUT_MS,
+      signal,
+    });
   } finally {
     unsubscribe();
   }
@@ -66,6 +67,7 @@ export async function requestFromGroup<Light extends { device: Device }, Result>
     }
   }
 
-  await Promise.all(lights.filter((light) => !results.has(light)).map(retryRequest));
+  const unresponsiveLights = lights.filter((light) => !results.has(light));
+  await runConcurrently(unresponsiveLights, UNICAST_CONCURRENCY, retryRequest);
   return results;
 }

@@ -9,10 +9,14 @@ import {
   yieldToCommands,
 } from '../tables/sceneDisplay';
 import type { StoredScene } from '../tables/storedScenes';
-import { type GroupSession, requestFromGroup, sendToGroup } from './groupSession';
+import {
+  type GroupSession,
+  requestFromGroup,
+  sendToGroup,
+  UNICAST_CONCURRENCY,
+} from './groupSession';
 import type { LightWrite, SharedTable } from './sharedTable';
 
-const UNICAST_CONCURRENCY = 4;
 const BUDGET_POLL_INTERVAL_MS = 100;
 
 /** One light's state of a scene number that several lights store. */

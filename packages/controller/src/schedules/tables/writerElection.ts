@@ -16,7 +16,7 @@ import {
 import type { ControllerContext } from '../../context';
 
 /** Longer than a writer can wait for its limiter. */
-const SILENCE_TIMEOUT_MS = 15_000;
+const SUSPENSION_TIMEOUT_MS = 15_000;
 const WRITE_OPCODES = new Set<number | null>(
   [
     SchedulerGet,
@@ -39,7 +39,7 @@ const WRITE_OPCODES = new Set<number | null>(
 export class WriterElection {
   private readonly writes = new Set<AbortController>();
   private readonly unsubscribe: () => void;
-  private silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  private suspensionTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly context: ControllerContext) {
     this.unsubscribe = context.link.subscribeToMessages(({ src, dst, payload }) => {
@@ -51,7 +51,7 @@ export class WriterElection {
   }
 
   isSuspended(): boolean {
-    return this.silenceTimer !== undefined;
+    return this.suspensionTimer !== undefined;
   }
 
   /** The signal that `writeTable` receives also aborts when another controller takes over. */
@@ -74,15 +74,15 @@ export class WriterElection {
 
   dispose(): void {
     this.unsubscribe();
-    clearTimeout(this.silenceTimer);
+    clearTimeout(this.suspensionTimer);
   }
 
   private suspendWrites(): void {
     for (const write of this.writes) write.abort();
-    clearTimeout(this.silenceTimer);
-    this.silenceTimer = setTimeout(() => {
-      this.silenceTimer = undefined;
+    clearTimeout(this.suspensionTimer);
+    this.suspensionTimer = setTimeout(() => {
+      this.suspensionTimer = undefined;
       this.context.requestReconciliation();
-    }, SILENCE_TIMEOUT_MS);
+    }, SUSPENSION_TIMEOUT_MS);
   }
 }
