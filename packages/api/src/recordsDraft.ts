@@ -1,12 +1,7 @@
 import { isEqual, isUndefined, omitBy } from 'es-toolkit';
 
 import type { ChangePage, Network, Tombstone } from './generated/schema';
-import {
-  type NetworkRecords,
-  type RecordTable,
-  TABLE_NAMES,
-  type TableName,
-} from './networkRecords';
+import { type NetworkRecords, TABLE_NAMES, type TableName } from './networkRecords';
 
 const TOMBSTONE_KINDS: Record<TableName, Tombstone['kind']> = {
   devices: 'device',
@@ -26,13 +21,6 @@ export function mergeChanges<T extends object>(record: T, changes: Partial<T>): 
 
 export function getDeletedIds({ tombstones }: ChangePage, tableName: TableName): string[] {
   return tombstones.filter(({ kind }) => kind === TOMBSTONE_KINDS[tableName]).map(({ id }) => id);
-}
-
-/** For 30,000 records, this loop takes under half the time of an object spread. */
-function copyTable(table: RecordTable<unknown>): Record<string, unknown> {
-  const copy: Record<string, unknown> = {};
-  for (const id of Object.keys(table)) copy[id] = table[id];
-  return copy;
 }
 
 /** Builds the next snapshot. A table is copied once, on its first change. */
@@ -90,7 +78,7 @@ export class RecordsDraft {
 
   private getWritableTable(tableName: TableName): Record<string, unknown> {
     if (!this.copiedTableNames.has(tableName)) {
-      this.records = { ...this.records, [tableName]: copyTable(this.records[tableName]) };
+      this.records = { ...this.records, [tableName]: { ...this.records[tableName] } };
       this.copiedTableNames.add(tableName);
     }
     return this.records[tableName];

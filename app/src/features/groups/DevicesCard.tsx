@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, SectionCard, StatusDot, TruncatedList, useIsLargeText } from '../../components';
-import { isOnlineStatus, useGetDeviceStatus } from '../devices/deviceStatus';
+import { useGetDeviceState } from '../../control';
+import { useGetDeviceStatus } from '../devices/deviceStatus';
 import { EditMembersButton } from './EditMembersButton';
 
 export function DevicesCard({
@@ -17,9 +18,10 @@ export function DevicesCard({
 }): ReactElement {
   const { t } = useTranslation(['groups', 'devices']);
   const navigation = useNavigation();
+  const getDeviceState = useGetDeviceState();
   const getDeviceStatus = useGetDeviceStatus();
   const isLargeText = useIsLargeText();
-  const onlineCount = devices.filter((device) => isOnlineStatus(getDeviceStatus(device))).length;
+  const onlineCount = devices.filter((device) => getDeviceState(device) === 'online').length;
   const detail =
     onlineCount === devices.length
       ? t('onlineCount', { count: onlineCount })

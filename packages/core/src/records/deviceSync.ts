@@ -41,6 +41,8 @@ export function getDeviceSyncStatus(
   if (!configuration?.isSetUp || records.devices[deviceId]?.isRemovalPending) return 'waiting';
   const { groupAddresses, rejectedGroupAddresses } = configuration;
   const expectedAddresses = getExpectedGroupAddresses(records, deviceId);
+  const hasAllAddresses = expectedAddresses.every((address) => groupAddresses.includes(address));
+  if (hasAllAddresses && groupAddresses.length === expectedAddresses.length) return 'applied';
   const isApplied =
     groupAddresses.every((address) => expectedAddresses.includes(address)) &&
     expectedAddresses.every(
