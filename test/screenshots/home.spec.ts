@@ -81,6 +81,9 @@ test('group editing', async ({ phone }) => {
   await captureScreen(phone, 'group-options');
   await getTopButton(phone, 'Reorder devices').click();
   await captureScreen(phone, 'group-order');
+  await getTopButton(phone, 'Patio 1, position 1').click();
+  await captureScreen(phone, 'group-order-position');
+  await getTopButton(phone, 'Close').click();
   await getTopButton(phone, 'Back').click();
   await getTopButton(phone, 'More options').click();
   await getTopButton(phone, 'Delete group').click();

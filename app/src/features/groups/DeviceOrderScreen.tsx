@@ -1,4 +1,5 @@
 import type { Device } from '@eavelight/api';
+import { parseWholeNumber } from '@eavelight/core/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,68 +7,22 @@ import { View } from 'react-native';
 import {
   BarHeader,
   Button,
-  Card,
   CardGap,
-  IconButton,
   playSelectionHaptic,
   Screen,
   Text,
+  TextPromptSheet,
   useAsyncAction,
   useDiscardGuard,
   useSearch,
   VirtualList,
 } from '../../components';
-import { useLightCommands } from '../../control';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useNetworkSync, usePermission, useRecords } from '../../sync';
 import { moveItem } from '../effects/moveItem';
+import { DeviceOrderRow } from './DeviceOrderRow';
 import { GroupUnavailableScreen } from './GroupUnavailableScreen';
 import { useGroupContents } from './useGroupContents';
-
-interface DeviceOrderRowProps {
-  device: Device;
-  index: number;
-  isLast: boolean;
-  onMove: (targetIndex: number) => void;
-}
-
-function DeviceOrderRow({
-  device: { id, name },
-  index,
-  isLast,
-  onMove,
-}: DeviceOrderRowProps): ReactElement {
-  const { t } = useTranslation('groups', { keyPrefix: 'order' });
-  const commands = useLightCommands();
-  return (
-    <Card isPadded={false} className="flex-row items-center py-1.5 pl-3">
-      <Text weight="bold" color="link" className="min-w-6 pr-1">
-        {index + 1}
-      </Text>
-      <Text weight="semibold" numberOfLines={2} className="flex-1">
-        {name}
-      </Text>
-      <IconButton
-        icon="flash"
-        color="link"
-        label={t('blink', { name })}
-        onPress={() => void commands.blink(id)}
-      />
-      <IconButton
-        icon="arrow-up"
-        label={t('moveUp', { name })}
-        isDisabled={index === 0}
-        onPress={() => onMove(index - 1)}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={t('moveDown', { name })}
-        isDisabled={isLast}
-        onPress={() => onMove(index + 1)}
-      />
-    </Card>
-  );
-}
 
 export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrder'>): ReactElement {
   const { groupId } = route.params;
@@ -78,12 +33,19 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
   const [initialDevices] = useState(useGroupContents(groupId).devices);
   const [devices, setDevices] = useState(initialDevices);
   const { matches, searchField, noMatchesMessage } = useSearch(devices, t('search'));
+  const [movedDevice, setMovedDevice] = useState<Device | null>(null);
   const hasChanges = devices.some((device, index) => device !== initialDevices[index]);
+  const positionHint = t('positionHint', { maximum: devices.length });
   const disableGuard = useDiscardGuard(hasChanges && canCommission && !isDeleted);
 
   function moveDevice(sourceIndex: number, targetIndex: number): void {
     playSelectionHaptic();
     setDevices(moveItem(devices, sourceIndex, targetIndex));
+  }
+
+  function parsePosition(text: string): number | null {
+    const position = parseWholeNumber(text) ?? 0;
+    return position >= 1 && position <= devices.length ? position : null;
   }
 
   function renderRow({ item }: { item: Device }): ReactElement {
@@ -94,6 +56,7 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
         index={index}
         isLast={index === devices.length - 1}
         onMove={(targetIndex) => moveDevice(index, targetIndex)}
+        onEnterPosition={() => setMovedDevice(item)}
       />
     );
   }
@@ -134,6 +97,23 @@ export function DeviceOrderScreen({ route, navigation }: ScreenProps<'DeviceOrde
         }
         ListEmptyComponent={noMatchesMessage}
       />
+      {movedDevice && (
+        <TextPromptSheet
+          title={t('moveTitle', { name: movedDevice.name })}
+          submitLabel={t('move')}
+          initialText={String(devices.indexOf(movedDevice) + 1)}
+          invalidMessage={positionHint}
+          fieldProps={{
+            label: t('position'),
+            hint: positionHint,
+            inputMode: 'numeric',
+            selectTextOnFocus: true,
+          }}
+          parseText={parsePosition}
+          onSubmit={(position) => moveDevice(devices.indexOf(movedDevice), position - 1)}
+          onHidden={() => setMovedDevice(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -17,6 +17,12 @@ function getDeviceNames(app, groupName) {
   return findGroup(app, groupName)?.deviceIds.map((id) => app.getRecords().devices[id].name);
 }
 
+async function enterPosition(rowLabel, position) {
+  await pressButton(rowLabel);
+  await fillField('Position', position);
+  await pressButton('Move');
+}
+
 async function selectRooflineOption(label) {
   await pressButton('Open Roofline');
   await pressButton('More options');
@@ -155,6 +161,26 @@ test('devices are reordered', async () => {
   await pressButton('Save order');
 
   await waitFor(() => expect(getDeviceNames(app, 'Roofline')).toEqual(['Light 2', 'Light 1']));
+});
+
+test('a device moves to a typed position', async () => {
+  const app = await renderApp();
+  await selectRooflineOption('Reorder devices');
+
+  await enterPosition('Light 1, position 1', '2');
+  await screen.findByLabelText('Light 1, position 2');
+  await pressButton('Save order');
+
+  await waitFor(() => expect(getDeviceNames(app, 'Roofline')).toEqual(['Light 2', 'Light 1']));
+});
+
+test('a position past the last device is refused', async () => {
+  await renderApp();
+  await selectRooflineOption('Reorder devices');
+
+  await enterPosition('Light 1, position 1', '3');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number from 1 to 2.');
 });
 
 test('deleting a group first names the schedules that it leaves', async () => {

@@ -47,7 +47,13 @@ export const groupsStrings = {
   order: {
     search: 'Search devices',
     title: 'Reorder devices',
-    explanation: 'Effects run from the first light to the last. Put them in the order they hang.',
+    explanation:
+      'Effects run from the first light to the last. Put them in the order they hang. Tap a number to change it.',
+    enterPosition: '{{name}}, position {{position}}',
+    moveTitle: 'Move {{name}}',
+    move: 'Move',
+    position: 'Position',
+    positionHint: 'Enter a number from 1 to {{maximum, number}}.',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
     blink: 'Blink {{name}}',
