@@ -7,6 +7,7 @@ import { Chip } from '../controls/Chip';
 import { Badge } from '../feedback/Badge';
 import { RadioRow } from '../layout/ListRow';
 import { ListSheet } from '../overlays/ListSheet';
+import { ButtonField } from './ButtonField';
 
 type Target = Pick<Group, 'id' | 'name' | 'kind'>;
 
@@ -15,6 +16,8 @@ interface TargetPickerProps {
   /** Null selects all lights. */
   groupId: string | null;
   hasAllLightsOption?: boolean;
+  /** Shows a form field with this label instead of the chip. */
+  fieldLabel?: string;
   onChange: (groupId: string | null) => void;
 }
 
@@ -23,6 +26,7 @@ export function TargetPicker({
   groups,
   groupId,
   hasAllLightsOption = true,
+  fieldLabel,
   onChange,
 }: TargetPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -31,14 +35,22 @@ export function TargetPicker({
   const selectedTarget = groups.find((group) => group.id === groupId) ?? allLights;
   return (
     <>
-      <View className="max-w-48">
-        <Chip
-          label={selectedTarget.name}
-          accessibilityLabel={t('target.label', { name: selectedTarget.name })}
-          trailingIcon="chevron-down"
+      {fieldLabel ? (
+        <ButtonField
+          label={fieldLabel}
+          value={selectedTarget.name}
           onPress={() => setIsOpen(true)}
         />
-      </View>
+      ) : (
+        <View className="max-w-48">
+          <Chip
+            label={selectedTarget.name}
+            accessibilityLabel={t('target.label', { name: selectedTarget.name })}
+            trailingIcon="chevron-down"
+            onPress={() => setIsOpen(true)}
+          />
+        </View>
+      )}
       <ListSheet
         title={t('target.title')}
         searchLabel={t('target.search')}

@@ -2,7 +2,7 @@ import { getGroupScenes, sortByName } from '@eavelight/core';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerField, Text } from '../../components';
+import { PickerField, TargetPicker, Text } from '../../components';
 import { useApi, useRecords } from '../../sync';
 import { getHookReference } from './getHookReference';
 import { HookTest } from './HookTest';
@@ -12,7 +12,7 @@ export function IftttRequestForm({ token }: { token: string | null }): ReactElem
   const api = useApi();
   const groupTable = useRecords((records) => records.groups);
   const groups = useMemo(() => sortByName(Object.values(groupTable)), [groupTable]);
-  const [groupId, setGroupId] = useState<string>();
+  const [groupId, setGroupId] = useState<string | null>(null);
   /** `on`, `off` or a scene ID. */
   const [selection, setSelection] = useState('on');
   const group = groups.find(({ id }) => id === groupId) ?? groups[0];
@@ -27,10 +27,11 @@ export function IftttRequestForm({ token }: { token: string | null }): ReactElem
   };
   return (
     <>
-      <PickerField
-        label={t('group')}
-        options={groups.map(({ id, name }) => ({ value: id, label: name }))}
-        value={group.id}
+      <TargetPicker
+        fieldLabel={t('group')}
+        groups={groups}
+        groupId={group.id}
+        hasAllLightsOption={false}
         onChange={setGroupId}
       />
       <PickerField

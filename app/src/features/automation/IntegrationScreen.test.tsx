@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 
 import {
@@ -11,7 +12,7 @@ import {
   waitForTextRemoval,
 } from '../../../../test/app';
 import { selectPickerValue } from '../../../../test/app/selectPickerValue';
-import { buildGateway, buildScene } from '../../../../test/factories';
+import { buildGateway, buildGroup, buildScene } from '../../../../test/factories';
 
 const scene = buildScene({ name: 'The "Big" Game' });
 
@@ -48,6 +49,20 @@ test('the pickers build the body for the copied URL', async () => {
     group: 'Roofline',
     scene: scene.name,
   });
+});
+
+test('the group is found by a search among many', async () => {
+  const groups = range(9).map((index) => buildGroup({ name: `Block ${index}` }));
+  await renderApp({ layout: {}, seed: () => ({ groups }) });
+  await openSettingsRow('IFTTT');
+  await pressButton('Create link');
+
+  await pressButton('Lights: Block 0');
+  await screen.findByRole('radio', { name: 'Block 0' });
+  fireEvent.changeText(screen.getAllByLabelText('Search groups').at(-1), '7');
+  await pressControl('radio', 'Block 7');
+
+  expect(await screen.findByText(/"group": "Block 7"/)).toBeOnTheScreen();
 });
 
 test('a test calls the hook and updates the last use', async () => {
