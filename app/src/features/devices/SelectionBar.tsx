@@ -19,7 +19,7 @@ export function SelectionBar({
 }: SelectionBarProps): ReactElement {
   const { t } = useTranslation('devices', { keyPrefix: 'list' });
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
         <Text aria-live="polite" weight="semibold">
           {t('selectedCount', { count: selectedCount })}

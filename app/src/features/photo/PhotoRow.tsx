@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   confirmAction,
+  Icon,
   ListRow,
   runWithErrorToast,
   showToast,
@@ -19,6 +20,13 @@ import { type PhotoSource, pickPhoto } from './pickPhoto';
 
 type PhotoAction = PhotoSource | 'remove';
 
+const ACTION_ICONS = {
+  camera: 'camera',
+  library: 'images',
+  remove: 'trash',
+  cancel: 'close',
+} as const;
+
 function usePhotoMenu(hasPhoto: boolean, onSelect: (action: PhotoAction) => void): () => void {
   const { t } = useTranslation(['photo', 'common']);
   const { showActionSheetWithOptions } = useActionSheet();
@@ -30,6 +38,14 @@ function usePhotoMenu(hasPhoto: boolean, onSelect: (action: PhotoAction) => void
     showActionSheetWithOptions(
       {
         options: [...actions.map((action) => t(`actions.${action}`)), t('common:cancel')],
+        icons: [...actions, 'cancel' as const].map((action) => (
+          <Icon
+            key={action}
+            name={ACTION_ICONS[action]}
+            size={22}
+            color={action === 'remove' ? 'danger' : 'link'}
+          />
+        )),
         cancelButtonIndex: actions.length,
         destructiveButtonIndex: hasPhoto ? actions.indexOf('remove') : undefined,
         destructiveColor: colors.danger,

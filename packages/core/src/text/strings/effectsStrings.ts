@@ -59,7 +59,7 @@ export const effectsStrings = {
     editTitle: 'Edit effect',
     save: 'Save effect',
     saveChanges: 'Save changes',
-    namePlaceholder: 'For example, Party',
+    namePlaceholder: 'My effect',
     pattern: 'Pattern',
     preview: 'Preview on {{name}}',
     previewOnAll: 'Preview on all lights',
