@@ -1,21 +1,21 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import {
-  type ChangePage,
-  type Device,
-  type DeviceConfiguration,
-  type DeviceCreate,
-  type Effect,
-  type EffectWrite,
-  type Group,
-  type KeyGeneration,
-  type LightState,
-  type Network,
-  type NetworkRecords,
-  type Scene,
-  type SceneCreate,
-  type Schedule,
-  type ScheduleWrite,
+import type {
+  ChangePage,
+  Device,
+  DeviceConfiguration,
+  DeviceCreate,
+  Effect,
+  EffectWrite,
+  Group,
+  KeyGeneration,
+  LightState,
+  Network,
+  NetworkRecords,
+  Scene,
+  SceneCreate,
+  Schedule,
+  ScheduleWrite,
 } from '@eavelight/api';
 
 import { buildNetwork, CREATED_AT, NETWORK_ID } from './accounts';

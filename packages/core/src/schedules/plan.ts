@@ -110,7 +110,6 @@ function indexByGroup(
 }
 
 function createPlan(records: ScheduleRecords, calendar: ScheduleCalendar): SchedulePlan {
-  const { groups } = records;
   const schedules = Object.values(records.schedules)
     .filter(isScheduleActive)
     .sort((first, second) => (first.id < second.id ? -1 : 1))
