@@ -4,6 +4,10 @@ import { concatBytes } from '../bytes';
 
 const SEED_LENGTH = 48;
 const UNCOMPRESSED_POINT_PREFIX = Uint8Array.of(0x04);
+/** With the default of 6, building the table for the first key blocks Hermes three times as long. */
+const PRECOMPUTATION_WINDOW_BITS = 4;
+
+p256.Point.BASE.precompute(PRECOMPUTATION_WINDOW_BITS);
 
 /** A cryptographically secure source of random bytes. */
 export type GetRandomBytes = (byteCount: number) => Uint8Array;
