@@ -133,6 +133,11 @@ test('first schedules and location', async ({ openPhone, owner, simulator }) => 
 
   await getTopButton(page, /^Holidays all year/).click();
   await captureScreen(page, 'schedules-holidays');
+  await getTopButton(page, 'Select all: More holidays').click();
+  await getTopButton(page, /Lights flash during the year/).click();
+  await captureScreen(page, 'schedules-holidays-notices');
+  await closeSheet(page, 'Close');
+  await getTopButton(page, 'Clear: More holidays').click();
   await page.getByRole('switch', { name: 'All other evenings too' }).click();
   await getTopButton(page, 'Schedule 8 holidays').click();
   await captureScreen(page, 'schedules-list-year');

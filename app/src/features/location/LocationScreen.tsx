@@ -2,12 +2,12 @@ import { type NetworkLocation, parseCoordinates } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   BarHeader,
   Button,
   Card,
+  FieldRow,
   runWithErrorToast,
   Screen,
   showToast,
@@ -70,7 +70,7 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactEl
       <SunTimesCard location={location} />
       <Card>
         <PhoneLocationButton variant="secondary" onLocate={fillFields} />
-        <View className="flex-row items-start gap-2.5">
+        <FieldRow>
           {AXES.map((axis) => (
             <Controller
               key={axis}
@@ -92,12 +92,11 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactEl
                   error={fieldState.error?.message}
                   onChangeText={field.onChange}
                   onBlur={() => splitPair(field.value)}
-                  className="flex-1"
                 />
               )}
             />
           ))}
-        </View>
+        </FieldRow>
         <Text variant="secondary" color="muted">
           {t('coordinatesHint')}
         </Text>

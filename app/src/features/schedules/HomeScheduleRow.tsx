@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Chip, Icon, Text } from '../../components';
+import { Chip, Icon, Text, useIsLargeText } from '../../components';
 import { useHasManualChange, useLightCommands } from '../../control';
 import { i18n } from '../../i18n';
 import { useScheduleContext } from './useScheduleContext';
@@ -36,13 +36,14 @@ export function HomeScheduleRow(): ReactElement {
   );
   const schedule = (activity.running ?? activity.next)?.schedule;
   const isPaused = useHasManualChange(NETWORK_TARGET) && schedule !== undefined;
+  const isLargeText = useIsLargeText();
   const scheduleIcon = activity.running ? 'moon' : 'time';
   return (
-    <View className="flex-row items-center pr-2">
+    <View className={`pr-2 ${isLargeText ? 'flex-col items-stretch' : 'flex-row items-center'}`}>
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Tabs', { screen: 'Schedules' })}
-        className="min-h-11 flex-1 flex-row items-center gap-2 py-1 pl-3 pr-1 active:opacity-60"
+        className={`min-h-11 flex-row items-center gap-2 py-1 pl-3 pr-1 active:opacity-60 ${isLargeText ? 'flex-none' : 'flex-1'}`}
       >
         <Icon name={isPaused ? 'pause-circle' : scheduleIcon} size={18} color="link" />
         {/* At most two lines, so that a manual change does not move the control being dragged. */}
@@ -59,10 +60,12 @@ export function HomeScheduleRow(): ReactElement {
         {!isPaused && <Icon name="chevron-forward" size={18} color="muted" />}
       </Pressable>
       {isPaused && (
-        <Chip
-          label={t('home.resume')}
-          onPress={() => void commands.resumeSchedule(NETWORK_TARGET)}
-        />
+        <View className={isLargeText ? 'items-start pl-3' : 'items-end pl-0'}>
+          <Chip
+            label={t('home.resume')}
+            onPress={() => void commands.resumeSchedule(NETWORK_TARGET)}
+          />
+        </View>
       )}
     </View>
   );

@@ -7,11 +7,10 @@ import {
   type Night,
   WEEKDAY_DISPLAY_ORDER,
 } from '@eavelight/core';
-import { formatDay, formatWeekday } from '@eavelight/core/text';
+import { describeNight, formatDay, formatWeekday } from '@eavelight/core/text';
 import { daysInWeek } from 'date-fns/constants';
-import { range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../../components';
@@ -25,17 +24,14 @@ interface DayCellProps {
 
 /** A daily schedule underlines the date. A season or a holiday fills the cell, so it stands out. */
 function DayCell({ night, today, onDayPress }: DayCellProps): ReactElement {
-  const { t } = useTranslation('schedules', { keyPrefix: 'calendar' });
-  const { day, segments, mainSchedule } = night;
+  const { day, mainSchedule } = night;
   const isPast = day < today;
   const isFilled = mainSchedule !== null && mainSchedule.repeat !== 'daily';
   const plainColor = isPast ? 'muted' : 'foreground';
-  const date = formatDay(day, 'EEEE, MMMM d');
-  const names = uniq(segments.map(({ schedule }) => schedule.name)).join(', ') || t('nothing');
   return (
     <Pressable
       role="button"
-      aria-label={isPast ? date : t('dayLabel', { date, names })}
+      aria-label={isPast ? formatDay(day, 'EEEE, MMMM d') : describeNight(night)}
       disabled={isPast}
       onPress={() => onDayPress(day)}
       className={`h-11 rounded-[11px] border-2 p-px active:opacity-60 ${day === today ? 'border-accent' : 'border-transparent'}`}

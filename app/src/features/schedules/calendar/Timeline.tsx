@@ -10,10 +10,11 @@ import { minutesInDay } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../../components';
+import { Text, useIsLargeText } from '../../../components';
 import { ActionBar } from '../ActionSwatch';
 
 const MAX_TICK_LABEL_COUNT = 5;
+const MAX_LARGE_TICK_LABEL_COUNT = 3;
 const MIN_SEGMENT_OPACITY = 0.5;
 
 /** The hour labels above one or more `NightTrack`s of the same width. */
@@ -22,7 +23,8 @@ export function TimelineAxis({
 }: {
   range: ReturnType<typeof getTimelineRange>;
 }): ReactElement {
-  const labelInterval = Math.ceil(tickMinutes.length / MAX_TICK_LABEL_COUNT);
+  const maxLabelCount = useIsLargeText() ? MAX_LARGE_TICK_LABEL_COUNT : MAX_TICK_LABEL_COUNT;
+  const labelInterval = Math.ceil(tickMinutes.length / maxLabelCount);
   const lastIndex = tickMinutes.length - 1;
 
   function getAlignmentClass(index: number): string {

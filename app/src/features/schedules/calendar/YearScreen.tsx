@@ -1,11 +1,11 @@
 import type { Group } from '@eavelight/api';
 import { type CalendarMonth, getCalendarMonths } from '@eavelight/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen } from '../../../components';
+import { BarHeader, CardGap, LIST_CONTENT_STYLE, Screen, VirtualList } from '../../../components';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { GroupUnavailableScreen } from '../../groups/GroupUnavailableScreen';
 import { useScheduleContext } from '../useScheduleContext';
@@ -25,7 +25,7 @@ function MonthList({ group }: { group: Group }): ReactElement {
   );
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={months}
         keyExtractor={({ firstDay }) => String(firstDay)}

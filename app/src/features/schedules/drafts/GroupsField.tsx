@@ -5,7 +5,15 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, ButtonField, CheckboxRow, ListSheet, useSheet } from '../../../components';
+import {
+  Badge,
+  Button,
+  ButtonField,
+  CheckboxRow,
+  FieldRow,
+  ListSheet,
+  useSheet,
+} from '../../../components';
 import { useRecords } from '../../../sync';
 
 interface GroupsFieldProps {
@@ -44,15 +52,15 @@ export function GroupsField({ groupIds, onChange }: GroupsFieldProps): ReactElem
           />
         )}
         footer={
-          <View className="flex-row gap-2.5">
+          <FieldRow>
             <Button
               variant="secondary"
               label={t(isAllSelected ? 'groups.clear' : 'groups.selectAll')}
-              className="flex-1"
+
               onPress={() => onChange(isAllSelected ? [] : allGroupIds)}
             />
-            <Button label={t('common:done')} className="flex-1" onPress={closeSheet} />
-          </View>
+            <Button label={t('common:done')} onPress={closeSheet} />
+          </FieldRow>
         }
       />
     </View>

@@ -20,7 +20,6 @@ interface FieldProps<Value> {
   value: Value;
   error?: string;
   hint?: string;
-  className?: string;
   onChange: (value: Value) => void;
 }
 
@@ -32,7 +31,6 @@ function DateTimeField({
   mode,
   value,
   valueText,
-  className,
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
@@ -56,7 +54,7 @@ function DateTimeField({
     />
   );
   return (
-    <View className={className}>
+    <View>
       <ButtonField
         {...fieldProps}
         value={valueText}

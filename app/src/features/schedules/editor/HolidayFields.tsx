@@ -13,7 +13,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, PickerField, Text } from '../../../components';
+import { Chip, FieldRow, PickerField, Text } from '../../../components';
 import { useScheduleContext } from '../useScheduleContext';
 import { useScheduleField } from './useScheduleField';
 
@@ -47,14 +47,10 @@ export function HolidayFields({ draft }: { draft: ScheduleWrite }): ReactElement
         error={holidayCode.error}
         onChange={(code) => holidayCode.onChange(code || null)}
       />
-      <View className="flex-row gap-2.5">
-        <View className="flex-1">
-          <PickerField {...daysBefore} label={t('daysBefore')} options={DAY_COUNT_OPTIONS} />
-        </View>
-        <View className="flex-1">
-          <PickerField {...daysAfter} label={t('daysAfter')} options={DAY_COUNT_OPTIONS} />
-        </View>
-      </View>
+      <FieldRow>
+        <PickerField {...daysBefore} label={t('daysBefore')} options={DAY_COUNT_OPTIONS} />
+        <PickerField {...daysAfter} label={t('daysAfter')} options={DAY_COUNT_OPTIONS} />
+      </FieldRow>
       {holidayEffect && (
         <View className="-my-1.5 min-h-11 flex-row items-center gap-2">
           <Text variant="secondary" color="muted" className="flex-1">

@@ -2,9 +2,8 @@ import type { ScheduleWrite } from '@eavelight/api';
 import { usesWeekdays } from '@eavelight/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { PickerField, SectionCard } from '../../../components';
+import { FieldRow, PickerField, SectionCard } from '../../../components';
 import { MonthDayField } from './DateTimeFields';
 import { HolidayFields } from './HolidayFields';
 import { useScheduleField } from './useScheduleField';
@@ -26,10 +25,10 @@ export function RepeatCard({ draft }: { draft: ScheduleWrite }): ReactElement {
         options={REPEAT_KINDS.map((value) => ({ value, label: t(`repeatKinds.${value}`) }))}
       />
       {repeat.value === 'seasonal' && (
-        <View className="flex-row gap-2.5">
-          <MonthDayField {...dateFrom} label={t('dateFrom')} className="flex-1" />
-          <MonthDayField {...dateTo} label={t('dateTo')} className="flex-1" />
-        </View>
+        <FieldRow>
+          <MonthDayField {...dateFrom} label={t('dateFrom')} />
+          <MonthDayField {...dateTo} label={t('dateTo')} />
+        </FieldRow>
       )}
       {repeat.value === 'yearly' && (
         <MonthDayField

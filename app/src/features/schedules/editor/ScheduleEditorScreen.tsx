@@ -1,4 +1,5 @@
 import type { ScheduleFormValues } from '@eavelight/core';
+import { translateFormError } from '@eavelight/core/text';
 import { type ReactElement, useMemo } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +16,12 @@ import {
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { DraftNotices } from '../drafts/DraftNotices';
 import { DraftSummary } from '../drafts/DraftSummary';
+import { useDraftPreview } from '../drafts/useDraftPreview';
 import { BasicsCard } from './BasicsCard';
 import { PriorityCard } from './PriorityCard';
 import { RepeatCard } from './RepeatCard';
 import { TimeCard } from './TimeCard';
-import { useDraftPreview } from '../drafts/useDraftPreview';
 import { useScheduleEditor } from './useScheduleEditor';
-import { translateFormError } from './useScheduleField';
 
 /** The invalid field may have scrolled out of view. */
 function showFirstError(errors: FieldErrors<ScheduleFormValues>): void {

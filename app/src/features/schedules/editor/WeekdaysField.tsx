@@ -32,6 +32,7 @@ export function WeekdaysField(): ReactElement {
                   variant="secondary"
                   weight="semibold"
                   color={isChecked ? 'on-solid' : 'muted'}
+                  maxFontSizeMultiplier={1.4}
                 >
                   {formatWeekday(weekdayIndex, 'EEEEE')}
                 </Text>

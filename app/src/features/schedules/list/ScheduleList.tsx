@@ -1,24 +1,22 @@
 import type { Schedule } from '@eavelight/api';
-import { filterByName } from '@eavelight/core';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { CardGap, LIST_CONTENT_STYLE, NoMatches, useSheet } from '../../../components';
+import { CardGap, LIST_CONTENT_STYLE, useSheet, VirtualList } from '../../../components';
 import { useScheduleContext } from '../useScheduleContext';
 import { ScheduleCard } from './ScheduleCard';
 import { ScheduleSheet } from './ScheduleSheet';
 
 interface ScheduleListProps {
   schedules: readonly Schedule[];
-  query: string;
+  emptyMessage: ReactElement | null;
   header: ReactNode;
   footer: ReactNode;
 }
 
 export function ScheduleList({
   schedules,
-  query,
+  emptyMessage,
   header,
   footer,
 }: ScheduleListProps): ReactElement {
@@ -28,8 +26,8 @@ export function ScheduleList({
   const selectedSchedule = schedules.find(({ id }) => id === selectedId);
   return (
     <>
-      <FlashList
-        data={filterByName(schedules, query)}
+      <VirtualList
+        data={schedules}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ScheduleCard
@@ -43,11 +41,9 @@ export function ScheduleList({
         )}
         contentContainerStyle={LIST_CONTENT_STYLE}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
-        ListEmptyComponent={<NoMatches query={query} />}
+        ListEmptyComponent={emptyMessage}
         ListFooterComponent={<View className="gap-3 pt-4">{footer}</View>}
       />
       {selectedSchedule && <ScheduleSheet schedule={selectedSchedule} sheet={sheet} />}

@@ -9,10 +9,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   Button,
+  FieldRow,
   LedRow,
   ListRow,
   runWithErrorToast,
@@ -79,13 +79,12 @@ export function ScheduleSheet({
           closeSheet(() => navigation.navigate('ScheduleEditor', { scheduleId: schedule.id }))
         }
       />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <Button
           isCompact
           variant="secondary"
           icon="copy-outline"
           label={t('details.duplicate')}
-          className="flex-1"
           onPress={() =>
             closeSheet(() =>
               navigation.navigate('ScheduleEditor', { sourceScheduleId: schedule.id }),
@@ -97,10 +96,9 @@ export function ScheduleSheet({
           variant="secondary"
           icon="trash-outline"
           label={t('common:delete')}
-          className="flex-1"
           onPress={() => closeSheet(() => runWithErrorToast(() => deleteSchedule(schedule)))}
         />
-      </View>
+      </FieldRow>
     </>
   );
   return (

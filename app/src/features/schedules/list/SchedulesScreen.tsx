@@ -1,16 +1,15 @@
 import { sortByUpcomingDate } from '@eavelight/core';
 import { describeValidity, formatValidUntil } from '@eavelight/core/text';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
   FloatingAddButton,
   Screen,
-  SEARCH_THRESHOLD,
-  SearchField,
   showOptionsMenu,
   TitleHeader,
+  useSearch,
 } from '../../../components';
 import { SyncIndicator } from '../../networks/SyncIndicator';
 import { useCalendarGroup } from '../calendar/useCalendarGroup';
@@ -29,7 +28,6 @@ export function SchedulesScreen(): ReactElement {
   const { records, now, timezone, today } = context;
   const { group, ...groupSelection } = useCalendarGroup(records);
   const addOptions = useAddOptions(group?.id);
-  const [query, setQuery] = useState('');
   const schedules = useMemo(
     () => sortByUpcomingDate(Object.values(records.schedules), today),
     [records.schedules, today],
@@ -37,7 +35,7 @@ export function SchedulesScreen(): ReactElement {
   const storage = useStorageSummary(schedules, now);
   const { validUntil } = storage;
   const isExpired = validUntil !== null && validUntil <= now;
-  const isSearching = query !== '';
+  const { matches, isSearching, searchField, noMatchesMessage } = useSearch(schedules, t('search'));
   const subtitle =
     validUntil === null || isExpired
       ? undefined
@@ -69,17 +67,15 @@ export function SchedulesScreen(): ReactElement {
       }
     >
       <ScheduleList
-        schedules={schedules}
-        query={query}
+        schedules={matches}
+        emptyMessage={noMatchesMessage}
         header={
           <>
             <RetryBanner schedules={schedules} now={now} />
             {isExpired && (
               <Banner icon="hourglass" message={describeValidity(validUntil, context)} />
             )}
-            {(schedules.length > SEARCH_THRESHOLD || isSearching) && (
-              <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-            )}
+            {searchField}
             {group && !isSearching && <WeekCard group={group} {...groupSelection} />}
           </>
         }

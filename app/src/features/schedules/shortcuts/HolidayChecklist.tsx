@@ -13,6 +13,7 @@ import {
   type IconName,
   ListRow,
   SectionCard,
+  useIsLargeText,
 } from '../../../components';
 
 interface HolidayChecklistProps {
@@ -36,6 +37,7 @@ export function HolidayChecklist({
   onChange,
 }: HolidayChecklistProps): ReactElement {
   const { t } = useTranslation('schedules');
+  const isLargeText = useIsLargeText();
   const availableCodes = difference(
     holidays.map(({ code }) => code),
     scheduledCodes,
@@ -49,7 +51,9 @@ export function HolidayChecklist({
 
   function renderRow(holiday: Holiday): ReactElement {
     const { code, name } = holiday;
-    const swatch = <GradientSwatch colors={getHolidayEffect(code)?.colors ?? []} size={36} />;
+    const swatch = !isLargeText && (
+      <GradientSwatch colors={getHolidayEffect(code)?.colors ?? []} size={36} />
+    );
     if (scheduledCodes.includes(code)) {
       return (
         <View key={code} className="py-1">

@@ -1,4 +1,4 @@
-import { getHolidayEffect, getTransitions } from '@eavelight/core';
+import { getHolidayEffect, getTransitions, LIMITS } from '@eavelight/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRooflineLayout, pressButton, pressControl } from '../../../../../test/app';
@@ -87,6 +87,35 @@ it('does not offer a holiday that the groups already have', async () => {
   await screen.findByText('Schedule 7 holidays');
   expect(screen.getByText('Already scheduled')).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox', { name: 'Easter' })).toBeNull();
+});
+
+it('says before saving that standard lights flash later if they cannot hold every color', async () => {
+  await renderSchedules([], { layout: buildRooflineLayout(1, 'colorWhite') });
+  await pressButton('Holidays all year');
+
+  await pressButton('Select all: More holidays');
+
+  await screen.findByText('Lights flash during the year');
+  expect(screen.getByText(/more colors than some lights can remember/)).toBeOnTheScreen();
+});
+
+it('does not count deleted schedules toward the limit', async () => {
+  const schedules = Array(LIMITS.scheduleCount - 1).fill({ enabled: false });
+  const app = await renderSchedules([...schedules, { id: 'obsolete', isRemovalPending: true }], {
+    central: { isInRange: false },
+    seed: ({ backend }) => ({
+      configurations: Object.values(backend.records.configurations).map((configuration) => ({
+        ...configuration,
+        scheduleFingerprints: ['obsolete'],
+      })),
+    }),
+  });
+  await pressButton('Add a schedule');
+  await pressButton('Every evening');
+
+  await pressButton('Save schedule');
+
+  await waitFor(() => expect(app.getSchedules().length).toBe(LIMITS.scheduleCount + 1));
 });
 
 it('tells a Member who can set the missing location', async () => {

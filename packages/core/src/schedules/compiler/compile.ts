@@ -13,7 +13,7 @@ import { addCorrections } from './corrections';
 import type { CompiledEntry, CompilerSchedule } from './entries';
 import { getCompilerYear } from './months';
 
-export const MAX_COMPILED_ENTRY_COUNT = 16;
+const MAX_COMPILED_ENTRY_COUNT = 16;
 /** A light's capacity cannot be queried. This is the default of Nordic's SDKs. */
 export const DEFAULT_SCENE_CAPACITY = 16;
 

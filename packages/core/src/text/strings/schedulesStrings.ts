@@ -153,7 +153,7 @@ export const schedulesStrings = {
     willFlash: 'Some lights will flash briefly as they store this. That’s normal.',
     willFlashSummary: 'Lights flash while saving',
     willFlashAgain:
-      'That’s more colors than some lights can remember at once. They’ll flash briefly now and then, usually in the daytime, to store the next ones.',
+      'Your schedules have more colors than some lights can remember. They’ll flash again during the year, usually in the daytime, to store the next ones.',
     willFlashAgainSummary: 'Lights flash during the year',
   },
   firstRun: {
