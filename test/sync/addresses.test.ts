@@ -10,7 +10,7 @@ test('two installers allocate different addresses offline', async () => {
     await fixture.startSyncedPhone(),
     await fixture.startSyncedPhone(fixture.addMember('installer')),
   ];
-  for (const phone of phones) phone.setConnected(false);
+  for (const phone of phones) await fixture.disconnect(phone);
 
   const devices = await Promise.all(
     phones.flatMap((phone) => [phone.addDevice(), phone.addDevice()]),
@@ -85,7 +85,7 @@ test('a backup restored to another phone starts as a new controller', async () =
   const phone = await fixture.startSyncedPhone();
   const { networkId } = phone.network;
   const { address } = phone.networkState.lease;
-  phone.setConnected(false);
+  await fixture.disconnect(phone);
   await phone.addDevice();
   phone.closeNetwork();
 

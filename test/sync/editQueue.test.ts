@@ -226,7 +226,7 @@ test('two simultaneous retries of a notice queue its edit once', async () => {
   await phone.network.submitEdit(renameEdit);
   await phone.network.pull();
   const [{ id }] = phone.state.notices;
-  phone.setConnected(false);
+  await fixture.disconnect(phone);
 
   await Promise.all([phone.engine.retryNotice(id), phone.engine.retryNotice(id)]);
 

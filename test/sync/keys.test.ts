@@ -13,7 +13,7 @@ beforeEach(() => {
 test('no cached or queued key is in storage in clear', async () => {
   const phone = await fixture.startSyncedPhone();
   const [cachedGeneration] = phone.networkState.keys.generations;
-  phone.setConnected(false);
+  await fixture.disconnect(phone);
   await phone.openNetwork(await phone.engine.createNetwork({ name: 'Cabin', timezone: 'UTC' }));
   const { deviceKey } = await phone.addDevice();
   const generations = [cachedGeneration, ...phone.networkState.keys.generations];

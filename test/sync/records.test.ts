@@ -164,7 +164,7 @@ test('status that was reported during a disconnection is delivered afterwards', 
   const listener = jest.fn();
   phone.network.subscribeToStatus(listener);
   await phone.network.pull();
-  phone.setConnected(false);
+  await fixture.disconnect(phone);
   const update = {
     deviceIds: [devices[0].id],
     state: buildLightState(),

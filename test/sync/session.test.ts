@@ -22,7 +22,7 @@ test('the token is only in secure storage', async () => {
 test('an offline start restores the user, the list and the last network', async () => {
   const phone = await fixture.startSyncedPhone();
   phone.engine.setLastNetworkId(NETWORK_ID);
-  phone.setConnected(false);
+  await fixture.disconnect(phone);
 
   await phone.restart();
 

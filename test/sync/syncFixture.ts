@@ -47,11 +47,9 @@ export class SyncFixture {
     return phone;
   }
 
-  /** Starts a synced phone, disconnects it, and waits for the end of its running exchanges. */
   async startOfflinePhone(session = this.owner) {
     const phone = await this.startSyncedPhone(session);
-    phone.setConnected(false);
-    await phone.engine.synchronize();
+    await this.disconnect(phone);
     return phone;
   }
 
@@ -64,6 +62,12 @@ export class SyncFixture {
   async signIn(phone: TestPhone, email: string) {
     await phone.engine.requestCode(email);
     await phone.engine.signIn(email, this.server.getSignInCode(email));
+  }
+
+  /** Waits for the running exchanges, which would otherwise upload the test's next edit. */
+  async disconnect(phone: TestPhone) {
+    phone.setConnected(false);
+    await phone.engine.synchronize();
   }
 
   async reconnect(phone: TestPhone) {
