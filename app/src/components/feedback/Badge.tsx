@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from '../Text';
 import { type Tone, TONES } from './tones';
-import { useIsLargeText } from '../layout/useIsLargeText';
 
 interface BadgeProps {
   label: string;

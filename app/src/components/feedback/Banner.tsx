@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import { IconButton } from '../controls/IconButton';
 import { Icon, type IconName } from '../Icon';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { Text } from '../Text';
 import { type Tone, TONES } from './tones';
-import { useIsLargeText } from '../layout/useIsLargeText';
 
 interface BannerProps {
   message: string;

@@ -1,4 +1,5 @@
 import type { ActivityEntry, ActivityPage } from '@eavelight/api';
+import { describeActivityAction } from '@eavelight/core/text';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -8,7 +9,6 @@ import {
 import { useEffect } from 'react';
 
 import { useApi, useNetworkSync } from '../../sync';
-import { describeActivityAction } from '@eavelight/core/text';
 
 type ActivityPages = InfiniteData<ActivityPage>;
 /** `name` is the entry's sentence. */

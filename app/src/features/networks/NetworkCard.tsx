@@ -7,10 +7,10 @@ import { Pressable, View } from 'react-native';
 
 import { Badge, Card, Text, useIsLargeText } from '../../components';
 import { useNetworkPath } from '../../control';
-import { describeNetwork } from './describeNetwork';
-import { PATH_APPEARANCE } from './pathAppearance';
 import { NetworkPhoto, NetworkThumbnail } from '../photo/NetworkPhoto';
+import { describeNetwork } from './describeNetwork';
 import { NetworkHouse } from './NetworkHouse';
+import { PATH_APPEARANCE } from './pathAppearance';
 
 interface NetworkCardProps {
   network: Network;

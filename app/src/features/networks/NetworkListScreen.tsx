@@ -23,9 +23,9 @@ import {
 } from '../../components';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useSyncEngine, useSyncState } from '../../sync';
+import { JoinNetworkButton } from '../people/JoinNetworkButton';
 import { NetworkCard } from './NetworkCard';
 import { SyncIndicator } from './SyncIndicator';
-import { JoinNetworkButton } from '../people/JoinNetworkButton';
 
 function NoNetworks(): ReactElement {
   const { t } = useTranslation('networks');

@@ -1,4 +1,5 @@
 import type { Role } from '@eavelight/api';
+import { getInitials } from '@eavelight/core/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,6 @@ import { TONES } from '../../components/feedback/tones';
 import { useSyncState } from '../../sync';
 import { describeInvite } from './describeInvite';
 import type { Invite, Member } from './useMemberships';
-import { getInitials } from '@eavelight/core/text';
 
 const ROLE_TONES: Record<Role, Tone> = { owner: 'info', installer: 'warning', member: 'success' };
 
