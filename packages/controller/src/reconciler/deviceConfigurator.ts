@@ -70,6 +70,18 @@ export class DeviceConfigurator {
     return this.deviceQueues.run(deviceId, () => this.executeSteps(deviceId, planner, signal));
   }
 
+  /** Saves the failure of the device's next step without executing it. */
+  recordFailedAttempt(deviceId: string, planner: StepPlanner): Promise<void> {
+    return this.deviceQueues.run(deviceId, async () => {
+      const records = this.options.host.getRecords();
+      const device = records.devices[deviceId];
+      const configuration = records.configurations[deviceId];
+      if (!device || !configuration) return;
+      const [step] = planner.getSteps(device, configuration, records);
+      await this.saveChange(deviceId, step?.getFailureChange?.(configuration) ?? {});
+    });
+  }
+
   private async executeSteps(
     deviceId: string,
     planner: StepPlanner,

@@ -1,6 +1,7 @@
 import type { Device, DeviceConfiguration, DeviceState, NetworkRecords } from '@eavelight/api';
 import { visitInTimeSlices } from '@eavelight/core';
 import { isMeshError, type ProxyClient } from '@eavelight/mesh';
+import { differenceBy } from 'es-toolkit';
 
 import { runConcurrently } from '../async';
 import { getIds } from '../collections';
@@ -59,6 +60,8 @@ const isOperational: DeviceFilter = (device, configuration, { network }) =>
 /** One attempt at all outstanding work, most urgent first. */
 export class ReconcilerPass {
   private readonly configurationPlanner: StepPlanner;
+  /** The devices whose work has failed in this pass. */
+  private readonly failedIds = new Set<string>();
 
   constructor(private readonly options: PassOptions) {
     this.configurationPlanner = this.createPlanner(() => options.link.getClient());
@@ -109,11 +112,17 @@ export class ReconcilerPass {
 
   /** Pixel layouts, clocks and schedules. */
   async runFeaturePlanners(): Promise<void> {
-    const { getFeaturePlanners, connectionSignal, isPreempted, reportError } = this.options;
+    const { configurator, getFeaturePlanners, connectionSignal, isPreempted, reportError } =
+      this.options;
     for (const planner of getFeaturePlanners()) {
       if (connectionSignal.aborted || isPreempted()) return;
       const devices = await this.selectDevices(isOperational);
-      await planner.preparePass?.(devices, connectionSignal).catch(reportError);
+      // These are in backoff, so their earlier failure counts as this planner's attempt.
+      const failedDevices = differenceBy(this.getFailedDevices(), devices, ({ id }) => id);
+      await planner
+        .preparePass?.([...devices, ...failedDevices], connectionSignal)
+        .catch(reportError);
+      for (const { id } of failedDevices) await configurator.recordFailedAttempt(id, planner);
       await this.runPlanner(planner, devices, isPreempted);
     }
   }
@@ -153,6 +162,15 @@ export class ReconcilerPass {
       client: getClient(),
       priority: 'background',
     }));
+  }
+
+  private getFailedDevices(): Device[] {
+    const records = this.options.host.getRecords();
+    return [...this.failedIds].flatMap((deviceId) => {
+      const device = records.devices[deviceId];
+      const configuration = records.configurations[deviceId];
+      return device && configuration && isOperational(device, configuration, records) ? device : [];
+    });
   }
 
   private async selectDevices(
@@ -213,6 +231,7 @@ export class ReconcilerPass {
       if (!this.hasWork(id)) progress.completeDevice(id);
     } catch (error) {
       if (isConnectionError(error)) return;
+      this.failedIds.add(id);
       retryPolicy.recordFailure(id);
       progress.completeDevice(id);
       const isSetUp = host.getRecords().configurations[id]?.isSetUp;

@@ -174,6 +174,29 @@ describe.each(STORING_TYPES)('%s', (type) => {
     expect(network.getSyncStatus(id).kind).toBe('synced');
   });
 
+  test('a schedule fails on an unpowered light that also has a pending subscription', async () => {
+    const network = createScheduledNetwork(
+      { A: { type, rssi: -40 }, B: { type, rssi: -90 } },
+      { groups: { Roofline: ['A'] } },
+    );
+    await network.connectController();
+    network.setPower('B', false);
+    const { id: deviceId } = network.getDevice('B');
+    network.backend.applyEdit({
+      kind: 'updateGroup',
+      groupId: network.getGroup('Roofline').id,
+      changes: { addDeviceIds: [deviceId] },
+    });
+
+    const id = network.addSchedule();
+    await jest.advanceTimersByTimeAsync(2 * 60_000);
+
+    expect(network.getSyncStatus(id)).toMatchObject({
+      kind: 'failed',
+      failedDeviceIds: [deviceId],
+    });
+  });
+
   test('having no control path is not an attempt', async () => {
     const network = createScheduledNetwork({ A: type });
     const id = network.addSchedule();
