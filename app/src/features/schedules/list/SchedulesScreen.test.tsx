@@ -28,6 +28,10 @@ function seedFailure({ server, lights, networkId }) {
   server.applyEdit(networkId, { kind: 'saveConfigurations', configurations });
 }
 
+function setSecondLightPowered({ lights }, isPowered) {
+  lights.simulator.updateDevice(lights.getDevice('Light 2').uuid, { isPowered });
+}
+
 it('lists the next run, the sync state and the limits of what the lights store', async () => {
   await renderSchedules([{ startKind: 'sunset', offsetMin: -30 }]);
 
@@ -36,6 +40,18 @@ it('lists the next run, the sync state and the limits of what the lights store',
   expect(screen.getByText('Next: tonight, 4:30 PM')).toBeOnTheScreen();
   expect(screen.getByText(/know every date until Nov 7, 2027/)).toBeOnTheScreen();
   expect(screen.getByText(/approximate sunset and sunrise times/)).toBeOnTheScreen();
+});
+
+it('says that the schedules are set only once every light has them', async () => {
+  const app = await renderSchedules([{}], {
+    beforeRender: (context) => setSecondLightPowered(context, false),
+  });
+  await screen.findByText('On 1 of 2 lights');
+  expect(screen.queryByText(/^Set on your lights/)).toBeNull();
+
+  setSecondLightPowered(app, true);
+
+  expect(await screen.findByText('Set on your lights until Nov 7, 2027')).toBeOnTheScreen();
 });
 
 it('waits to send until the lights are in range', async () => {
@@ -101,18 +117,16 @@ it('names the light that failed, and explains a retry out of range', async () =>
 });
 
 it('clears the retry banner after a successful retry', async () => {
-  const setPowered = ({ lights }, isPowered) =>
-    lights.simulator.updateDevice(lights.getDevice('Light 2').uuid, { isPowered });
   const app = await renderSchedules([{}], {
     beforeRender: (context) => {
       seedFailure(context);
-      setPowered(context, false);
+      setSecondLightPowered(context, false);
     },
   });
 
   await pressButton('Retry');
   await screen.findByText('Trying your lights again…');
-  setPowered(app, true);
+  setSecondLightPowered(app, true);
 
   await screen.findByText('On your lights');
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();

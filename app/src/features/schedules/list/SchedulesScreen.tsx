@@ -33,11 +33,11 @@ export function SchedulesScreen(): ReactElement {
     [records.schedules, today],
   );
   const storage = useStorageSummary(schedules, now);
-  const { validUntil } = storage;
+  const { validUntil, isSynced } = storage;
   const isExpired = validUntil !== null && validUntil <= now;
   const { matches, isSearching, searchField, noMatchesMessage } = useSearch(schedules, t('search'));
   const subtitle =
-    validUntil === null || isExpired
+    validUntil === null || isExpired || !isSynced
       ? undefined
       : t('storage.headline', { date: formatValidUntil(validUntil, timezone) });
   const header = (

@@ -3,7 +3,13 @@ import { getScheduleSyncStatus, type ScheduleSyncStatus } from '@eavelight/core'
 
 import { useRecords } from '../../../sync';
 
-export type StorageSummary = Pick<ScheduleSyncStatus, 'validUntil' | 'hasApproximateSunTimes'>;
+export interface StorageSummary extends Pick<
+  ScheduleSyncStatus,
+  'validUntil' | 'hasApproximateSunTimes'
+> {
+  /** Whether every light runs all of its schedules. */
+  isSynced: boolean;
+}
 
 /** The limits of what the lights have stored for `schedules`, taken together. */
 export function useStorageSummary(schedules: readonly Schedule[], now: number): StorageSummary {
@@ -13,6 +19,7 @@ export function useStorageSummary(schedules: readonly Schedule[], now: number): 
     return {
       validUntil: expiryTimes.length > 0 ? Math.min(...expiryTimes) : null,
       hasApproximateSunTimes: statuses.some((status) => status.hasApproximateSunTimes),
+      isSynced: statuses.every(({ syncState }) => syncState === 'synced'),
     };
   });
 }
