@@ -85,9 +85,9 @@ export function ProgressStep({
             <Banner icon={blocker.icon} message={blocker.title} action={blocker.action} />
           )}
           {!isSearching && <BatchProgress jobs={jobs} isRunning={isRunning} />}
+          {searchField}
         </View>
       )}
-      {searchField && <View className="px-4 pb-3">{searchField}</View>}
       <VirtualList
         ref={listRef}
         data={matches}
@@ -97,8 +97,11 @@ export function ProgressStep({
         )}
         ItemSeparatorComponent={CardGap}
         ListHeaderComponent={
-          isComplete && !isSearching ? (
-            <BatchSuccess deviceCount={jobs.length}>{nextStep}</BatchSuccess>
+          isComplete ? (
+            <>
+              {!isSearching && <BatchSuccess deviceCount={jobs.length}>{nextStep}</BatchSuccess>}
+              {searchField && <View className="pb-3">{searchField}</View>}
+            </>
           ) : null
         }
         ListEmptyComponent={noMatchesMessage}
