@@ -62,7 +62,13 @@ export class Session {
         this.stop();
       },
     });
-    this.sync = new ServerSync({ api: this.api, store, logger, onStatus: this.mergeStatus });
+    this.sync = new ServerSync({
+      api: this.api,
+      signal: this.signal,
+      store,
+      logger,
+      onStatus: this.mergeStatus,
+    });
     this.host = createGatewayHost(store, this.sync);
     this.socket = this.connectSocket(serverUrl, token);
   }

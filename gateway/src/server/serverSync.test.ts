@@ -14,6 +14,8 @@ let server: ApiServer;
 let store: StateStore;
 let sync: ServerSync;
 let networkId: string;
+let shutdown: AbortController;
+let logger;
 
 beforeEach(async () => {
   directory = await mkdtemp(join(tmpdir(), 'eavelight-state-'));
@@ -21,8 +23,9 @@ beforeEach(async () => {
   const { user, token } = server.seedUser();
   networkId = server.seedNetwork({ members: { [user.id]: 'owner' }, devices: [DEVICE] }).id;
   store = await StateStore.create(directory, { serverUrl: server.url, gatewayId: user.id, networkId, token });
-  const logger = { info: jest.fn(), error: jest.fn() };
-  sync = new ServerSync({ api: server.createClient(token), store, logger, onStatus: jest.fn() });
+  shutdown = new AbortController();
+  logger = { info: jest.fn(), error: jest.fn() };
+  sync = new ServerSync({ api: server.createClient(token), signal: shutdown.signal, store, logger, onStatus: jest.fn() });
   await sync.synchronize();
 });
 
@@ -62,4 +65,14 @@ test('reloads the records from a server that was restored to an earlier revision
   await sync.synchronize();
 
   expect(store.state.replica?.records.devices[DEVICE.id].name).toBe('Dock 1');
+});
+
+test('logs no failure for an exchange that ends after shutdown has begun', async () => {
+  server.setFaultInjector(() => {
+    shutdown.abort();
+    return 'internal_error';
+  });
+
+  expect(await sync.synchronize()).toBe(false);
+  expect(logger.error).not.toHaveBeenCalled();
 });

@@ -22,6 +22,8 @@ const REVISION_TIMEOUT_MS = 2_000;
 
 interface ServerSyncOptions {
   api: ApiClient;
+  /** The signal that cancels the requests of `api` at shutdown. */
+  signal: AbortSignal;
   store: StateStore;
   logger: Logger;
   onStatus: (status: NetworkStatus) => void;
@@ -38,7 +40,6 @@ export class ServerSync {
   private announcedRevision = 0;
   private isExchanging = false;
   private isStatusStale = true;
-  private isStopped = false;
   private lastFailure: string | null = null;
 
   constructor(private readonly options: ServerSyncOptions) {}
@@ -79,7 +80,6 @@ export class ServerSync {
   }
 
   stop(): Promise<void> {
-    this.isStopped = true;
     clearInterval(this.refetchTimer);
     return this.task.stop();
   }
@@ -94,7 +94,7 @@ export class ServerSync {
     this.isExchanging = true;
     const failure = await this.exchangeChanges().then(() => null, describeError);
     this.isExchanging = false;
-    if (!this.isStopped) this.recordResult(failure);
+    if (!this.options.signal.aborted) this.recordResult(failure);
     if (failure !== null) return false;
     // Forgetting it allows for a server that is restored to an earlier revision.
     if (this.announcedRevision === announcedRevision) this.announcedRevision = 0;
