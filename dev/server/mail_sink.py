@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from datetime import UTC, datetime
 from threading import Thread
 
-from aiosmtpd.smtp import SMTP, Envelope, Session
+from aiosmtpd.smtp import SMTP, AuthResult, Envelope, LoginPassword, Session
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 MAX_MESSAGE_COUNT = 500
@@ -19,9 +19,21 @@ class MailSink:
     def __init__(self) -> None:
         self.port = 0
         self.messages: deque[dict[str, str]] = deque(maxlen=MAX_MESSAGE_COUNT)  # Newest first.
+        self.last_login: LoginPassword | None = None
 
     def find_messages(self, recipient: str) -> list[dict[str, str]]:
         return [message for message in self.messages.copy() if message["to"] == recipient]
+
+    def accept_login(
+        self,
+        _server: SMTP,
+        _session: Session,
+        _envelope: Envelope,
+        _mechanism: str,
+        login: LoginPassword,
+    ) -> AuthResult:
+        self.last_login = login
+        return AuthResult(success=True)
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
         """The hook that aiosmtpd calls for each message."""
@@ -45,7 +57,13 @@ def run_mail_sink(tls_context: ssl.SSLContext | None = None) -> Iterator[MailSin
     loop = asyncio.new_event_loop()
     server = loop.run_until_complete(
         loop.create_server(
-            lambda: SMTP(sink, hostname="localhost", tls_context=tls_context, loop=loop),
+            lambda: SMTP(
+                sink,
+                hostname="localhost",
+                tls_context=tls_context,
+                authenticator=sink.accept_login,
+                loop=loop,
+            ),
             host=LOOPBACK_ADDRESS,
             port=0,
         )

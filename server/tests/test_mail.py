@@ -4,6 +4,7 @@ from contextlib import contextmanager
 
 import pytest
 import trustme
+from pydantic import SecretStr
 
 from eavelight.mail import send_mail
 from mail_sink import LOOPBACK_ADDRESS, MailSink, run_mail_sink
@@ -39,6 +40,14 @@ def test_delivers_over_verified_tls(run_tls_sink, trusted_authority):
         send_greeting()
 
     assert [message["subject"] for message in sink.messages] == ["Café lights"]
+
+
+def test_logs_in_with_the_configured_account(run_tls_sink, trusted_authority, change_settings):
+    with run_tls_sink(trusted_authority.issue_cert(LOOPBACK_ADDRESS)) as sink:
+        change_settings(smtp_username="eavelight", smtp_password=SecretStr("your password"))
+        send_greeting()
+
+    assert sink.last_login == (b"eavelight", b"your password")
 
 
 def test_rejects_a_certificate_for_another_host(run_tls_sink, trusted_authority):
