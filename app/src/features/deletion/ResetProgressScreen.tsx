@@ -2,6 +2,7 @@ import { sortByName } from '@eavelight/core';
 import { partition } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -79,13 +80,6 @@ export function ResetProgressScreen({ totalCount }: { totalCount: number }): Rea
       {unreachableDevices.length > 0 && (
         <Banner message={t('network.unreachable', { count: unreachableDevices.length })} />
       )}
-      {error && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(error)}
-          action={{ label: t('common:tryAgain'), onPress: deleteNetwork }}
-        />
-      )}
     </SectionCard>
   );
   const footer = unreachableDevices.length > 0 && (
@@ -114,6 +108,15 @@ export function ResetProgressScreen({ totalCount }: { totalCount: number }): Rea
       footer={footer}
     >
       <KeepAwake />
+      {error && (
+        <View className="px-4 pb-3">
+          <Banner
+            tone="danger"
+            message={getErrorMessage(error)}
+            action={{ label: t('common:tryAgain'), onPress: deleteNetwork }}
+          />
+        </View>
+      )}
       <DeviceProgressList header={summary} rows={rows} />
     </Screen>
   );

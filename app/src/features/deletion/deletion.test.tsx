@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettingsRow, pressButton, pressControl, renderApp } from '../../../../test/app';
+import {
+  buildRooflineLayout,
+  fillField,
+  openSettingsRow,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitForTextRemoval,
+} from '../../../../test/app';
 
 async function confirmDeletion(buttonName) {
   await pressButton(buttonName);
@@ -36,6 +44,21 @@ describe('deleting a network', () => {
 
     await screen.findByText('Welcome to Eavelight');
     expect(getProvisionedFlags(app)).toEqual([false, true]);
+  });
+
+  test('shows a failed request during a search', async () => {
+    const app = await renderApp({ layout: buildRooflineLayout(9) });
+    await openSettingsRow('Delete network');
+    await pressButton('Reset lights and delete');
+    app.lights.simulator.updateCentral('phone', { isInRange: false });
+    await pressButton('Delete');
+    await waitForTextRemoval('Delete');
+    await fillField('Search devices', '7');
+    app.server.setFaultInjector(({ method }) => (method === 'DELETE' ? 'dropRequest' : null));
+
+    await confirmDeletion('Delete anyway');
+
+    expect(await screen.findByText(/Can’t reach Eavelight/)).toBeOnTheScreen();
   });
 
   test('out of range, is possible only without a reset', async () => {
