@@ -174,7 +174,7 @@ test('a device moves to a typed position', async () => {
   await waitFor(() => expect(getDeviceNames(app, 'Roofline')).toEqual(['Light 2', 'Light 1']));
 });
 
-test('a position past the last device is refused', async () => {
+test('a position past the last device is rejected', async () => {
   await renderApp();
   await selectRooflineOption('Reorder devices');
 

@@ -121,7 +121,6 @@ export function EffectEditorScreen({
             />
           )}
         />
-
         <Controller
           control={control}
           name="pattern"

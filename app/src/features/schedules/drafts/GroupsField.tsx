@@ -56,7 +56,6 @@ export function GroupsField({ groupIds, onChange }: GroupsFieldProps): ReactElem
             <Button
               variant="secondary"
               label={t(isAllSelected ? 'groups.clear' : 'groups.selectAll')}
-
               onPress={() => onChange(isAllSelected ? [] : allGroupIds)}
             />
             <Button label={t('common:done')} onPress={closeSheet} />
