@@ -1,5 +1,8 @@
+import nodeTimers from 'node:timers';
+
 import type { Role, User } from '@eavelight/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../app/src/App';
@@ -47,6 +50,12 @@ const teardowns: (() => Promise<void>)[] = [];
 
 // Some states appear only after every mesh request to a device has timed out.
 configure({ asyncUtilTimeout: 90_000 });
+
+// The query persister's throttle timer runs for 1 s, and Jest gives a worker 500 ms to exit.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  ...nodeTimers,
+  setTimeout: (callback, delay) => nodeTimers.setTimeout(callback, delay).unref(),
+});
 
 afterEach(async () => {
   cleanup();
