@@ -4,6 +4,7 @@ import {
   createConfigurationMapper,
   getExpectedGroupAddresses,
   getGroupDevices,
+  getObsoleteGroupAddresses,
   getTargetDevices,
   groupByMembership,
   memoizeByIdentities,
@@ -80,9 +81,8 @@ const getFormerMemberMapper = memoizeByIdentities(
   (devices: NetworkRecords['devices'], groups: NetworkRecords['groups']) =>
     createConfigurationMapper(Object.values(devices), (device, configuration) => {
       const expectedAddresses = getExpectedGroupAddresses({ devices, groups }, device.id);
-      const addresses = configuration?.groupAddresses.filter(
-        (address) => !expectedAddresses.includes(address),
-      );
+      const addresses =
+        configuration && getObsoleteGroupAddresses(configuration, expectedAddresses);
       return addresses?.length ? { device, addresses } : null;
     }),
 );
@@ -99,7 +99,7 @@ const indexFormerMembers = memoizeByIdentity((members: readonly (FormerMember | 
   return devicesByAddress;
 });
 
-/** By group address, the devices that have left the group and still subscribe to it. */
+/** By group address, the devices that have left the group and may still subscribe to it. */
 export function getFormerMembers({
   configurations,
   devices,

@@ -1,5 +1,10 @@
 import type { Device, DeviceConfiguration, Network, NetworkRecords } from '@eavelight/api';
-import { getDirectGroups, getExpectedGroupAddresses, hasCurrentKeys } from '@eavelight/core';
+import {
+  getDirectGroups,
+  getExpectedGroupAddresses,
+  getObsoleteGroupAddresses,
+  hasCurrentKeys,
+} from '@eavelight/core';
 import { ModelId, type ModelIdentifier, NodeFeature } from '@eavelight/mesh';
 
 import { getOldestRelayedGeneration } from '../link/keyGenerations';
@@ -26,17 +31,11 @@ export type ConfigurationStep =
 
 /** Starts the `completedSteps` entries that are dropped once a device is set up. */
 export const SETUP_KEY_PREFIX = 'setup:';
-const PARTIAL_SUBSCRIPTION_PREFIX = 'partial:';
 
 export function getStepKey(step: ConfigurationStep): string {
   if ('address' in step) return `${step.kind}:${step.address}`;
   if ('model' in step) return `${step.kind}:${step.model.companyId ?? ''}:${step.model.modelId}`;
   return step.kind;
-}
-
-/** The `completedSteps` entry for an address that only some of a device's models may hold. */
-export function getPartialSubscriptionKey(address: number): string {
-  return `${PARTIAL_SUBSCRIPTION_PREFIX}${address}`;
 }
 
 function getSetupSteps(device: Device, configuration: DeviceConfiguration): ConfigurationStep[] {
@@ -69,15 +68,11 @@ function getKeySteps(network: Network, configuration: DeviceConfiguration): KeyS
 
 function getSubscriptionSteps(
   records: NetworkRecords,
-  { id, groupAddresses, rejectedGroupAddresses, completedSteps }: DeviceConfiguration,
+  configuration: DeviceConfiguration,
 ): SubscriptionStep[] {
+  const { id, groupAddresses, rejectedGroupAddresses } = configuration;
   const expectedAddresses = getExpectedGroupAddresses(records, id);
-  const partialAddresses = completedSteps
-    .filter((key) => key.startsWith(PARTIAL_SUBSCRIPTION_PREFIX))
-    .map((key) => Number(key.slice(PARTIAL_SUBSCRIPTION_PREFIX.length)));
-  const obsoleteAddresses = [...groupAddresses, ...partialAddresses].filter(
-    (address) => !expectedAddresses.includes(address),
-  );
+  const obsoleteAddresses = getObsoleteGroupAddresses(configuration, expectedAddresses);
 
   // A zone or the all-lights address gives up its entry to a more important rejected address.
   const rejectedIndex = expectedAddresses.findIndex((each) =>

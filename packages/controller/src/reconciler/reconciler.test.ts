@@ -91,6 +91,13 @@ describe('regrouping', () => {
     expect(controller.store.getState().failedDeviceIds).toEqual([]);
   });
 
+  it('stays pending after an unsubscription times out', async () => {
+    const network = createNetwork({ isPowered: false });
+    updateMembers(network, 'Front', 'removeDeviceIds', ['B']);
+    await network.connectController();
+    expect(getSyncStatus(network, 'B')).toBe('waiting');
+  });
+
   it('removes an interrupted subscription that is no longer expected', async () => {
     const network = createNetwork();
     const { controller } = await network.connectController();

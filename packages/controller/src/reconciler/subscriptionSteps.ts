@@ -1,4 +1,5 @@
 import type { DeviceConfiguration } from '@eavelight/api';
+import { getPartialSubscriptionKey } from '@eavelight/core';
 import {
   ConfigModelSubscriptionAdd,
   ConfigModelSubscriptionDelete,
@@ -7,7 +8,7 @@ import {
 } from '@eavelight/mesh';
 
 import type { ConfigurationClient } from './configurationClient';
-import { getPartialSubscriptionKey, type SubscriptionStep } from './configurationPlan';
+import type { SubscriptionStep } from './configurationPlan';
 import { getComposition, getTableModels } from './deviceProfile';
 import type { ConfigurationChange } from './step';
 import { getSubscribedModels } from './subscriptionLists';

@@ -4,6 +4,7 @@ import { memoizeByIdentity } from './memoize';
 import { getDeviceGroups, type Membership } from './targets';
 
 export const ALL_LIGHTS_ADDRESS = 0xc000;
+const PARTIAL_SUBSCRIPTION_PREFIX = 'partial:';
 
 /** `waiting` until the reconciler has applied the device's setup, groups or removal. */
 export type DeviceSyncStatus = 'applied' | 'waiting' | 'subscriptionListFull';
@@ -24,6 +25,24 @@ export function getExpectedGroupAddresses(
   return records.devices[deviceId]?.kind === 'fan' ? addresses.fan : addresses.light;
 }
 
+/** The `completedSteps` entry for an address that only some of a device's models may hold. */
+export function getPartialSubscriptionKey(address: number): string {
+  return `${PARTIAL_SUBSCRIPTION_PREFIX}${address}`;
+}
+
+/** The addresses that a device should not have, and that some of its models may still hold. */
+export function getObsoleteGroupAddresses(
+  { groupAddresses, completedSteps }: DeviceConfiguration,
+  expectedAddresses: readonly number[],
+): number[] {
+  const partialAddresses = completedSteps
+    .filter((key) => key.startsWith(PARTIAL_SUBSCRIPTION_PREFIX))
+    .map((key) => Number(key.slice(PARTIAL_SUBSCRIPTION_PREFIX.length)));
+  return groupAddresses
+    .concat(partialAddresses)
+    .filter((address) => !expectedAddresses.includes(address));
+}
+
 /** The groups and zones that did not fit in the device's subscription list. */
 export function getRejectedGroups(records: SubscriptionRecords, deviceId: string): Group[] {
   const rejectedAddresses = records.configurations[deviceId]?.rejectedGroupAddresses ?? [];
@@ -41,10 +60,8 @@ export function getDeviceSyncStatus(
   if (!configuration?.isSetUp || records.devices[deviceId]?.isRemovalPending) return 'waiting';
   const { groupAddresses, rejectedGroupAddresses } = configuration;
   const expectedAddresses = getExpectedGroupAddresses(records, deviceId);
-  const hasAllAddresses = expectedAddresses.every((address) => groupAddresses.includes(address));
-  if (hasAllAddresses && groupAddresses.length === expectedAddresses.length) return 'applied';
   const isApplied =
-    groupAddresses.every((address) => expectedAddresses.includes(address)) &&
+    getObsoleteGroupAddresses(configuration, expectedAddresses).length === 0 &&
     expectedAddresses.every(
       (address) => groupAddresses.includes(address) || rejectedGroupAddresses.includes(address),
     );

@@ -10,19 +10,23 @@ import {
 import { ACKNOWLEDGMENT_TIMEOUT_MS } from '../../commands/messageDelivery';
 import { saveProgress } from '../tables/pendingWrite';
 import { getEntryWrites } from '../tables/schedulerEntries';
+import { getTableRecord } from '../tables/tableRecord';
 import { type GroupSession, requestFromGroup, sendToGroup } from './groupSession';
 import { confirmScenes, getLightScenes, type LightScene, multicastScene } from './multicastScenes';
 import type { LightWrite, SharedTable } from './sharedTable';
 
-/** Records `scenes`, and discards the record of every other scene that the multicast overwrites. */
+/**
+ * Records `scenes`, and discards the record of every other scene that the multicast overwrites, also
+ * on lights that do not respond.
+ */
 function saveConfirmedScenes(
   { context }: GroupSession,
-  lights: readonly LightWrite[],
+  { writes, missingSceneNumbers }: SharedTable,
   scenes: readonly LightScene[],
 ): Promise<void> {
-  return saveProgress(context, lights, ({ device, record, missingScenes }) => {
-    const sceneDigests = { ...record.sceneDigests };
-    for (const { sceneNumber } of missingScenes) delete sceneDigests[sceneNumber];
+  return saveProgress(context, writes, ({ device, configuration }) => {
+    const sceneDigests = { ...getTableRecord(configuration).sceneDigests };
+    for (const sceneNumber of missingSceneNumbers) delete sceneDigests[sceneNumber];
     for (const scene of scenes) {
       if (scene.device === device) sceneDigests[scene.sceneNumber] = scene.digest;
     }
@@ -45,7 +49,7 @@ export async function writeUnacknowledged(
     });
   }
   await delay(ACKNOWLEDGMENT_TIMEOUT_MS, signal);
-  await saveConfirmedScenes(session, table.lights, []);
+  await saveConfirmedScenes(session, table, []);
   try {
     for (const sceneNumber of missingSceneNumbers)
       await multicastScene(session, table, sceneNumber);
@@ -63,7 +67,7 @@ async function storeScenes(session: GroupSession, table: SharedTable): Promise<b
   const { receivers, lights, missingSceneNumbers } = table;
   if (missingSceneNumbers.length === 0) return true;
   const confirmedScenes: LightScene[] = [];
-  await saveConfirmedScenes(session, lights, confirmedScenes);
+  await saveConfirmedScenes(session, table, confirmedScenes);
   try {
     for (const sceneNumber of missingSceneNumbers) {
       await multicastScene(session, table, sceneNumber);
@@ -75,7 +79,7 @@ async function storeScenes(session: GroupSession, table: SharedTable): Promise<b
   } finally {
     // If this rejects, the scenes stay unrecorded, so the write that resumes restores the lights.
     await session.context.restoreStates(receivers);
-    await saveConfirmedScenes(session, lights, confirmedScenes);
+    await saveConfirmedScenes(session, table, confirmedScenes);
   }
   return confirmedScenes.length === lights.length * missingSceneNumbers.length;
 }

@@ -8,46 +8,23 @@ import {
   SchedulerActionGet,
   SchedulerActionSet,
   SchedulerActionSetUnacknowledged,
+  SchedulerGet,
   TimeZoneSet,
 } from '@eavelight/mesh';
 
-import { advanceUntil, buildRooflineLayout } from '../../../../../test/controller';
-import { buildEffect, buildLightState } from '../../../../../test/factories';
 import {
-  BLUE,
-  createScheduledNetwork,
-  GREEN,
-  RED,
-  STORING_TYPES,
-} from '../../../../../test/schedules/scheduledNetwork';
+  advanceUntil,
+  advanceUntilSettled,
+  buildRooflineLayout,
+} from '../../../../../test/controller';
+import { createSite } from '../../../../../test/schedules/multicastSite';
+import { BLUE, GREEN, RED, STORING_TYPES } from '../../../../../test/schedules/scheduledNetwork';
 import { MAX_ACKNOWLEDGED_DEVICE_COUNT } from '../../commands/messageDelivery';
+import { REQUEST_ATTEMPT_COUNT } from '../../link/proxyConnection';
 import { TableChunk } from '../../vendor';
 
 const SMALL_LIGHT_COUNT = 6;
 const LARGE_LIGHT_COUNT = MAX_ACKNOWLEDGED_DEVICE_COUNT + 1;
-
-/** Lights whose clocks are set. `layout` may replace the groups. */
-function createSite(lightCount, { type = 'colorWhite', ...layout } = {}) {
-  const names = buildRooflineLayout(lightCount).groups.Roofline;
-  const spec = { type, utcOffsetMinutes: -420 };
-  const devices = Object.fromEntries(names.map((name) => [name, spec]));
-  const network = createScheduledNetwork(devices, layout);
-  const getColors = () => [...new Set(names.map(network.getColor))];
-  return Object.assign(network, {
-    getColors,
-    getEveningColors() {
-      network.setTime('2027-01-15T19:00');
-      return getColors();
-    },
-    /** Whether `message` was sent, and only to the group. */
-    wasMulticast(message) {
-      const destinations = new Set(network.getMessages(message).map((each) => each.destination));
-      return (
-        destinations.size === 1 && destinations.has(network.getGroup('Roofline').meshGroupAddress)
-      );
-    },
-  });
-}
 
 describe('a group that acknowledges', () => {
   test('needs no unicast scene or entry', async () => {
@@ -61,9 +38,7 @@ describe('a group that acknowledges', () => {
 
   test('stores an effect’s spread palette with one Scene Store', async () => {
     const network = createSite(SMALL_LIGHT_COUNT);
-    const effect = buildEffect({ pattern: 'static', colors: ['#ff0000', '#0000ff'] });
-    network.backend.applyEdit({ kind: 'saveEffect', effect });
-    network.addSchedule({ action: buildLightState({ mode: 'effect', effectId: effect.id }) });
+    network.addEffectSchedule();
     await network.syncOnce();
     expect(network.getMessages(SceneStore)).toEqual([]);
     expect(network.getEveningColors()).toEqual(['#ff0000', '#0000ff']);
@@ -71,12 +46,7 @@ describe('a group that acknowledges', () => {
 
   test('receives multicasts at an address that the reconciler subscribed', async () => {
     const network = createSite(SMALL_LIGHT_COUNT, { groups: { Roofline: [] } });
-    const changes = { addDeviceIds: Object.keys(network.backend.records.devices) };
-    network.backend.applyEdit({
-      kind: 'updateGroup',
-      groupId: network.getGroup('Roofline').id,
-      changes,
-    });
+    network.updateRoofline({ addDeviceIds: Object.keys(network.backend.records.devices) });
     network.addSchedule();
     await network.syncOnce();
     expect(network.wasMulticast(SchedulerActionSet)).toBe(true);
@@ -96,15 +66,20 @@ describe('a group that acknowledges', () => {
   test('repairs a light that missed the state and stored the scene', async () => {
     const network = createSite(SMALL_LIGHT_COUNT);
     network.addSchedule();
-    const { uuid: deviceId } = network.getDevice('Light 2');
-    network.simulator.injectFault({
-      deviceId,
-      step: { opcode: LightHslSet.opcode },
-      effect: 'dropRequest',
-      count: 5,
-    });
+    network.dropRequests('Light 2', LightHslSet, 5);
     await network.syncOnce();
     expect(network.getEveningColors()).toEqual(['#ff0000']);
+  });
+
+  test('repairs a scene that it overwrote on an unresponsive light', async () => {
+    const { groups } = buildRooflineLayout(SMALL_LIGHT_COUNT);
+    const network = createSite(SMALL_LIGHT_COUNT, { groups: { ...groups, Porch: ['Light 1'] } });
+    const id = network.addEffectSchedule({ groupIds: [network.getGroup('Porch').id] });
+    await network.syncOnce();
+    network.dropRequests('Light 1', SchedulerGet, 1 + REQUEST_ATTEMPT_COUNT);
+    network.updateSchedule(id, { groupIds: [network.getGroup('Roofline').id], endTime: '22:00' });
+    await network.syncOnce();
+    expect(network.getEveningColors()).toEqual(['#ff0000', '#0000ff']);
   });
 
   test('replaces a scene in full registers', async () => {
@@ -159,6 +134,22 @@ describe('a group too large to acknowledge', () => {
     network.backend.applyEdit({ kind: 'deleteSchedule', scheduleId: id });
     await network.syncOnce();
     expect(network.getEveningColors()).toEqual(['off']);
+  });
+
+  test('returns to its last command if a running schedule is deleted unverified', async () => {
+    const network = createSite(LARGE_LIGHT_COUNT);
+    const phone = await network.connectController();
+    await phone.setState('Roofline', { on: false });
+    const scheduleId = network.addSchedule();
+    await advanceUntil(() => network.getMessages(SchedulerActionGet).length > 0);
+    await advanceUntilSettled(phone.controller.stop());
+    network.setTime('2027-01-15T19:00');
+    network.backend.applyEdit({ kind: 'deleteSchedule', scheduleId });
+    phone.controller.start();
+    await phone.waitForConnection();
+    await phone.reconcile();
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(network.getColors()).toEqual(['off']);
   });
 });
 
@@ -242,14 +233,20 @@ describe.each(STORING_TYPES)('%s', (type) => {
 
   test('a light that has left the group and still subscribes does not get its table', async () => {
     const network = createSite(SMALL_LIGHT_COUNT, { type });
-    const changes = { removeDeviceIds: [network.getDevice('Light 1').id] };
-    network.backend.applyEdit({
-      kind: 'updateGroup',
-      groupId: network.getGroup('Roofline').id,
-      changes,
-    });
+    network.updateRoofline({ removeDeviceIds: [network.getDevice('Light 1').id] });
     network.addSchedule();
     await network.syncOnce({ hasDeviceKeys: false });
+    expect(network.getEveningColors()).toEqual(['off', '#ff0000']);
+  });
+
+  test('a light whose unsubscription timed out does not get the group’s table', async () => {
+    const network = createSite(SMALL_LIGHT_COUNT, { type });
+    network.setPower('Light 1', false);
+    network.updateRoofline({ removeDeviceIds: [network.getDevice('Light 1').id] });
+    await network.syncOnce();
+    network.setPower('Light 1', true);
+    network.addSchedule();
+    await network.syncOnce({ name: 'member', hasDeviceKeys: false });
     expect(network.getEveningColors()).toEqual(['off', '#ff0000']);
   });
 

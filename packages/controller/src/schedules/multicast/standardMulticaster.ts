@@ -10,7 +10,11 @@ import { type GetPendingWrite, type PendingWrite, saveWriteAhead } from '../tabl
 import type { SchedulerRegister } from '../tables/schedulerEntries';
 import { getTableRecord } from '../tables/tableRecord';
 import type { WriterElection } from '../tables/writerElection';
-import { getMulticastAddresses, MIN_MULTICAST_LIGHT_COUNT } from './destinations';
+import {
+  getMulticastAddresses,
+  getTableReceivers,
+  MIN_MULTICAST_LIGHT_COUNT,
+} from './destinations';
 import { writeAcknowledged, writeUnacknowledged } from './groupWrite';
 import { getLightScenes, isUniformScene } from './multicastScenes';
 import { findSharedTable } from './sharedTable';
@@ -104,7 +108,7 @@ export class StandardMulticaster {
       const isCandidate =
         devices.length >= MIN_MULTICAST_LIGHT_COUNT &&
         devices.length <= MAX_ACKNOWLEDGED_DEVICE_COUNT &&
-        !devices.some((each) => each.scheduleSupport === 'scheduler' && this.hasBegunWrite(each));
+        !getTableReceivers(records, address, 'scheduler').some((each) => this.hasBegunWrite(each));
       if (isCandidate) await this.writeSmallGroup(address, signal);
     }
     if (!this.hasBegunWrite(device)) this.beginUnicastWrite(device);

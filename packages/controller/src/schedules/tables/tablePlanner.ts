@@ -161,7 +161,7 @@ export class TablePlanner {
       storedSet !== set && context.host.getRecords().network.gatewayId !== null;
     if (!isLeftToGateway) {
       await applyWrittenSchedules(context, device, storedSet, {
-        hadTable: record.digest !== null,
+        hadTable: record.digest !== null || record.multicastDigest !== null,
         wasOutdated: isEdit || hadExpired,
         hasOtherLastAction:
           getLastAction(context, table.entries) !== getLastAction(context, record.entries),
