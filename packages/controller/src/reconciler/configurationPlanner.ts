@@ -1,4 +1,6 @@
 import type { Device, DeviceConfiguration } from '@eavelight/api';
+import { ALL_LIGHTS_ADDRESS } from '@eavelight/core';
+import { union } from 'es-toolkit';
 
 import type { ControllerHost } from '../host';
 import type { ConfigurationClient } from './configurationClient';
@@ -29,7 +31,8 @@ async function executeStep(
       return {};
     case 'findSubscriptionLists': {
       const listKeys = await findSubscriptionLists(client, host.getRecords());
-      return { completedSteps: [...stepsWithSetupKey, ...listKeys] };
+      // The probe can undo a subscription that another controller has recorded meanwhile.
+      return { completedSteps: union(stepsWithSetupKey, listKeys), groupAddresses: [] };
     }
     case 'completeSetup':
       return { isSetUp: true, completedSteps: featureSteps };
@@ -55,6 +58,15 @@ async function executeStep(
   }
 }
 
+function getInterruptionChange(
+  step: ConfigurationStep,
+  configuration: DeviceConfiguration,
+): ConfigurationChange {
+  if (step.kind === 'findSubscriptionLists')
+    return getPartialSubscriptionChange(ALL_LIGHTS_ADDRESS, configuration);
+  return 'address' in step ? getPartialSubscriptionChange(step.address, configuration) : {};
+}
+
 /** Plans setup, keys and subscriptions. Without the device key, as for a Member, it plans nothing. */
 export function createConfigurationPlanner(
   host: ControllerHost,
@@ -65,9 +77,7 @@ export function createConfigurationPlanner(
       if (!host.getKeys()?.deviceKeys[device.id]) return [];
       return getConfigurationSteps(device, configuration, records).map((step) => ({
         key: getStepKey(step),
-        getInterruptionChange: () =>
-          'address' in step ? getPartialSubscriptionChange(step, configuration) : {},
-
+        getInterruptionChange: () => getInterruptionChange(step, configuration),
         execute: (context) => executeStep(step, host, createClient(device, context), configuration),
       }));
     },

@@ -1,5 +1,6 @@
 import type { Device, DeviceState, DeviceConfiguration } from '@eavelight/api';
 import { isMeshError, KeyedSerialQueue, throwIfAborted } from '@eavelight/mesh';
+import { difference, union } from 'es-toolkit';
 
 import type { ControllerHost } from '../host';
 import type { NetworkCredentials } from '../link/networkCredentials';
@@ -10,6 +11,7 @@ import {
 } from './configurationClient';
 import { createConfigurationPlanner } from './configurationPlanner';
 import type { ConfigurationChange, ReconcilerStep, StepContext, StepPlanner } from './step';
+import { getListKeys } from './subscriptionLists';
 
 export interface DeviceConfiguratorOptions {
   controllerId: string;
@@ -30,16 +32,20 @@ export function isConnectionError(error: unknown): boolean {
   return CONNECTION_ERROR_CODES.some((code) => isMeshError(error, code));
 }
 
-/** Keeps the unsubscriptions that another controller recorded between `before` and `after`. */
+/**
+ * Keeps the subscription lists and the unsubscriptions that another controller recorded between
+ * `before` and `after`.
+ */
 function mergeConcurrentChange(
   change: ConfigurationChange,
   before: DeviceConfiguration,
   after = before,
 ): ConfigurationChange {
-  const groupAddresses = change.groupAddresses?.filter(
-    (address) => after.groupAddresses.includes(address) || !before.groupAddresses.includes(address),
-  );
-  return groupAddresses ? { ...change, groupAddresses } : change;
+  const merged = { ...change };
+  const removedAddresses = difference(before.groupAddresses, after.groupAddresses);
+  merged.completedSteps &&= union(merged.completedSteps, getListKeys(after));
+  merged.groupAddresses &&= difference(merged.groupAddresses, removedAddresses);
+  return merged;
 }
 
 /** Executes a planner's steps on one device and records what the device acknowledged. */

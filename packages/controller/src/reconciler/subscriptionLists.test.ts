@@ -1,9 +1,10 @@
+import { ALL_LIGHTS_ADDRESS } from '@eavelight/core';
 import { ConfigModelSubscriptionDelete, ConfigSigModelSubscriptionGet } from '@eavelight/mesh';
 
 import { advanceUntilSettled, createTestNetwork } from '../../../../test/controller';
 
-function createSite() {
-  const network = createTestNetwork({ groups: { Roofline: [] } });
+function createSite(layout = {}) {
+  const network = createTestNetwork({ groups: { Roofline: [] }, ...layout });
   const phone = network.startController();
   const { simulator } = network;
   return {
@@ -66,5 +67,31 @@ describe('a device whose models have separate subscription lists', () => {
     await site.addDevice('A');
     await site.sendGroupMessage({ brightness: 30 });
     expect(site.network.getOutput('A').brightness).toBe(30);
+  });
+});
+
+describe.each([1, 7, 8, 13])('two phones that set up a device under loss, seed %i', (seed) => {
+  async function addDeviceWithTwoPhones() {
+    const { network, addDevice } = createSite({
+      devices: { A: 'dim', B: 'dim' },
+      simulator: { seed },
+    });
+    await network.connectController({ name: 'secondPhone' });
+    network.simulator.setLossRate(0.2);
+    await addDevice('C');
+    network.simulator.setLossRate(0);
+    await jest.advanceTimersByTimeAsync(120_000);
+    return network;
+  }
+
+  test('leave it subscribed to all lights', async () => {
+    const network = await addDeviceWithTwoPhones();
+    expect(network.getNode('C').subscriptions).toContain(ALL_LIGHTS_ADDRESS);
+  });
+
+  test('keep the record of its separate lists', async () => {
+    const network = await addDeviceWithTwoPhones();
+    const { completedSteps } = network.backend.records.configurations[network.getDevice('C').id];
+    expect(completedSteps.filter((key) => key.startsWith('separateList:'))).toHaveLength(2);
   });
 });

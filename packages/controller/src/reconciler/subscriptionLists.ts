@@ -14,6 +14,10 @@ function getListKey({ modelId }: ModelIdentifier): string {
   return `${LIST_KEY_PREFIX}${modelId}`;
 }
 
+export function getListKeys({ completedSteps }: DeviceConfiguration): string[] {
+  return completedSteps.filter((key) => key.startsWith(LIST_KEY_PREFIX));
+}
+
 /** One model for each subscription list. */
 export function getSubscribedModels(
   composition: CompositionData,
@@ -52,8 +56,7 @@ export async function findSubscriptionLists(
   const sameProduct = Object.values(configurations).find(
     ({ id, isSetUp }) => isSetUp && devices[id]?.compositionData === client.device.compositionData,
   );
-  return (
-    sameProduct?.completedSteps.filter((key) => key.startsWith(LIST_KEY_PREFIX)) ??
-    (await findSeparateModels(client)).map(getListKey)
-  );
+  return sameProduct
+    ? getListKeys(sameProduct)
+    : (await findSeparateModels(client)).map(getListKey);
 }

@@ -29,7 +29,7 @@ async function changeOptionalSubscriptions(
 
 /** What holds if the step is interrupted: the address is neither subscribed nor absent. */
 export function getPartialSubscriptionChange(
-  { address }: SubscriptionStep,
+  address: number,
   { completedSteps, groupAddresses }: DeviceConfiguration,
 ): ConfigurationChange {
   const partialKey = getPartialSubscriptionKey(address);
