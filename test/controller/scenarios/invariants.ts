@@ -8,7 +8,7 @@ import {
   getStoredState,
   convertKelvinToRgb,
 } from '@eavelight/core';
-import { SceneStore } from '@eavelight/mesh';
+import { SceneStore, SceneStoreUnacknowledged } from '@eavelight/mesh';
 
 import type { Scenario } from './scenario';
 
@@ -99,8 +99,9 @@ export function expectSubscriptions(scenario: Scenario): void {
 }
 
 export function expectNoFlashWithoutEdit({ network, hasEdit }: Scenario, startTime: number): void {
-  if (!hasEdit)
-    expect(network.getMessages(SceneStore).filter(({ time }) => time >= startTime)).toEqual([]);
+  if (hasEdit) return;
+  const stores = [SceneStore, SceneStoreUnacknowledged].flatMap(network.getMessages);
+  expect(stores.filter(({ time }) => time >= startTime)).toEqual([]);
 }
 
 /** Controllers that have settled neither write records nor report failures. */

@@ -8,7 +8,7 @@ import {
   expectUnattendedDay,
   isSynced,
 } from './invariants';
-import { CONTROLLER_NAMES, Scenario } from './scenario';
+import { CONTROLLER_NAMES, LAYOUTS, Scenario } from './scenario';
 
 const [FIRST_SEED, LAST_SEED = FIRST_SEED] = (process.env.SCENARIO_SEEDS ?? '1-4')
   .split('-')
@@ -51,17 +51,21 @@ async function runRound(scenario: Scenario) {
   await expectIdle(scenario);
 }
 
-test.each(SEEDS)('lights, screens and records agree after random scenario %i', async (seed) => {
-  const scenario = new Scenario(seed);
-  scenario.startController('phone');
-  try {
-    for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) await runRound(scenario);
-    for (const name of CONTROLLER_NAMES) await scenario.stopController(name);
-    // A power cut too short to notice is found by the next connection's clock audit.
-    await scenario.network.syncOnce();
-    expectUnattendedDay(scenario);
-    expect(scenario.network.errors).toEqual([]);
-  } catch (error) {
-    throw new Error(`${(error as Error).message}\n\n${scenario.log.join('\n')}`, { cause: error });
-  }
+describe.each(Object.keys(LAYOUTS))('%s lights', (layoutName) => {
+  test.each(SEEDS)('lights, screens and records agree after random scenario %i', async (seed) => {
+    const scenario = new Scenario(seed, layoutName);
+    scenario.startController('phone');
+    try {
+      for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex++) await runRound(scenario);
+      for (const name of CONTROLLER_NAMES) await scenario.stopController(name);
+      // A power cut too short to notice is found by the next connection's clock audit.
+      await scenario.network.syncOnce();
+      expectUnattendedDay(scenario);
+      expect(scenario.network.errors).toEqual([]);
+    } catch (error) {
+      throw new Error(`${(error as Error).message}\n\n${scenario.log.join('\n')}`, {
+        cause: error,
+      });
+    }
+  });
 });

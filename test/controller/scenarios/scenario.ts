@@ -7,16 +7,27 @@ import { createScheduledNetwork } from '../../schedules/scheduledNetwork';
 import type { TestController } from '../testNetwork';
 
 export const CONTROLLER_NAMES = ['phone', 'secondPhone', 'gateway'];
-const DEVICE_TYPES = {
-  A: 'colorWhite',
-  B: 'colorWhite',
-  C: 'rgb',
-  D: 'white',
-  E: 'dim',
-  F: 'fan',
-  P: 'pixel',
-  Q: 'pixel',
-} as const;
+
+export const LAYOUTS = {
+  mixed: {
+    deviceTypes: {
+      A: 'colorWhite',
+      B: 'colorWhite',
+      C: 'rgb',
+      D: 'white',
+      E: 'dim',
+      F: 'fan',
+      P: 'pixel',
+      Q: 'pixel',
+    },
+    groups: { Roofline: ['A', 'B', 'P'], Back: ['C', 'D', 'Q'], Porch: ['A', 'E', 'F'] },
+  },
+  /** Its groups have enough equal lights to receive schedule tables by multicast. */
+  uniform: {
+    deviceTypes: Object.fromEntries([...'ABCDEFGHIJ'].map((name) => [name, 'colorWhite'])),
+    groups: { Roofline: [...'ABCDE'], Back: [...'FGHI'], Porch: ['J'] },
+  },
+};
 
 /** One house, its controllers, and the server through which they share light state. */
 export class Scenario {
@@ -35,14 +46,15 @@ export class Scenario {
   maxPduCount = 0;
   private readonly serverStatus: StatusStore;
 
-  constructor(seed: number) {
+  constructor(seed: number, layoutName: keyof typeof LAYOUTS) {
+    const { deviceTypes, groups } = LAYOUTS[layoutName];
     this.random = new SeededRandom(seed);
     this.network = createScheduledNetwork(
       Object.fromEntries(
-        Object.entries(DEVICE_TYPES).map(([name, type]) => [name, { type, maxConnectionCount: 1 }]),
+        Object.entries(deviceTypes).map(([name, type]) => [name, { type, maxConnectionCount: 1 }]),
       ),
       {
-        groups: { Roofline: ['A', 'B', 'P'], Back: ['C', 'D', 'Q'], Porch: ['A', 'E', 'F'] },
+        groups,
         zones: { House: ['Roofline', 'Back'] },
         simulator: { seed },
       },
