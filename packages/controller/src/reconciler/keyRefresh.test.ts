@@ -5,6 +5,7 @@ import {
   ConfigKeyRefreshPhaseSet,
   ConfigNetKeyUpdate,
 } from '@eavelight/mesh';
+import { mapValues } from 'es-toolkit';
 
 import {
   advanceUntil,
@@ -73,6 +74,26 @@ async function expectNewKeysInUse(network) {
 }
 
 describe('Key Refresh', () => {
+  it('ends although the devices revoked the old keys while their records were in phase 1', async () => {
+    const network = createNetwork();
+    const { backend } = network;
+    await network.connectController();
+    backend.startKeyRefresh();
+    const { keyRefresh } = backend.records.network;
+    await waitForRefresh(network);
+
+    backend.setRecords({
+      ...backend.records,
+      network: { ...backend.records.network, keyRefresh: { ...keyRefresh, phase: 2 } },
+      configurations: mapValues(backend.records.configurations, (each) => ({
+        ...each,
+        keyPhase: 1,
+      })),
+    });
+
+    await expectNewKeysInUse(network);
+  });
+
   it('disconnects a phone with the old keys until it gets the new ones', async () => {
     const network = createNetwork();
     const staleBackend = new MemoryBackend(network.backend.records, network.backend.keys, 0);

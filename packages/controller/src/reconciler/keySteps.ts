@@ -3,10 +3,12 @@ import {
   ConfigAppKeyDelete,
   ConfigAppKeyStatus,
   ConfigAppKeyUpdate,
+  ConfigKeyRefreshPhaseGet,
   ConfigKeyRefreshPhaseSet,
   ConfigKeyRefreshPhaseStatus,
   ConfigNetKeyStatus,
   ConfigNetKeyUpdate,
+  isMeshError,
 } from '@eavelight/mesh';
 
 import { assertSuccess, type ConfigurationClient, KEY_INDEXES } from './configurationClient';
@@ -37,6 +39,24 @@ async function setPhase(client: ConfigurationClient, keyPhase: 0 | 2): Promise<v
   assertSuccess(response, 'Key Refresh Phase Set');
 }
 
+/**
+ * Returns the device's phase. It ignores transition 2 if it has already revoked the old keys, as
+ * after a late transition 3 from a controller that was still finishing the previous Key Refresh.
+ */
+async function switchToNewKeys(client: ConfigurationClient): Promise<0 | 2> {
+  try {
+    await setPhase(client, 2);
+    return 2;
+  } catch (error) {
+    if (!isMeshError(error, 'responseTimeout')) throw error;
+    const request = ConfigKeyRefreshPhaseGet.encode({ netKeyIndex });
+    const response = await client.request(request, ConfigKeyRefreshPhaseStatus);
+    assertSuccess(response, 'Key Refresh Phase Get');
+    if (response.phase !== 0) throw error;
+    return 0;
+  }
+}
+
 export async function executeKeyStep(
   { kind }: KeyStep,
   client: ConfigurationClient,
@@ -48,9 +68,9 @@ export async function executeKeyStep(
     await updateAppKey(client, keyGeneration);
     return { keyGeneration, keyPhase: 1 };
   }
-  const keyPhase = kind === 'useNewKeys' ? 2 : 0;
-  await setPhase(client, keyPhase);
-  return { keyPhase };
+  if (kind === 'useNewKeys') return { keyPhase: await switchToNewKeys(client) };
+  await setPhase(client, 0);
+  return { keyPhase: 0 };
 }
 
 /**
