@@ -1,3 +1,6 @@
+import crypto from 'node:crypto';
+
+import { SeededRandom } from '../../../dev/simulator/environment/seededRandom';
 import { ACTIONS, advanceClock } from './actions';
 import {
   expectDisplayedStates,
@@ -18,6 +21,18 @@ const ROUND_COUNT = 4;
 const ACTIONS_PER_ROUND = 8;
 /** Covers a pause of polling and two sweeps. */
 const READ_BACK_MS = 160_000;
+
+/** Makes IDs, keys and TIDs depend on `seed`, so that a scenario is reproducible. */
+function seedCrypto(seed: number) {
+  const random = new SeededRandom(seed);
+  const getBytes = (byteCount: number) => Buffer.from(random.getBytes(byteCount));
+  jest.spyOn(crypto, 'randomBytes').mockImplementation(getBytes);
+  jest
+    .spyOn(crypto, 'randomUUID')
+    .mockImplementation(() => `${getBytes(4).toString('hex')}-0000-4000-8000-000000000000`);
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 async function removeFaultsAndSettle(scenario: Scenario) {
   scenario.logAction('settle');
@@ -53,6 +68,7 @@ async function runRound(scenario: Scenario) {
 
 describe.each(Object.keys(LAYOUTS))('%s lights', (layoutName) => {
   test.each(SEEDS)('lights, screens and records agree after random scenario %i', async (seed) => {
+    seedCrypto(seed);
     const scenario = new Scenario(seed, layoutName);
     scenario.startController('phone');
     try {
