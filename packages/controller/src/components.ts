@@ -104,7 +104,7 @@ export function createComponents(
     },
     async sendState(devices, state) {
       const { retries } = await sendState(devices, state, UNDISPLAYED_DELAY);
-      await retries;
+      return retries;
     },
     async restoreStates(devices) {
       for (let unrestored = devices; unrestored.length > 0;) {

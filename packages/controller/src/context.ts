@@ -53,8 +53,11 @@ export interface ControllerContext {
     messages: readonly CommandMessage[],
     options: DeliveryOptions,
   ): Promise<void>;
-  /** Sends a complete state and awaits its retries, without changing the displayed state. */
-  sendState(devices: readonly Device[], state: LightState): Promise<void>;
+  /**
+   * Sends a complete state, without changing the displayed state. Resolves with the devices whose
+   * retries ended without an acknowledgment.
+   */
+  sendState(devices: readonly Device[], state: LightState): Promise<Device[]>;
   /** Sends devices their displayed states, without overwriting a concurrent command. */
   restoreStates(devices: readonly Device[]): Promise<void>;
   /** `sendState`, and records `displayed` as the devices' state. */

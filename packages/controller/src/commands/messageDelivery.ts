@@ -16,8 +16,8 @@ export const ACKNOWLEDGMENT_TIMEOUT_MS = 1_000;
 const MAX_RETRY_COUNT = 4;
 
 export interface Delivery {
-  /** Resolves when every device has acknowledged or has no retries left. Never rejects. */
-  retries: Promise<unknown>;
+  /** Resolves with the devices whose retries ended without an acknowledgment. Never rejects. */
+  retries: Promise<Device[]>;
 }
 
 export interface MessageDeliveryOptions {
@@ -96,9 +96,11 @@ export class MessageDelivery {
     const { configurations } = this.options.host.getRecords();
     const retries = (isAcknowledged ? devices : [])
       .filter(({ id }) => configurations[id]?.isSetUp !== false)
-      .map((device) => this.confirmDelivery(device, messages, multicast));
+      .map(async (device) =>
+        (await this.confirmDelivery(device, messages, multicast)) ? [] : [device],
+      );
     await multicast;
-    return { retries: Promise.all(retries) };
+    return { retries: Promise.all(retries).then((results) => results.flat()) };
   }
 
   private async multicastMessages(
@@ -136,11 +138,12 @@ export class MessageDelivery {
     }
   }
 
+  /** Resolves with whether `device` acknowledged every message that it requires. */
   private async confirmDelivery(
     device: Device,
     messages: readonly CommandMessage[],
     multicast: Promise<void>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const { link, onNoResponse, reportError } = this.options;
     let pendingMessages = messages.filter((message) => isRequired(message, device));
     let hasResponded = false;
@@ -160,7 +163,7 @@ export class MessageDelivery {
           () => pendingMessages.length === 0,
           { timeoutMs: ACKNOWLEDGMENT_TIMEOUT_MS, signal },
         );
-        if (isConfirmed || signal.aborted) return;
+        if (isConfirmed || signal.aborted) return isConfirmed;
         if (retryCount === MAX_RETRY_COUNT) break;
         const payloads = pendingMessages.flatMap((each) => [
           ...(each.preamble ?? []),
@@ -179,5 +182,6 @@ export class MessageDelivery {
         this.retryCompletions.emit();
       }
     }
+    return false;
   }
 }

@@ -89,7 +89,8 @@ export class StateSender {
         options,
       ),
     ];
-    return { retries: Promise.all(deliveries.map(({ retries }) => retries)) };
+    const retries = Promise.all(deliveries.map((each) => each.retries));
+    return { retries: retries.then((results) => results.flat()) };
   }
 
   private async sendToLights(
@@ -105,7 +106,7 @@ export class StateSender {
       const request = { ...options, devices, state, previewEffect: options.previewEffect ?? null };
       await this.options.getEffectPlayer().playEffect(request);
     }
-    return { retries: Promise.resolve() };
+    return { retries: Promise.resolve([]) };
   }
 
   private sendMessages(

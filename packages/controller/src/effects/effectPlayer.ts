@@ -83,7 +83,10 @@ export function createEffectPlayer(context: ControllerContext): EffectPlayer {
     const { devices, state, previewEffect, isFinal } = request;
     const isPreview = previewEffect !== null || state.effectId === PREVIEW_EFFECT_ID;
     const effect = resolveEffect(request);
-    if (!effect) return context.sendState(devices, { ...state, mode: 'color', effectId: null });
+    if (!effect) {
+      await context.sendState(devices, { ...state, mode: 'color', effectId: null });
+      return;
+    }
 
     const playback = { effect, brightness: state.brightness };
     supervisor.stopStreaming(getIds(devices));

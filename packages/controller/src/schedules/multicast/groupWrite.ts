@@ -12,7 +12,7 @@ import { saveProgress } from '../tables/pendingWrite';
 import { getEntryWrites } from '../tables/schedulerEntries';
 import { getTableRecord } from '../tables/tableRecord';
 import { type GroupSession, requestFromGroup, sendToGroup } from './groupSession';
-import { confirmScenes, getLightScenes, type LightScene, multicastScene } from './multicastScenes';
+import { confirmScenes, type LightScene, multicastScene } from './multicastScenes';
 import type { LightWrite, SharedTable } from './sharedTable';
 
 /**
@@ -70,8 +70,8 @@ async function storeScenes(session: GroupSession, table: SharedTable): Promise<b
   await saveConfirmedScenes(session, table, confirmedScenes);
   try {
     for (const sceneNumber of missingSceneNumbers) {
-      await multicastScene(session, table, sceneNumber);
-      const scenes = await confirmScenes(session, getLightScenes(lights, sceneNumber));
+      const sentScenes = await multicastScene(session, table, sceneNumber);
+      const scenes = await confirmScenes(session, sentScenes);
       // The registers are full, or their servers are not subscribed.
       if (scenes.length === 0) break;
       confirmedScenes.push(...scenes);

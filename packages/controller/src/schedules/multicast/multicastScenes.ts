@@ -1,3 +1,4 @@
+import type { Device } from '@eavelight/api';
 import { delay, SceneGet, SceneStatus, SceneStoreUnacknowledged } from '@eavelight/mesh';
 
 import { runConcurrently } from '../../async';
@@ -42,26 +43,30 @@ async function waitForBackgroundBudget({ context, signal }: GroupSession): Promi
   }
 }
 
-/** Shows each light its state of a scene, and multicasts Scene Store. A command makes it start again. */
+/**
+ * Shows each light its state of a scene, and multicasts Scene Store. A command makes it start again.
+ * Returns the scenes that `confirmScenes` can verify.
+ */
 export async function multicastScene(
   session: GroupSession,
   { receivers, lights }: Pick<SharedTable, 'receivers' | 'lights'>,
   sceneNumber: number,
-): Promise<void> {
+): Promise<LightScene[]> {
   const scenes = getLightScenes(lights, sceneNumber);
   const partitions = isUniformScene(scenes)
     ? scenes.slice(0, 1).map(({ state }) => ({ state, devices: receivers }))
     : scenes.map(({ state, device }) => ({ state, devices: [device] }));
   for (;;) {
     const hasStateChanged = watchDisplayedStates(session, receivers);
+    const saturatedLights: Device[] = [];
     await runConcurrently(partitions, UNICAST_CONCURRENCY, async ({ state, devices }) => {
       await waitForBackgroundBudget(session);
-      if (!hasStateChanged()) await showScene(session, devices, state);
+      if (!hasStateChanged()) saturatedLights.push(...(await showScene(session, devices, state)));
     });
     await delay(SET_COMPLETION_MS, session.signal);
     if (!hasStateChanged())
       await sendToGroup(session, SceneStoreUnacknowledged.encode({ sceneNumber }));
-    if (!hasStateChanged()) return;
+    if (!hasStateChanged()) return scenes.filter(({ device }) => !saturatedLights.includes(device));
     await yieldToCommands(session, receivers);
   }
 }

@@ -8,18 +8,24 @@ import type { Session } from '../requestFromDevice';
 export const SET_COMPLETION_MS = 100;
 const COMMAND_PAUSE_MS = 5_000;
 
-/** Sends `state` for a Scene Store, without changing the displayed state. */
+/**
+ * Sends `state` for a Scene Store, without changing the displayed state. Returns the lights that may
+ * have kept an old color behind a white `state`, which reading their temperature does not reveal.
+ */
 export async function showScene(
   { context, signal }: Session,
   devices: readonly Device[],
   state: LightState,
-): Promise<void> {
+): Promise<Device[]> {
   throwIfAborted(signal);
   // A scene holds color and temperature but no mode, so a white one must not keep an old color.
-  if (state.mode === 'white' && devices.some((each) => hasColor(each) && hasTemperature(each))) {
-    await context.sendState(devices, { ...state, mode: 'color', r: 255, g: 255, b: 255 });
-  }
+  const needsDesaturation =
+    state.mode === 'white' && devices.some((each) => hasColor(each) && hasTemperature(each));
+  const saturatedLights = needsDesaturation
+    ? await context.sendState(devices, { ...state, mode: 'color', r: 255, g: 255, b: 255 })
+    : [];
   await context.sendState(devices, state);
+  return saturatedLights;
 }
 
 /** Returns a predicate: whether the displayed state of any of `devices` has changed since this call. */

@@ -29,7 +29,7 @@ async function storeScene(
   const { context, device, signal } = write;
   for (let failureCount = 0; failureCount < MAX_STORE_ATTEMPT_COUNT;) {
     const hasStateChanged = watchDisplayedStates(write, [device]);
-    await showScene(write, [device], state);
+    const saturatedLights = await showScene(write, [device], state);
     if (context.status.getHealth(device.id)?.state === 'offline') {
       throw new MeshError(
         'responseTimeout',
@@ -50,7 +50,7 @@ async function storeScene(
     const { isStateVisible } = await readState(write, state);
     if (hasStateChanged()) {
       await yieldToCommands(write, [device]);
-    } else if (isStateVisible) {
+    } else if (isStateVisible && saturatedLights.length === 0) {
       write.sceneDigests[sceneNumber] = digest;
       return true;
     } else {

@@ -1,6 +1,6 @@
-import { SceneStore } from '@eavelight/mesh';
+import { LightHslSet, SceneStore } from '@eavelight/mesh';
 
-import { advanceUntil } from '../../../../../test/controller';
+import { advanceUntil, buildRooflineLayout } from '../../../../../test/controller';
 import { buildLightState } from '../../../../../test/factories';
 import {
   BLUE,
@@ -55,6 +55,27 @@ test('a white scene does not keep the color that the light showed before', async
   network.setTime('2027-01-15T19:00');
   expect(network.getOutput('A')).toMatchObject({ mode: 'white', kelvin: 2700, brightness: 50 });
 });
+
+test.each([1, 5])(
+  'a white scene is stored again on one of %i lights that missed its desaturation',
+  async (lightCount) => {
+    const network = createScheduledNetwork(buildRooflineLayout(lightCount).devices);
+    const phone = await network.connectController();
+    await phone.setState('Roofline', RED);
+    network.simulator.injectFault({
+      deviceId: network.getDevice('Light 1').uuid,
+      step: { opcode: LightHslSet.opcode },
+      effect: 'dropRequest',
+      count: 5,
+    });
+    network.addSchedule({ action: buildLightState({ mode: 'white', kelvin: 2700 }) });
+    await phone.reconcile();
+    await phone.dispose();
+
+    network.setTime('2027-01-15T19:00');
+    expect(network.getOutput('Light 1')).toMatchObject({ mode: 'white', kelvin: 2700 });
+  },
+);
 
 test('a drag during a Scene Store neither fails the schedule nor is interrupted again', async () => {
   const network = createScheduledNetwork({ A: 'colorWhite' });
