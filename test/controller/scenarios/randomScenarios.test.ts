@@ -24,7 +24,8 @@ const READ_BACK_MS = 160_000;
 
 /** Makes IDs, keys and TIDs depend on `seed`, so that a scenario is reproducible. */
 function seedCrypto(seed: number) {
-  const random = new SeededRandom(seed);
+  // With the same seed as the simulator, two devices would get the same UUID.
+  const random = new SeededRandom(-seed);
   const getBytes = (byteCount: number) => Buffer.from(random.getBytes(byteCount));
   jest.spyOn(crypto, 'randomBytes').mockImplementation(getBytes);
   jest
