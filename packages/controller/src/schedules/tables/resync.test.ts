@@ -129,6 +129,25 @@ describe('standard lights', () => {
     expect(['A', 'B', 'C'].map(network.getColor)).toEqual(['#ff0000', '#0000ff', '#ff0000']);
   });
 
+  test('store their new palette colors when reordered at night with an extension due', async () => {
+    const network = createScheduledNetwork({ A: 'colorWhite', B: 'colorWhite' });
+    network.backend.applyEdit({ kind: 'saveEffect', effect });
+    network.addSchedule({
+      action: effectAction,
+      repeat: 'seasonal',
+      dateFrom: '01-16',
+      dateTo: '01-30',
+    });
+    await network.syncOnce();
+    network.setTime('2027-01-18T03:00');
+    const { id: groupId, deviceIds } = network.getGroup('Roofline');
+    const changes = { deviceOrder: deviceIds.toReversed() };
+    network.backend.applyEdit({ kind: 'updateGroup', groupId, changes });
+    await network.syncOnce();
+    network.setTime('2027-01-18T19:00');
+    expect(['A', 'B'].map(network.getColor)).toEqual(['#0000ff', '#ff0000']);
+  });
+
   test('store the new state even if they acknowledge it before showing it', async () => {
     const network = createScheduledNetwork({ A: 'colorWhite' }, { simulator: { latency: 'none' } });
     network.addSchedule();

@@ -128,7 +128,11 @@ export function isDeferredToDaytime(
   const isExtension = !isEdit && validUntil < (table.validUntil ?? Infinity);
   if (!isExtension || validUntil < now + DAY_MS) return false;
 
-  if (getUnrecordedScenes(getTableRecord(configuration), table.scenes).length === 0) return false;
+  const record = getTableRecord(configuration);
+  const scenes = getUnrecordedScenes(record, table.scenes);
+  // A stored scene gets another color only when the user regroups or reorders lights.
+  const isRegrouped = scenes.some(({ sceneNumber }) => sceneNumber in record.sceneDigests);
+  if (scenes.length === 0 || isRegrouped) return false;
   const hour = Number(formatInTimezone(now, timezone, 'H'));
   return hour < FIRST_DAYTIME_HOUR || hour > LAST_DAYTIME_HOUR;
 }
